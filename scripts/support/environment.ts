@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres:///sparkfold';
+
+/** A missing prerequisite. `message` is one line that says what to do. */
+export class PrerequisiteError extends Error {}
+
+export function getPythonPath(): string {
+  const pythonPath = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+  if (!existsSync(pythonPath)) {
+    throw new PrerequisiteError(
+      'server/.venv is missing: run `poetry -C server install`.',
+    );
+  }
+  return pythonPath;
+}
+
+export function getChromiumPath(): string {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  const candidatePaths = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : (process.env.PATH ?? '')
+        .split(path.delimiter)
+        .flatMap(directory => names.map(name => path.join(directory, name)));
+  const chromiumPath = candidatePaths.find(existsSync);
+  if (!chromiumPath) {
+    throw new PrerequisiteError(
+      'Chromium was not found: install it on PATH, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return chromiumPath;
+}
+
+/** The server settings for development and tests. */
+export function getServerEnvironment(
+  overrides: Record<string, string> = {},
+): NodeJS.ProcessEnv {
+  return {
+    ...process.env,
+    DATABASE_URL,
+    DEBUG: 'true',
+    PYTHONUNBUFFERED: '1',
+    // The preview's proxy forwards each simulated phone's own address.
+    TRUSTED_PROXY_COUNT: '1',
+    ...overrides,
+  };
+}
+
+/** Runs a script, printing a missing prerequisite without a stack trace. */
+export function runScript(main: () => Promise<void>): void {
+  main().catch(error => {
+    console.error(error instanceof PrerequisiteError ? error.message : error);
+    process.exit(1);
+  });
+}
