@@ -18,6 +18,8 @@ import { findFreePort } from './ports';
 interface BackendOptions {
   /** The prefix of a new database, which `stop()` drops. */
   databaseName: string;
+  /** The PostgreSQL server to create it on. By default, `DATABASE_URL`. */
+  databaseServerUrl?: string;
   /** By default, any free port. */
   port?: number;
   smtpPort?: number;
@@ -61,7 +63,10 @@ function hasExited(child: ChildProcess): boolean {
 }
 
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const databaseUrl = createTemporaryDatabaseUrl(options.databaseName);
+  const databaseUrl = createTemporaryDatabaseUrl(
+    options.databaseName,
+    options.databaseServerUrl,
+  );
   await createDatabaseIfMissing(databaseUrl);
   const mailbox = await startMailbox(options.smtpPort);
   const port = await findFreePort(options.port);

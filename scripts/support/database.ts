@@ -41,10 +41,13 @@ async function runDatabaseCommand(
   }
 }
 
-/** `DATABASE_URL` with a new database name that starts with `prefix`. */
-export function createTemporaryDatabaseUrl(prefix: string): string {
+/** `serverUrl` with a new database name that starts with `prefix`. */
+export function createTemporaryDatabaseUrl(
+  prefix: string,
+  serverUrl = DATABASE_URL,
+): string {
   const name = `${prefix}_${randomBytes(4).toString('hex')}`;
-  return DATABASE_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+  return serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
 export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
