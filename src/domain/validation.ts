@@ -1,0 +1,112 @@
+import { LIMITS } from './limits';
+import { createRefusal, createSuccess, type Result } from './result';
+import { TECHNIQUE_RULES } from './techniqueRules';
+import {
+  countCodePoints,
+  isBlank,
+  normalizeSingleLine,
+  normalizeText,
+  sanitizeText,
+} from './text';
+import type { FileFields, TechniqueId } from './types';
+
+/** Each function returns the text in the form in which it is stored. */
+
+function validateLength(
+  text: string,
+  maxLength: number,
+  subject: string,
+): Result<string> {
+  const excessCount = countCodePoints(text) - maxLength;
+  if (excessCount <= 0) {
+    return createSuccess(text);
+  }
+  return createRefusal(
+    'textTooLong',
+    `${subject} can have ${formatCount(maxLength)} characters. This has ${formatCount(excessCount)} too many.`,
+  );
+}
+
+function formatCount(count: number): string {
+  return count.toLocaleString('en-GB');
+}
+
+export function validateTitle(input: string): Result<string> {
+  const title = normalizeSingleLine(input);
+  return isBlank(title)
+    ? createRefusal('emptyText', 'Give it a title.')
+    : validateLength(title, LIMITS.titleLength, 'A title');
+}
+
+export function validateProblem(input: string): Result<string> {
+  return validateLength(
+    normalizeText(input),
+    LIMITS.problemLength,
+    'A problem',
+  );
+}
+
+export function validateBody(input: string): Result<string> {
+  return validateLength(sanitizeText(input), LIMITS.bodyLength, 'A text');
+}
+
+export function validateEntryText(
+  input: string,
+  technique: TechniqueId,
+): Result<string> {
+  const text = normalizeText(input);
+  const { maxEntryLength } = TECHNIQUE_RULES[technique];
+  return isBlank(text)
+    ? createRefusal('emptyText')
+    : validateLength(text, maxEntryLength, 'An entry');
+}
+
+export function validateDisplayName(input: string): Result<string> {
+  const name = normalizeSingleLine(input);
+  return isBlank(name)
+    ? createRefusal('emptyText', 'Enter your name.')
+    : validateLength(name, LIMITS.displayNameLength, 'A name');
+}
+
+export function validateEmail(input: string): Result<string> {
+  const email = normalizeText(input).toLowerCase();
+  return email.length <= 254 && /^[^\s@]+@[^\s@]+\.[^\s@.]+$/.test(email)
+    ? createSuccess(email)
+    : createRefusal('invalidInput', 'Enter a complete e-mail address.');
+}
+
+/** The form in which a sign-in code or a join code is sent. */
+export function normalizeCode(input: string): string {
+  return input
+    .normalize('NFKC')
+    .replace(/[\s\-‐‑–—]/g, '')
+    .toUpperCase();
+}
+
+export type FileText = Pick<FileFields, 'title' | 'problem' | 'body'>;
+
+export const FILE_TEXT_FIELDS = ['title', 'problem', 'body'] as const;
+
+const FILE_TEXT_VALIDATORS = {
+  title: validateTitle,
+  problem: validateProblem,
+  body: validateBody,
+};
+
+/** Validates whichever of title, problem and body `input` has. */
+export function validateFileText(
+  input: Partial<FileText>,
+): Result<Partial<FileText>> {
+  const fields: Partial<FileText> = {};
+  for (const field of FILE_TEXT_FIELDS) {
+    const text = input[field];
+    if (text !== undefined) {
+      const result = FILE_TEXT_VALIDATORS[field](text);
+      if (!result.ok) {
+        return result;
+      }
+      fields[field] = result.value;
+    }
+  }
+  return createSuccess(fields);
+}

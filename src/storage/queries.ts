@@ -1,0 +1,86 @@
+import { isOwner } from '../domain/access';
+import { findDependents, listVisibleEntries } from '../domain/entries';
+import type { Entry, IdeaFile, Round } from '../domain/types';
+import type { Repository } from './repository';
+
+export function getUserId(repository: Repository): string | null {
+  return repository.getSetting('session')?.user.id ?? null;
+}
+
+export function getVisibleFile(
+  repository: Repository,
+  fileId: string,
+): IdeaFile | undefined {
+  const file = repository.files.get(fileId);
+  return file?.deletedAt === null ? file : undefined;
+}
+
+export function listOwnFiles(repository: Repository): IdeaFile[] {
+  return repository.files
+    .listAll()
+    .filter(file => file.deletedAt === null && isOwner(file));
+}
+
+export function listAccountFiles(repository: Repository): IdeaFile[] {
+  return repository.files.listAll().filter(file => file.ownerId !== null);
+}
+
+export function listFileEntries(
+  repository: Repository,
+  fileId: string,
+): Entry[] {
+  return listVisibleEntries(repository.entries.listByFile(fileId));
+}
+
+export function listWithDependents(
+  repository: Repository,
+  entry: Entry,
+): Entry[] {
+  const entries = repository.entries.listByFile(entry.fileId);
+  return [entry, ...findDependents(entries, entry.id)];
+}
+
+export function getRound(
+  repository: Repository,
+  fileId: string,
+): Round | undefined {
+  return repository.rounds.listByFile(fileId)[0];
+}
+
+/** Removes an entry, its dependents, and their outbox items and drafts. */
+export function purgeEntry(repository: Repository, entry: Entry): void {
+  for (const { id } of listWithDependents(repository, entry)) {
+    repository.entries.delete(id);
+    repository.outbox.delete(id);
+  }
+  repository.drafts
+    .listByFile(entry.fileId)
+    .filter(draft => draft.slotKey.includes(entry.id))
+    .forEach(draft => repository.drafts.delete(draft.id));
+}
+
+/** Removes a file and everything that belongs to it, except its Recovered text. */
+export function purgeFile(repository: Repository, fileId: string): void {
+  repository.files.delete(fileId);
+  repository.entries.deleteByFile(fileId);
+  repository.rounds.deleteByFile(fileId);
+  repository.outbox.deleteByFile(fileId);
+  repository.drafts.deleteByFile(fileId);
+  const sorts = Object.entries(repository.getSetting('sortByFileId'));
+  repository.setSetting(
+    'sortByFileId',
+    Object.fromEntries(sorts.filter(([id]) => id !== fileId)),
+  );
+  if (repository.getSetting('lastOpenedFileId') === fileId) {
+    repository.setSetting('lastOpenedFileId', null);
+  }
+}
+
+/** Removes a project. Its files stay, as they do on the server. */
+export function purgeProject(repository: Repository, projectId: string): void {
+  repository.projects.delete(projectId);
+  repository.files
+    .listAll()
+    .filter(file => file.projectId === projectId)
+    .forEach(file => repository.files.update(file.id, { projectId: null }));
+}

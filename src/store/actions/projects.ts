@@ -1,0 +1,168 @@
+import type { FileSource } from '../../domain/copies';
+import { createId } from '../../domain/ids';
+import { LIMITS } from '../../domain/limits';
+import {
+  createRefusal,
+  createSuccess,
+  SUCCESS,
+  type Result,
+} from '../../domain/result';
+import type { Project, ProjectFields } from '../../domain/types';
+import { validateFileText } from '../../domain/validation';
+import { getUserId } from '../../storage/queries';
+import {
+  commitProjectDeletion,
+  editFile,
+  editProject,
+  insertFileCopy,
+  insertProject,
+} from '../../sync/localWrites';
+import { recoverTexts } from '../../sync/recovery';
+import { findOwnFile, type ActionContext } from './context';
+import { findUnseenTexts, reserveFileSlots, validateFileSource } from './files';
+
+export interface ProjectSource {
+  title: string;
+  problem?: string;
+  createdAt?: number;
+}
+
+export interface ImportSource {
+  /** A file's `projectId` refers to the `id` of one of `projects`. */
+  files: readonly FileSource[];
+  projects: readonly (ProjectSource & { id: string })[];
+}
+
+function buildProject(
+  { repository, clock }: ActionContext,
+  source: ProjectSource,
+): Result<Project> {
+  const text = validateFileText(source);
+  if (!text.ok) {
+    return text;
+  }
+  return createSuccess({
+    id: createId(),
+    ownerId: getUserId(repository),
+    title: text.value.title ?? source.title,
+    problem: text.value.problem ?? '',
+    createdAt: source.createdAt ?? clock.getTime(),
+    isOnServer: false,
+  });
+}
+
+function hasRoomForProjects(context: ActionContext, count: number): boolean {
+  const storedCount = context.repository.projects.listAll().length;
+  return count === 0 || storedCount + count <= LIMITS.projectCount;
+}
+
+/** Returns the new project's id. */
+export function createProject(
+  context: ActionContext,
+  input: ProjectSource & { fileIds?: readonly string[] },
+): Result<string> {
+  const project = buildProject(context, input);
+  if (!project.ok) {
+    return project;
+  }
+  if (!hasRoomForProjects(context, 1)) {
+    return createRefusal('projectLimit');
+  }
+  const fileIds = input.fileIds ?? [];
+  const refusal = fileIds
+    .map(fileId => findOwnFile(context, fileId))
+    .find(result => !result.ok);
+  if (refusal) {
+    return refusal;
+  }
+  insertProject(context, project.value);
+  fileIds.forEach(fileId => setFileProject(context, fileId, project.value.id));
+  return createSuccess(project.value.id);
+}
+
+/** `previous` holds what each edited field last loaded or saved. */
+export function updateProject(
+  context: ActionContext,
+  projectId: string,
+  changes: Partial<ProjectFields>,
+  previous: Partial<ProjectFields> = {},
+): Result {
+  const project = context.repository.projects.get(projectId);
+  if (!project) {
+    return createRefusal('notFound');
+  }
+  const fields = validateFileText(changes);
+  if (!fields.ok) {
+    return fields;
+  }
+  const unseenTexts = findUnseenTexts(project, fields.value, previous);
+  recoverTexts(context, { ...project, id: null }, 'conflict', unseenTexts);
+  editProject(context, project, fields.value);
+  return SUCCESS;
+}
+
+/** The project's files stay. */
+export function deleteProject(
+  context: ActionContext,
+  projectId: string,
+): Result {
+  const project = context.repository.projects.get(projectId);
+  if (!project) {
+    return createRefusal('notFound');
+  }
+  commitProjectDeletion(context, project);
+  return SUCCESS;
+}
+
+/** Puts an own file in a project, or in none for null. */
+export function setFileProject(
+  context: ActionContext,
+  fileId: string,
+  projectId: string | null,
+): Result {
+  const file = findOwnFile(context, fileId);
+  if (!file.ok) {
+    return file;
+  }
+  if (projectId !== null && !context.repository.projects.get(projectId)) {
+    return createRefusal('notFound');
+  }
+  editFile(context, file.value, { projectId });
+  return SUCCESS;
+}
+
+/** Adds copies of all the files and projects, or of none. Returns the new file ids. */
+export function importCopies(
+  context: ActionContext,
+  input: ImportSource,
+): Result<string[]> {
+  const projectsBySourceId = new Map<string, Project>();
+  for (const source of input.projects) {
+    const project = buildProject(context, source);
+    if (!project.ok) {
+      return project;
+    }
+    projectsBySourceId.set(source.id, project.value);
+  }
+  const sources: FileSource[] = [];
+  for (const file of input.files) {
+    const source = validateFileSource(file);
+    if (!source.ok) {
+      return source;
+    }
+    const projectId = projectsBySourceId.get(file.projectId ?? '')?.id ?? null;
+    sources.push({ ...source.value, projectId });
+  }
+  if (!hasRoomForProjects(context, projectsBySourceId.size)) {
+    return createRefusal('projectLimit');
+  }
+  const slots = reserveFileSlots(context, sources.length);
+  if (!slots.ok) {
+    return slots;
+  }
+  projectsBySourceId.forEach(project => insertProject(context, project));
+  const ownerId = getUserId(context.repository);
+  return createSuccess(
+    sources.map(source => insertFileCopy(context, source, ownerId).id),
+  );
+}

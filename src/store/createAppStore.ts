@@ -1,0 +1,91 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createEmitter } from '../domain/emitter';
+import type { Notice } from '../domain/notices';
+import type { Unsubscribe } from '../services/device';
+import type { Services } from '../services/services';
+import { migrateDatabase } from '../storage/migrations';
+import { Repository, type ChangeSummary } from '../storage/repository';
+import { createRuntimeStore } from '../sync/runtimeState';
+import { bindActions, type Actions } from './actions';
+import { projectState } from './projection';
+import type { AppState } from './state';
+import { UndoWindow } from './undoWindow';
+
+export type { Actions };
+
+export type StoreServices = Pick<
+  Services,
+  | 'openDatabase'
+  | 'network'
+  | 'clock'
+  | 'tokenStorage'
+  | 'connectivity'
+  | 'appLifecycle'
+>;
+
+export interface AppStore {
+  store: StoreApi<AppState>;
+  actions: Actions;
+  subscribeToNotices(listener: (notice: Notice) => void): Unsubscribe;
+  /** Stops timers and connections. Resolves once the last changes are written. */
+  dispose(): Promise<void>;
+}
+
+/** Rejects, with the database untouched, if it can't be opened or is from a newer version. */
+export async function createAppStore(
+  services: StoreServices,
+): Promise<AppStore> {
+  const database = await services.openDatabase();
+  await migrateDatabase(database);
+  const repository = await Repository.load(database);
+  const runtime = createRuntimeStore();
+  const notices = createEmitter<Notice>();
+  const localContext = {
+    repository,
+    clock: services.clock,
+    // Deferred, so that a listener sees the state after the current transaction.
+    emitNotice: (notice: Notice) => {
+      Promise.resolve(notice).then(notices.emit);
+    },
+  };
+  const undoWindow = new UndoWindow(localContext);
+  undoWindow.commitAll();
+
+  const store = createStore(() => projectState(repository, runtime.getState()));
+  function updateState(changes?: ChangeSummary): void {
+    store.setState(
+      state => projectState(repository, runtime.getState(), state, changes),
+      true,
+    );
+  }
+
+  const subscriptions = [
+    repository.changes.subscribe(updateState),
+    runtime.subscribe(() => updateState()),
+    repository.writeResults.subscribe(isStored => {
+      if (!isStored && !runtime.getState().hasStorageFailure) {
+        notices.emit({ type: 'storageFailed' });
+      }
+      runtime.setState({ hasStorageFailure: !isStored });
+    }),
+    services.appLifecycle.subscribe(isForeground => {
+      if (!isForeground) {
+        repository.flush();
+      }
+    }),
+    services.connectivity.subscribe(isConnected =>
+      runtime.setState({ isConnected }),
+    ),
+  ];
+
+  return {
+    store,
+    actions: bindActions({ ...localContext, undoWindow }),
+    subscribeToNotices: notices.subscribe,
+    async dispose() {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      undoWindow.dispose();
+      await repository.flush();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { createId } from '../domain/ids';
+import { isBlank } from '../domain/text';
+import type { Entry, RecoveredText, RecoveryCause } from '../domain/types';
+import { getUserId } from '../storage/queries';
+import type { LocalContext } from './context';
+
+export interface LostText {
+  text: string;
+  source: RecoveredText['source'];
+  entry?: Pick<Entry, 'section' | 'parentId' | 'relatedId'>;
+}
+
+/** The file or project that text came from. `id` is null for a project. */
+export interface TextOrigin {
+  id: string | null;
+  title: string;
+  ownerId: string | null;
+}
+
+/** Adds texts to Recovered text, and returns whether any was worth keeping. */
+export function storeRecoveredTexts(
+  { repository, clock }: LocalContext,
+  origin: TextOrigin,
+  cause: RecoveryCause,
+  lostTexts: readonly LostText[],
+): boolean {
+  const nonBlankTexts = lostTexts.filter(({ text }) => !isBlank(text));
+  for (const { text, source, entry } of nonBlankTexts) {
+    const isDuplicate = repository.recoveredTexts
+      .listByFile(origin.id)
+      .some(existing => existing.text === text);
+    if (!isDuplicate) {
+      repository.recoveredTexts.put({
+        id: createId(),
+        ownerId: origin.ownerId === null ? null : getUserId(repository),
+        text,
+        cause,
+        fileId: origin.id,
+        fileTitle: origin.title,
+        source,
+        section: entry?.section ?? null,
+        parentId: entry?.parentId ?? null,
+        relatedId: entry?.relatedId ?? null,
+        createdAt: clock.getTime(),
+      });
+    }
+  }
+  return nonBlankTexts.length > 0;
+}
+
+/** As `storeRecoveredTexts`, and tells the user. */
+export function recoverTexts(
+  context: LocalContext,
+  origin: TextOrigin,
+  cause: RecoveryCause,
+  lostTexts: readonly LostText[],
+): boolean {
+  const isStored = storeRecoveredTexts(context, origin, cause, lostTexts);
+  if (isStored) {
+    context.emitNotice({
+      type: 'textRecovered',
+      cause,
+      fileTitle: origin.title,
+    });
+  }
+  return isStored;
+}
