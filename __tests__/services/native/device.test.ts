@@ -1,0 +1,171 @@
+import type { Services } from '../../../src/services/services';
+import {
+  createEventEmitterMethods,
+  emitNativeEvent,
+  loadAdapter,
+} from './loadAdapter';
+
+jest.unmock('react-native-keyboard-controller');
+jest.unmock('react-native/Libraries/AppState/AppState');
+jest.unmock('react-native/Libraries/Linking/Linking');
+
+const JOIN_URL = 'sparkfold://join/ABC234';
+
+function setUp() {
+  let clipboardText = '';
+  const fakeModules = {
+    AppState: {
+      ...createEventEmitterMethods(),
+      getConstants: () => ({ initialAppState: 'active' }),
+      getCurrentAppState: jest.fn(),
+    },
+    KeyboardController: {
+      ...createEventEmitterMethods(),
+      getConstants: () => ({}),
+    },
+    LinkingManager: {
+      ...createEventEmitterMethods(),
+      getInitialURL: async () => JOIN_URL,
+    },
+    RNBootSplash: { hide: jest.fn(async () => true) },
+    RNCClipboard: {
+      ...createEventEmitterMethods(),
+      getString: async () => clipboardText,
+      setString: (text: string) => (clipboardText = text),
+    },
+    RNCNetInfo: {
+      ...createEventEmitterMethods(),
+      configure: jest.fn(),
+      getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+    },
+    RNHapticFeedback: { trigger: jest.fn() },
+  };
+  return { ...loadAdapter<Services>('device', fakeModules), fakeModules };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('connectivity', () => {
+  it('reports the current state after subscribing', async () => {
+    const { connectivity } = setUp();
+
+    const isConnected = await new Promise(connectivity.subscribe);
+
+    expect(isConnected).toBe(true);
+  });
+
+  it.each([
+    [false, false],
+    [null, true],
+  ])('reports isConnected %s as %s', (isConnected, expected) => {
+    const listener = jest.fn();
+    setUp().connectivity.subscribe(listener);
+
+    emitNativeEvent('netInfo.networkStatusDidChange', { isConnected });
+
+    expect(listener).toHaveBeenLastCalledWith(expected);
+  });
+
+  it('sends no reachability request', async () => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(null);
+    const { connectivity } = setUp();
+
+    await new Promise(connectivity.subscribe);
+
+    expect(fetchSpy).not.toHaveBeenCalled();
+  });
+});
+
+describe('appLifecycle', () => {
+  it.each([
+    ['active', true],
+    ['inactive', false],
+    ['background', false],
+  ])('reports the state "%s" as isForeground %s', (state, expected) => {
+    const listener = jest.fn();
+    setUp().appLifecycle.subscribe(listener);
+
+    emitNativeEvent('appStateDidChange', { app_state: state });
+
+    expect(listener.mock.calls).toEqual([[expected]]);
+  });
+});
+
+describe('softKeyboard', () => {
+  it('reports each change as its animation starts', () => {
+    const listener = jest.fn();
+    setUp().softKeyboard.subscribe(listener);
+
+    emitNativeEvent('KeyboardController::keyboardWillShow', {});
+    emitNativeEvent('KeyboardController::keyboardWillHide', {});
+
+    expect(listener.mock.calls).toEqual([[true], [false]]);
+  });
+});
+
+describe('deepLinks', () => {
+  it('returns the URL that launched the app', async () => {
+    expect(await setUp().deepLinks.getInitialUrl()).toBe(JOIN_URL);
+  });
+
+  it('reports a URL that opens while the app runs', () => {
+    const listener = jest.fn();
+    setUp().deepLinks.subscribe(listener);
+
+    emitNativeEvent('url', { url: JOIN_URL });
+
+    expect(listener.mock.calls).toEqual([[JOIN_URL]]);
+  });
+});
+
+it.each([
+  ['appLifecycle', 'appStateDidChange'],
+  ['softKeyboard', 'KeyboardController::keyboardWillShow'],
+  ['softKeyboard', 'KeyboardController::keyboardWillHide'],
+  ['deepLinks', 'url'],
+  ['connectivity', 'netInfo.networkStatusDidChange'],
+] as const)('%s ignores %s after unsubscribing', (serviceName, eventName) => {
+  const listener = jest.fn();
+  const unsubscribe = setUp()[serviceName].subscribe(listener);
+
+  unsubscribe();
+  emitNativeEvent(eventName, {});
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+describe('clipboard', () => {
+  it('reads the text that it wrote', async () => {
+    const { clipboard } = setUp();
+
+    clipboard.writeText('ABC234');
+
+    expect(await clipboard.readText()).toBe('ABC234');
+  });
+});
+
+describe('haptics', () => {
+  it.each([
+    ['playImpact', 'impactLight'],
+    ['playNotification', 'notificationSuccess'],
+  ] as const)('%s triggers %s under the system settings', (method, type) => {
+    const { haptics, fakeModules } = setUp();
+
+    haptics[method]();
+
+    expect(fakeModules.RNHapticFeedback.trigger).toHaveBeenCalledWith(
+      type,
+      expect.objectContaining({ ignoreAndroidSystemSettings: false }),
+    );
+  });
+});
+
+describe('splashScreen', () => {
+  it('hides with a fade', () => {
+    const { splashScreen, fakeModules } = setUp();
+
+    splashScreen.hide();
+
+    expect(fakeModules.RNBootSplash.hide).toHaveBeenCalledWith(true);
+  });
+});

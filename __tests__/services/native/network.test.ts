@@ -1,0 +1,140 @@
+import type { Network } from '../../../src/services/network';
+import {
+  createEventEmitterMethods,
+  emitNativeEvent,
+  loadAdapter,
+} from './loadAdapter';
+
+const API_URL = 'https://api.example.com';
+
+function setUp(apiUrl: string | undefined, isDebugBuild = true) {
+  Object.assign(globalThis, { __DEV__: isDebugBuild });
+  const WebSocketModule = {
+    ...createEventEmitterMethods(),
+    connect: jest.fn(),
+    send: jest.fn(),
+    close: jest.fn(),
+  };
+  const { network } = loadAdapter<{ network: Network }>('network', {
+    RNCConfigModule: { getConfig: () => ({ config: { API_URL: apiUrl } }) },
+    WebSocketModule,
+  });
+  return { network, WebSocketModule };
+}
+
+function openTestSocket() {
+  const { network, WebSocketModule } = setUp(API_URL);
+  // Jest's preset does not install React Native's globals.
+  globalThis.WebSocket = jest.requireActual(
+    'react-native/Libraries/WebSocket/WebSocket',
+  ).default;
+  const handlers = { onMessage: jest.fn(), onClose: jest.fn() };
+  const socket = network.openSocket('/live', 'secret', handlers);
+  const id = WebSocketModule.connect.mock.calls[0][3];
+  const emitSocketEvent = (eventName: string, payload: object = {}) =>
+    emitNativeEvent(eventName, { id, ...payload });
+  return { socket, handlers, WebSocketModule, emitSocketEvent };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('baseUrl', () => {
+  it('has no trailing slash', () => {
+    expect(setUp(`${API_URL}/`, false).network.baseUrl).toBe(API_URL);
+  });
+
+  it.each([undefined, ''])('is the dev server in debug for %p', apiUrl => {
+    expect(setUp(apiUrl).network.baseUrl).toBe('http://localhost:8000');
+  });
+
+  it('may use http in debug', () => {
+    const apiUrl = 'http://dev.example.com';
+
+    expect(setUp(apiUrl).network.baseUrl).toBe(apiUrl);
+  });
+
+  it.each([undefined, '', 'http://api.example.com', 'api.example.com'])(
+    'is unreachable in release for %p',
+    apiUrl => {
+      expect(setUp(apiUrl, false).network.baseUrl).toBe('https://api.invalid');
+    },
+  );
+});
+
+describe('fetch', () => {
+  it('sends the request with the global fetch', async () => {
+    const fetchSpy = jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValue(new Response());
+    const request = new Request(`${API_URL}/health`);
+
+    await setUp(API_URL).network.fetch(request);
+
+    expect(fetchSpy).toHaveBeenCalledWith(request);
+  });
+});
+
+describe('openSocket', () => {
+  it('sends the token in a header and not in the URL', () => {
+    const { WebSocketModule } = openTestSocket();
+
+    expect(WebSocketModule.connect).toHaveBeenCalledWith(
+      'wss://api.example.com/live',
+      null,
+      { headers: { Authorization: 'Bearer secret' } },
+      expect.any(Number),
+    );
+  });
+
+  it('delivers a text message', () => {
+    const { handlers, emitSocketEvent } = openTestSocket();
+
+    emitSocketEvent('websocketMessage', { type: 'text', data: 'pong' });
+
+    expect(handlers.onMessage.mock.calls).toEqual([['pong']]);
+  });
+
+  it('sends only after the handshake', () => {
+    const { socket, WebSocketModule, emitSocketEvent } = openTestSocket();
+
+    socket.send('before');
+    emitSocketEvent('websocketOpen');
+    socket.send('after');
+
+    expect(WebSocketModule.send.mock.calls).toEqual([
+      ['after', expect.any(Number)],
+    ]);
+  });
+
+  it.each(['websocketFailed', 'websocketClosed'])(
+    'calls onClose once on %s',
+    eventName => {
+      const { handlers, emitSocketEvent } = openTestSocket();
+
+      emitSocketEvent(eventName);
+
+      expect(handlers.onClose).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  it('calls no handler after close()', () => {
+    const { socket, handlers, emitSocketEvent } = openTestSocket();
+
+    socket.close();
+    emitSocketEvent('websocketMessage', { type: 'text', data: 'pong' });
+    emitSocketEvent('websocketClosed');
+
+    expect(handlers.onMessage).not.toHaveBeenCalled();
+    expect(handlers.onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes a socket whose handshake completes after close()', () => {
+    const { socket, WebSocketModule, emitSocketEvent } = openTestSocket();
+    socket.close();
+    WebSocketModule.close.mockClear();
+
+    emitSocketEvent('websocketOpen');
+
+    expect(WebSocketModule.close).toHaveBeenCalledTimes(1);
+  });
+});
