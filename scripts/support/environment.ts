@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { engines } from '../../package.json';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
@@ -7,6 +8,16 @@ export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres:///sparkfold';
 
 /** A missing prerequisite. `message` is one line that says what to do. */
 export class PrerequisiteError extends Error {}
+
+export function assertNodeVersion(): void {
+  const minimumVersion = engines.node.replace('>=', '');
+  const version = process.versions.node;
+  if (version.localeCompare(minimumVersion, 'en', { numeric: true }) < 0) {
+    throw new PrerequisiteError(
+      `Node.js ${version} is too old: install ${minimumVersion} or newer.`,
+    );
+  }
+}
 
 export function getPythonPath(): string {
   const pythonPath = path.join(SERVER_DIRECTORY, '.venv/bin/python');
