@@ -84,12 +84,12 @@ module.exports = {
     '/playwright-report',
     '*.generated.ts',
   ],
-  reportUnusedDisableDirectives: true,
   settings: {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },
   rules: {
     'max-lines': ['error', 300],
+    'no-control-regex': 'error',
     'no-void': ['error', { allowAsStatement: true }],
     'no-warning-comments': 'error',
   },
