@@ -1,0 +1,58 @@
+"""Account deletion. Each step commits alone and can be repeated after an interruption."""
+
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.models import SignInCode, User
+from accounts.users import lock_user
+from core.timestamps import get_current_time
+from files.access import lock_files
+from files.selectors import filter_member_files
+from files.services.entry_deletion import erase_entries_by_author
+from files.services.files import erase_file
+from live.events import close_sockets, record_change
+from sharing.services import delete_guest
+
+
+def delete_account(*, user: User) -> None:
+    finish_deletion(request_deletion(user))
+
+
+def request_deletion(user: User) -> User:
+    """End every session, and release the address so that it can sign up again at once."""
+    with transaction.atomic():
+        user = lock_user(user)
+        SignInCode.objects.filter(email=user.email).delete()
+        for session_key in user.sessions.values_list("key", flat=True):
+            close_sockets(user_id=user.id, session_key=session_key)
+        user.sessions.update(user=None)
+        user.email = f"deleted@{user.id}.invalid"
+        user.display_name = ""
+        user.deletion_requested_at = get_current_time()
+        user.save(update_fields=["email", "display_name", "deletion_requested_at"])
+    return user
+
+
+def finish_deletion(user: User) -> None:
+    file_ids = {
+        *filter_member_files(user).values_list("id", flat=True),
+        *user.entries.values_list("file_id", flat=True),
+        *user.votes.values_list("round__file_id", flat=True),
+    }
+    for file_id in file_ids:
+        erase_user_from_file(user, file_id)
+    user.delete()
+
+
+def erase_user_from_file(user: User, file_id: UUID) -> None:
+    with transaction.atomic():
+        for access in lock_files(id=file_id, is_deleted=False):
+            if access.file.owner_id == user.id:
+                erase_file(access)
+                continue
+            if user.id in access.roles:
+                delete_guest(access, user.id, replaces_join_code=False)
+            user.votes.filter(round__file_id=file_id).delete()
+            erase_entries_by_author(access.file, user.id)
+            record_change(access)

@@ -1,0 +1,81 @@
+"""The access rule that HTTP routes and the socket share. Every file lookup goes through it."""
+
+from dataclasses import dataclass
+from enum import Enum, auto
+from uuid import UUID
+
+from core.errors import ApiError, ErrorCode
+from files.models import File, Role
+
+LOOKUP_ERRORS = [ErrorCode.NOT_FOUND, ErrorCode.FILE_DELETED, ErrorCode.NO_ACCESS]
+READ_ERRORS = [*LOOKUP_ERRORS, ErrorCode.COLLABORATION_OFF]
+WRITE_ERRORS = [*READ_ERRORS, ErrorCode.READ_ONLY]
+OWNER_ERRORS = [*LOOKUP_ERRORS, ErrorCode.NOT_OWNER]
+
+
+class Permission(Enum):
+    MEMBER = auto()
+    READ = auto()
+    WRITE = auto()
+    OWNER = auto()
+
+
+@dataclass
+class FileAccess:
+    """A file with the role of each member, the owner included."""
+
+    file: File
+    roles: dict[UUID, str]
+
+    def find_refusal(self, user_id: UUID, permission: Permission) -> ErrorCode | None:
+        role = self.roles.get(user_id)
+        if self.file.is_deleted:
+            return ErrorCode.FILE_DELETED
+        if role is None:
+            return ErrorCode.NO_ACCESS
+        if role == Role.OWNER or permission is Permission.MEMBER:
+            return None
+        if permission is Permission.OWNER:
+            return ErrorCode.NOT_OWNER
+        if role == Role.EDITOR:
+            return None if self.file.collaborative else ErrorCode.COLLABORATION_OFF
+        return ErrorCode.READ_ONLY if permission is Permission.WRITE else None
+
+    def require_permission(self, user_id: UUID, permission: Permission) -> None:
+        if refusal := self.find_refusal(user_id, permission):
+            raise ApiError(refusal)
+
+    def list_reader_ids(self) -> list[UUID]:
+        return [id_ for id_ in self.roles if self.find_refusal(id_, Permission.READ) is None]
+
+
+def load_access(file: File) -> FileAccess:
+    # A join in the locking query would return the guests as they were before the lock was granted.
+    guest_roles = dict(file.guests.values_list("user_id", "role"))
+    return FileAccess(file, {file.owner_id: Role.OWNER, **guest_roles})
+
+
+def lock_files(**filters: object) -> list[FileAccess]:
+    """Lock the matching files until the transaction ends, in id order to prevent deadlocks."""
+    files = File.objects.select_for_update(no_key=True).filter(**filters).order_by("id")
+    return [load_access(file) for file in files]
+
+
+def lock_file(file_id: UUID, user_id: UUID, permission: Permission) -> FileAccess:
+    """Lock a file until the transaction ends, and check the user's permission."""
+    return authorize_lookup(lock_files(id=file_id), user_id, permission)
+
+
+def get_readable_file(file_id: UUID, user_id: UUID) -> FileAccess:
+    """Check read permission without waiting for the file's lock."""
+    matches = [load_access(file) for file in File.objects.filter(id=file_id)]
+    return authorize_lookup(matches, user_id, Permission.READ)
+
+
+def authorize_lookup(
+    matches: list[FileAccess], user_id: UUID, permission: Permission
+) -> FileAccess:
+    if not matches:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    matches[0].require_permission(user_id, permission)
+    return matches[0]

@@ -1,0 +1,81 @@
+"""Publishes events to the channel layer after the transaction commits."""
+
+import asyncio
+import logging
+from collections.abc import Callable, Iterable
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+import orjson
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from django.conf import settings
+from django.db import transaction
+
+from core.serializers import JsonObject
+from core.timestamps import get_current_time
+from files.access import FileAccess
+
+logger = logging.getLogger(__name__)
+
+
+def get_file_group(file_id: UUID) -> str:
+    return f"file.{file_id}"
+
+
+def get_user_group(user_id: UUID) -> str:
+    return f"user.{user_id}"
+
+
+def encode_event(event: JsonObject) -> str:
+    return orjson.dumps(event).decode()
+
+
+def record_change(
+    access: FileAccess,
+    build_event: Callable[[UUID], JsonObject] = lambda user_id: {"type": "file.changed"},
+    *,
+    changed_fields: Iterable[str] = (),
+    former_reader_ids: Iterable[UUID] = (),
+) -> None:
+    """Raise the locked file's revision by 1, save it, and publish one event to each reader.
+
+    `build_event` returns the event for a user id. `former_reader_ids` lost access through this
+    change: they receive the event, which must then hold no content, and their sockets close.
+    """
+    file = access.file
+    file.revision += 1
+    file.updated_at = get_current_time()
+    file.save(update_fields=["revision", "updated_at", *changed_fields])
+
+    reader_ids = access.list_reader_ids()
+    recipient_ids_by_text: dict[str, list[str]] = {}
+    for user_id in {*reader_ids, *former_reader_ids}:
+        text = encode_event({**build_event(user_id), "revision": file.revision})
+        recipient_ids_by_text.setdefault(text, []).append(str(user_id))
+    message = {
+        "type": "forward.change",
+        "revision": file.revision,
+        "reader_ids": [str(user_id) for user_id in reader_ids],
+        "deliveries": list(recipient_ids_by_text.items()),
+    }
+    publish_on_commit(get_file_group(file.id), message)
+
+
+def close_sockets(*, user_id: UUID, session_key: str) -> None:
+    message = {"type": "close.session", "session_key": session_key}
+    publish_on_commit(get_user_group(user_id), message)
+
+
+def publish_on_commit(group: str, message: dict[str, Any]) -> None:
+    transaction.on_commit(partial(async_to_sync(publish), group, message))
+
+
+async def publish(group: str, message: dict[str, Any]) -> None:
+    """Log a failure and continue: the write has committed, and a ping detects the gap."""
+    try:
+        async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
+            await get_channel_layer().group_send(group, message)  # type: ignore[union-attr]
+    except Exception as error:
+        logger.warning("Publishing to group %s failed: %s", group, type(error).__name__)
