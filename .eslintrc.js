@@ -76,6 +76,7 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   ignorePatterns: [
+    '/.cache',
     '/android',
     '/ios',
     '/server',
@@ -95,12 +96,10 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
-      parser: '@typescript-eslint/parser',
+      files: ['*.ts', '*.tsx'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/ban-ts-comment': 'error',
-        'no-undef': 'off',
       },
     },
     {

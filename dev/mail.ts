@@ -4,6 +4,8 @@ export interface MailMessage {
   text: string;
 }
 
+const SIGN_IN_CODE_IN_SUBJECT = /^\d{6}(?= is your )/;
+
 /** The code in the latest sign-in message to `email`, if there is one. */
 export function findSignInCode(
   messages: MailMessage[],
@@ -11,9 +13,6 @@ export function findSignInCode(
 ): string | undefined {
   return messages
     .filter(({ to }) => to === email.trim().toLowerCase())
-    .map(({ subject, text }) => ({
-      subject,
-      code: /\b\d{6}\b/.exec(text)?.[0],
-    }))
-    .findLast(({ subject, code }) => code && /sign-in/i.test(subject))?.code;
+    .map(({ subject }) => SIGN_IN_CODE_IN_SUBJECT.exec(subject)?.[0])
+    .findLast(Boolean);
 }

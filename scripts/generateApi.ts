@@ -18,7 +18,12 @@ function generateFiles(outputDirectory: string): void {
   ]);
   execFileSync(
     'openapi-typescript',
-    [schemaPath, '--output', path.join(outputDirectory, TYPES_PATH)],
+    [
+      schemaPath,
+      '--default-non-nullable=false',
+      '--output',
+      path.join(outputDirectory, TYPES_PATH),
+    ],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
 }

@@ -45,6 +45,8 @@ export function getUvicornArguments(port: number): string[] {
   return [
     ...['-m', 'uvicorn', 'config.asgi:application'],
     ...['--port', String(port)],
+    ...['--lifespan', 'off'],
+    ...['--ws-max-size', '1024'],
     ...['--ws-per-message-deflate', 'false'],
     ...['--timeout-graceful-shutdown', '2'],
     '--no-proxy-headers',
