@@ -1,0 +1,31 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+
+/** "1 idea", "2 ideas", "1,200 words". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** "just now", "5 min ago", "3 hours ago", "yesterday", "4 days ago", "9 Jan 2027". */
+export function formatRelativeTime(time: number, currentTime: number): string {
+  const minuteCount = differenceInMinutes(currentTime, time);
+  const dayCount = differenceInCalendarDays(currentTime, time);
+  if (minuteCount < 1) {
+    return 'just now';
+  }
+  if (minuteCount < 60) {
+    return `${minuteCount} min ago`;
+  }
+  if (dayCount === 0) {
+    return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
+  }
+  if (dayCount < 7) {
+    return dayCount === 1 ? 'yesterday' : `${dayCount} days ago`;
+  }
+  return format(time, 'd MMM yyyy');
+}

@@ -1,0 +1,87 @@
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { Dialog } from './Dialog';
+import { Menu } from './Menu';
+import {
+  OverlayContext,
+  type DialogOptions,
+  type Overlay,
+  type SheetOptions,
+  type ToastOptions,
+} from './overlayContext';
+import { Sheet } from './Sheet';
+import { Toast } from './Toast';
+import { useOverlaySlot } from './useOverlaySlot';
+
+/** Draws at most one sheet, one dialog and one toast above the screens. */
+export function OverlayProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [sheet, setSheet, closeSheet] = useOverlaySlot<SheetOptions>();
+  const [dialog, setDialog, closeDialog] = useOverlaySlot<DialogOptions>();
+  const [toast, showToast, closeToast] = useOverlaySlot<ToastOptions>();
+  const hasUnsavedInputRef = useRef(false);
+
+  const overlay = useMemo((): Overlay => {
+    function openSheet(options: SheetOptions): void {
+      Keyboard.dismiss();
+      setSheet(options);
+    }
+    return {
+      openSheet,
+      closeSheet,
+      showToast,
+      openMenu: options =>
+        openSheet({ label: options.label, content: <Menu {...options} /> }),
+      openDialog: options => {
+        Keyboard.dismiss();
+        setDialog(options);
+      },
+      setHasUnsavedInput: hasUnsavedInput => {
+        hasUnsavedInputRef.current = hasUnsavedInput;
+      },
+    };
+  }, [setSheet, closeSheet, setDialog, showToast]);
+
+  const dismissSheet = useLatestCallback(() => {
+    if (!hasUnsavedInputRef.current) {
+      closeSheet();
+      return;
+    }
+    overlay.openDialog({
+      title: 'Discard what you typed?',
+      message: 'It hasn’t been saved yet.',
+      actions: [{ label: 'Discard', variant: 'danger', onPress: closeSheet }],
+      cancelLabel: 'Keep editing',
+    });
+  });
+
+  const isSheetOpen = sheet?.isClosing === false;
+  const isDialogOpen = dialog?.isClosing === false;
+  return (
+    <OverlayContext value={overlay}>
+      <View
+        collapsable={false}
+        aria-hidden={isSheetOpen || isDialogOpen}
+        style={styles.screens}
+      >
+        {children}
+      </View>
+      {sheet && <Sheet sheet={sheet} onDismiss={dismissSheet} />}
+      {dialog && <Dialog dialog={dialog} onClose={closeDialog} />}
+      {toast && (
+        <Toast
+          key={toast.id}
+          toast={toast}
+          placement={isSheetOpen ? 'top' : 'bottom'}
+          onClose={closeToast}
+        />
+      )}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,0 +1,34 @@
+import type { IconWeight } from 'phosphor-react-native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme, type ColorName } from '../../theme';
+import type { Icon } from './icons';
+
+interface GlyphProps {
+  icon: Icon;
+  size?: number;
+  weight?: IconWeight;
+  tone?: ColorName;
+  /** A content colour. Overrides `tone`. */
+  color?: string;
+}
+
+/** A decorative icon. The control around it carries the accessible label. */
+export const Glyph = memo(function GlyphView({
+  icon: IconComponent,
+  size = 20,
+  weight,
+  tone = 'textSecondary',
+  color,
+}: GlyphProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <IconComponent
+        size={size}
+        weight={weight}
+        color={color ?? colors[tone]}
+      />
+    </View>
+  );
+});
