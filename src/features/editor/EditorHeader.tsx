@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, Glyph } from '../../components/ui';
+import { EyeIcon } from '../../components/ui/icons';
+import { isOwner } from '../../domain/access';
+import { useActions, useAppState } from '../../store/hooks';
+import { selectFile, selectFileSyncStatus } from '../../store/selectors';
+import { EditableText } from '../../techniques/shared/EditableText';
+import {
+  useEditor,
+  useIsComposing,
+} from '../../techniques/shared/editorContext';
+import { useAccent } from '../../theme';
+import { SyncErrorBanner } from '../sync/SyncErrorBanner';
+
+/** What stands above every technique's content. It collapses while the user types. */
+export function EditorHeader(): ReactElement | null {
+  const { fileId, canEdit } = useEditor();
+  const syncStatus = useAppState(state => selectFileSyncStatus(state, fileId));
+  if (useIsComposing()) {
+    return null;
+  }
+  return (
+    <View style={styles.header}>
+      <FileHeading />
+      <SyncErrorBanner status={syncStatus} />
+      {!canEdit && (
+        <Banner
+          icon={EyeIcon}
+          message="You can read this file but not change it."
+        />
+      )}
+    </View>
+  );
+}
+
+function FileHeading(): ReactElement {
+  const { fileId, technique } = useEditor();
+  const actions = useActions();
+  const { color } = useAccent(technique.accent);
+  const { title, problem, canRename } = useAppState(state => {
+    const file = selectFile(state, fileId);
+    return {
+      title: file?.title ?? '',
+      problem: file?.problem ?? '',
+      canRename: file !== undefined && isOwner(file),
+    };
+  });
+  return (
+    <View style={styles.heading}>
+      <View style={styles.techniqueRow}>
+        <Glyph icon={technique.icon} size={16} weight="duotone" color={color} />
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={color}
+          style={styles.techniqueName}
+        >
+          {technique.name}
+        </AppText>
+      </View>
+      <EditableText
+        label="Title"
+        appearance={{ variant: 'title' }}
+        storedText={title}
+        draftKey="title"
+        canEdit={canRename}
+        onSave={(text, previousText) =>
+          actions.updateFile(fileId, { title: text }, { title: previousText })
+        }
+        isRequired
+        style={styles.title}
+      />
+      {(canRename || problem !== '') && (
+        <EditableText
+          label="Problem"
+          placeholder="Add a problem"
+          appearance={{ tone: 'textSecondary' }}
+          storedText={problem}
+          draftKey="problem"
+          canEdit={canRename}
+          onSave={(text, previousText) =>
+            actions.updateFile(
+              fileId,
+              { problem: text },
+              { problem: previousText },
+            )
+          }
+          style={styles.problem}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8, paddingBottom: 8 },
+  heading: { paddingHorizontal: 4 },
+  techniqueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  techniqueName: { flexShrink: 1 },
+  title: { paddingTop: 4, paddingBottom: 2 },
+  problem: { paddingTop: 2, paddingBottom: 8 },
+});

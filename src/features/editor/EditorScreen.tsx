@@ -1,0 +1,96 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Screen } from '../../components/ui';
+import { canOpenFile } from '../../domain/access';
+import type { TechniqueId } from '../../domain/types';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { useActions, useAppState } from '../../store/hooks';
+import { selectCanEditEntries, selectFile } from '../../store/selectors';
+import { getTechnique } from '../../techniques/registry';
+import {
+  createEditorViewStore,
+  EditorContext,
+  type Editor,
+} from '../../techniques/shared/editorContext';
+import { useCloseWhen } from '../../hooks/useCloseWhen';
+import { EditorHeader } from './EditorHeader';
+import { EditorTopBar } from './EditorTopBar';
+
+const HIGHLIGHT_DURATION_MS = 2_500;
+
+export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
+  const { fileId, entryId } = route.params;
+  const techniqueId = useAppState(state => {
+    const file = selectFile(state, fileId);
+    return file && canOpenFile(file) ? file.technique : null;
+  });
+  useCloseWhen(techniqueId === null);
+  return (
+    <Screen background="editorBackground">
+      {techniqueId && (
+        <OpenEditor
+          key={fileId}
+          fileId={fileId}
+          techniqueId={techniqueId}
+          initialEntryId={entryId}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface OpenEditorProps {
+  fileId: string;
+  techniqueId: TechniqueId;
+  initialEntryId?: string;
+}
+
+function OpenEditor({
+  fileId,
+  techniqueId,
+  initialEntryId,
+}: OpenEditorProps): ReactElement {
+  const actions = useActions();
+  const { softKeyboard } = useServices();
+  const canEdit = useAppState(state => selectCanEditEntries(state, fileId));
+  const [viewStore] = useState(() => createEditorViewStore(initialEntryId));
+  const technique = getTechnique(techniqueId);
+
+  useEffect(() => {
+    actions.setPreferences({ lastOpenedFileId: fileId });
+  }, [actions, fileId]);
+
+  useEffect(
+    () =>
+      softKeyboard.subscribe(isKeyboardVisible =>
+        viewStore.setState({ isKeyboardVisible }),
+      ),
+    [softKeyboard, viewStore],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => viewStore.setState({ highlightedEntryId: null }),
+      HIGHLIGHT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [viewStore]);
+
+  const editor = useMemo(
+    (): Editor => ({
+      fileId,
+      technique,
+      canEdit,
+      viewStore,
+      header: <EditorHeader />,
+    }),
+    [canEdit, fileId, technique, viewStore],
+  );
+
+  return (
+    <EditorContext value={editor}>
+      <EditorTopBar />
+      <technique.Body />
+    </EditorContext>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getMemberIdentity } from '../../components/members';
+import {
+  AppText,
+  AvatarGroup,
+  IconButton,
+  TopBar,
+  Touchable,
+} from '../../components/ui';
+import { DotsThreeIcon } from '../../components/ui/icons';
+import { useAppState } from '../../store/hooks';
+import {
+  selectFile,
+  selectFileSyncStatus,
+  selectMembers,
+  selectOnlineUserIds,
+} from '../../store/selectors';
+import {
+  useEditor,
+  useEditorView,
+  useIsComposing,
+} from '../../techniques/shared/editorContext';
+import { EntryLimitCount } from './EntryLimitCount';
+import { sizes } from '../../theme';
+import { SyncStatusLabel } from '../sync/SyncStatusLabel';
+import { useEditorMenu } from './useEditorMenu';
+
+export function EditorTopBar(): ReactElement {
+  const { fileId } = useEditor();
+  const openEditorMenu = useEditorMenu();
+  const isComposing = useIsComposing();
+  const isTitleShown =
+    useEditorView(state => state.isTitleScrolledAway) || isComposing;
+  const { title, syncState } = useAppState(state => ({
+    title: selectFile(state, fileId)?.title,
+    syncState: selectFileSyncStatus(state, fileId).state,
+  }));
+  return (
+    <TopBar
+      trailing={
+        <>
+          <EntryLimitCount />
+          <MemberAvatars />
+          <IconButton
+            icon={DotsThreeIcon}
+            label="File menu"
+            tone="textPrimary"
+            onPress={openEditorMenu}
+          />
+        </>
+      }
+    >
+      <View>
+        {isTitleShown && (
+          <AppText variant="bar" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {title}
+          </AppText>
+        )}
+        <SyncStatusLabel state={syncState} />
+      </View>
+    </TopBar>
+  );
+}
+
+function MemberAvatars(): ReactElement | null {
+  const { fileId } = useEditor();
+  const navigation = useNavigation();
+  const members = useAppState(state => selectMembers(state, fileId));
+  const onlineUserIds = useAppState(state =>
+    selectOnlineUserIds(state, fileId),
+  );
+  if (members.length < 2) {
+    return null;
+  }
+  const avatars = members.map(({ userId }) => ({
+    ...getMemberIdentity(members, userId),
+    isOnline: onlineUserIds.includes(userId),
+  }));
+  const names = avatars.map(({ name, isOnline }) =>
+    isOnline ? `${name} (here now)` : name,
+  );
+  return (
+    <Touchable
+      aria-label={`Members: ${names.join(', ')}`}
+      onPress={() =>
+        navigation.navigate('Share', { fileId, section: 'guests' })
+      }
+      style={styles.avatars}
+    >
+      <AvatarGroup avatars={avatars} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatars: {
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingStart: 4,
+  },
+});

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useOverlay } from '../../components/overlay';
+import {
+  ExportIcon,
+  FilePdfIcon,
+  QuestionIcon,
+  StackIcon,
+  UserPlusIcon,
+  UsersIcon,
+} from '../../components/ui/icons';
+import { isOwner } from '../../domain/access';
+import { useShareText } from '../../hooks/useShareText';
+import { useAppStore } from '../../store/hooks';
+import { selectEntries, selectFile } from '../../store/selectors';
+import { useEditor } from '../../techniques/shared/editorContext';
+import { formatDocument } from '../../techniques/shared/markdown';
+
+export function useEditorMenu(): () => void {
+  const { fileId, technique } = useEditor();
+  const { store } = useAppStore();
+  const { openMenu } = useOverlay();
+  const navigation = useNavigation();
+  const shareText = useShareText();
+
+  // The store is read on use: opening the menu saves a field that was being edited.
+  function sendAsText(): void {
+    const file = selectFile(store.getState(), fileId);
+    const entries = selectEntries(store.getState(), fileId);
+    if (file) {
+      const blocks = technique.formatMarkdown({ file, entries });
+      shareText(file.title, formatDocument(file, blocks));
+    }
+  }
+
+  return () => {
+    const file = selectFile(store.getState(), fileId);
+    const hasEntries = selectEntries(store.getState(), fileId).length > 0;
+    openMenu({
+      label: 'File menu',
+      groups: [
+        [
+          file &&
+            isOwner(file) && {
+              label: 'Share',
+              icon: UserPlusIcon,
+              onPress: () => navigation.navigate('Share', { fileId }),
+            },
+          {
+            label: 'Guests',
+            icon: UsersIcon,
+            onPress: () =>
+              navigation.navigate('Share', { fileId, section: 'guests' }),
+          },
+        ],
+        [
+          technique.canExportPdf && {
+            label: 'Export PDF',
+            icon: FilePdfIcon,
+            disabledReason: hasEntries ? undefined : 'Add an idea first',
+            onPress: () => navigation.navigate('PdfPreview', { fileId }),
+          },
+          { label: 'Send as text', icon: ExportIcon, onPress: sendAsText },
+        ],
+        [
+          {
+            label: 'Combine',
+            icon: StackIcon,
+            onPress: () =>
+              navigation.navigate('Combine', { fileIds: [fileId] }),
+          },
+          {
+            label: 'Help',
+            icon: QuestionIcon,
+            onPress: () =>
+              navigation.navigate('HelpTopic', { techniqueId: technique.id }),
+          },
+        ],
+      ],
+    });
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  DraggableList,
+  type DraggableListHandle,
+  type DraggableListProps,
+} from '../../components/ui';
+import type { Entry } from '../../domain/types';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { useAppStore } from '../../store/hooks';
+import { selectEntry } from '../../store/selectors';
+import { useEditor, useEditorView, useIsComposing } from './editorContext';
+
+interface EditorListProps extends Omit<
+  DraggableListProps,
+  'header' | 'onScrollOffsetChange'
+> {
+  /** Between the file's title and the rows. */
+  toolbar?: ReactNode;
+  /** The row that shows `entry`. By default its parent's id, or else its own. */
+  getRowKey?: (entry: Entry) => string;
+}
+
+const TITLE_BOTTOM_OFFSET = 56;
+
+/** An editor's scrolling content: the file's header, a toolbar and the technique's rows. */
+export function EditorList({
+  ref,
+  toolbar,
+  getRowKey = entry => entry.parentId ?? entry.id,
+  onMove,
+  ...listProps
+}: EditorListProps): ReactElement {
+  const { fileId, canEdit, header, viewStore } = useEditor();
+  const { store } = useAppStore();
+  const isComposing = useIsComposing();
+  const scrollTarget = useEditorView(state => state.scrollTarget);
+  const listRef = useRef<DraggableListHandle>(null);
+  useImperativeHandle<DraggableListHandle | null, DraggableListHandle | null>(
+    ref,
+    () => listRef.current,
+    [],
+  );
+
+  const scrollToEntry = useLatestCallback((entryId: string) => {
+    const entry = selectEntry(store.getState(), fileId, entryId);
+    if (entry) {
+      listRef.current?.scrollToRow(getRowKey(entry));
+    }
+  });
+  useEffect(() => {
+    if (scrollTarget) {
+      scrollToEntry(scrollTarget.entryId);
+    }
+  }, [scrollTarget, scrollToEntry]);
+
+  return (
+    <DraggableList
+      {...listProps}
+      ref={listRef}
+      onMove={canEdit ? onMove : undefined}
+      header={
+        <>
+          {header}
+          {!isComposing && toolbar}
+        </>
+      }
+      onScrollOffsetChange={offset =>
+        viewStore.setState({
+          isTitleScrolledAway: offset > TITLE_BOTTOM_OFFSET,
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+import { getMemberIdentity } from '../../components/members';
+import { AppText } from '../../components/ui';
+import type { Entry } from '../../domain/types';
+import { useAppState } from '../../store/hooks';
+import { selectMembers, selectUserId } from '../../store/selectors';
+
+interface EntryCaptionProps {
+  entry: Entry;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Who else wrote the entry, where it was merged from, and whether it is held back. Often nothing. */
+export function EntryCaption({
+  entry,
+  style,
+}: EntryCaptionProps): ReactElement | null {
+  const { authorName, isParked } = useAppState(state => {
+    const members = selectMembers(state, entry.fileId);
+    const { authorId } = entry;
+    return {
+      authorName:
+        authorId !== null && authorId !== selectUserId(state)
+          ? getMemberIdentity(members, authorId).name
+          : null,
+      isParked: entry.id in state.parkedCauses,
+    };
+  });
+  const parts = [
+    isParked && 'Not synced',
+    entry.sourceFileTitle && `From ${entry.sourceFileTitle}`,
+    authorName,
+  ].filter(Boolean);
+  if (parts.length === 0) {
+    return null;
+  }
+  return (
+    <AppText
+      variant="caption"
+      tone={isParked ? 'warning' : 'textTertiary'}
+      numberOfLines={1}
+      style={style}
+    >
+      {parts.join(' · ')}
+    </AppText>
+  );
+}
