@@ -4,7 +4,7 @@ import type { NativeModulesStatic } from 'react-native';
  * Loads a fresh copy of an adapter, with its library's real JavaScript, over
  * fake native modules. `fileName` is relative to src/services/native.
  */
-export function loadAdapter<Exports>(
+export function loadAdapter<Exports extends object>(
   fileName: string,
   fakeModules: NativeModulesStatic,
 ): Exports {
