@@ -30,6 +30,7 @@ export function buildFileCopy(
   const file: IdeaFile = {
     id: createId(),
     ownerId,
+    ownerName: '',
     technique: source.technique,
     title: source.title,
     problem: source.problem ?? '',

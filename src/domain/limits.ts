@@ -5,6 +5,7 @@ export const LIMITS = {
   guestCount: 3,
   projectCount: 100,
   voteCount: 3,
+  roundSeconds: 24 * 60 * 60,
   titleLength: 80,
   problemLength: 1_000,
   entryLength: 2_000,

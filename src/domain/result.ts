@@ -51,3 +51,7 @@ export function createRefusal(
 ): Refusal {
   return { ok: false, reason, message };
 }
+
+export function discardValue(result: Result<unknown>): Result {
+  return result.ok ? SUCCESS : result;
+}

@@ -47,6 +47,8 @@ export interface IdeaFile extends FileFields {
   id: string;
   /** Null for a file that exists only on this phone. */
   ownerId: string | null;
+  /** Empty until the server has the file. */
+  ownerName: string;
   technique: TechniqueId;
   role: Role;
   collaborative: boolean;
@@ -130,6 +132,8 @@ export interface Round {
   ideaGoal: number | null;
   /** True once the round is over and its entries and results are on the phone. */
   hasEnded: boolean;
+  /** The user closed the ended round's summary on this phone. */
+  isDismissed: boolean;
   /** Entries written during a shared round, by user id. */
   entryCounts: Readonly<Record<string, number>>;
   voterIds: readonly string[];
@@ -146,7 +150,8 @@ export type RecoveryCause =
   | 'consecutiveSegment'
   | 'refused'
   | 'collaborationOff'
-  | 'fileGone';
+  | 'fileGone'
+  | 'signedOut';
 
 export interface RecoveredText {
   id: string;

@@ -14,6 +14,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE files (
       id TEXT PRIMARY KEY NOT NULL,
       ownerId TEXT,
+      ownerName TEXT NOT NULL,
       technique TEXT NOT NULL,
       title TEXT NOT NULL,
       problem TEXT NOT NULL,
@@ -56,6 +57,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       durationSeconds INTEGER NOT NULL,
       ideaGoal INTEGER,
       hasEnded INTEGER NOT NULL,
+      isDismissed INTEGER NOT NULL,
       entryCounts TEXT NOT NULL,
       voterIds TEXT NOT NULL,
       ballot TEXT NOT NULL,

@@ -1,7 +1,9 @@
 import { isOwner } from '../domain/access';
 import { findDependents, listVisibleEntries } from '../domain/entries';
+import { omitKey } from '../domain/records';
 import type { Entry, IdeaFile, Round } from '../domain/types';
 import type { Repository } from './repository';
+import type { Draft } from './rows';
 
 export function getUserId(repository: Repository): string | null {
   return repository.getSetting('session')?.user.id ?? null;
@@ -53,10 +55,15 @@ export function purgeEntry(repository: Repository, entry: Entry): void {
     repository.entries.delete(id);
     repository.outbox.delete(id);
   }
-  repository.drafts
+  listEntryDrafts(repository, entry).forEach(({ id }) =>
+    repository.drafts.delete(id),
+  );
+}
+
+export function listEntryDrafts(repository: Repository, entry: Entry): Draft[] {
+  return repository.drafts
     .listByFile(entry.fileId)
-    .filter(draft => draft.slotKey.includes(entry.id))
-    .forEach(draft => repository.drafts.delete(draft.id));
+    .filter(draft => draft.slotKey.includes(entry.id));
 }
 
 /** Removes a file and everything that belongs to it, except its Recovered text. */
@@ -66,11 +73,8 @@ export function purgeFile(repository: Repository, fileId: string): void {
   repository.rounds.deleteByFile(fileId);
   repository.outbox.deleteByFile(fileId);
   repository.drafts.deleteByFile(fileId);
-  const sorts = Object.entries(repository.getSetting('sortByFileId'));
-  repository.setSetting(
-    'sortByFileId',
-    Object.fromEntries(sorts.filter(([id]) => id !== fileId)),
-  );
+  const sortByFileId = repository.getSetting('sortByFileId');
+  repository.setSetting('sortByFileId', omitKey(sortByFileId, fileId));
   if (repository.getSetting('lastOpenedFileId') === fileId) {
     repository.setSetting('lastOpenedFileId', null);
   }

@@ -25,6 +25,7 @@ export const FILES: TableSchema<IdeaFile> = {
   columns: {
     id: 'scalar',
     ownerId: 'scalar',
+    ownerName: 'scalar',
     technique: 'scalar',
     title: 'scalar',
     problem: 'scalar',
@@ -75,6 +76,7 @@ export const ROUNDS: TableSchema<Round> = {
     durationSeconds: 'scalar',
     ideaGoal: 'scalar',
     hasEnded: 'boolean',
+    isDismissed: 'boolean',
     entryCounts: 'json',
     voterIds: 'json',
     ballot: 'json',

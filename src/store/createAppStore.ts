@@ -6,8 +6,10 @@ import type { Services } from '../services/services';
 import { migrateDatabase } from '../storage/migrations';
 import { Repository, type ChangeSummary } from '../storage/repository';
 import { createRuntimeStore } from '../sync/runtimeState';
+import { SyncEngine } from '../sync/syncEngine';
 import { bindActions, type Actions } from './actions';
 import { projectState } from './projection';
+import { RoundTimers } from './roundTimers';
 import type { AppState } from './state';
 import { UndoWindow } from './undoWindow';
 
@@ -36,7 +38,7 @@ export async function createAppStore(
   services: StoreServices,
 ): Promise<AppStore> {
   const database = await services.openDatabase();
-  await migrateDatabase(database);
+  const { isNewDatabase } = await migrateDatabase(database);
   const repository = await Repository.load(database);
   const runtime = createRuntimeStore();
   const notices = createEmitter<Notice>();
@@ -50,6 +52,9 @@ export async function createAppStore(
   };
   const undoWindow = new UndoWindow(localContext);
   undoWindow.commitAll();
+  const engine = new SyncEngine({ ...localContext, runtime }, services);
+  await engine.resumeSession({ isNewDatabase });
+  const roundTimers = new RoundTimers({ ...localContext, runtime, engine });
 
   const store = createStore(() => projectState(repository, runtime.getState()));
   function updateState(changes?: ChangeSummary): void {
@@ -72,19 +77,23 @@ export async function createAppStore(
       if (!isForeground) {
         repository.flush();
       }
+      runtime.setState({ isForeground });
     }),
     services.connectivity.subscribe(isConnected =>
       runtime.setState({ isConnected }),
     ),
   ];
+  engine.syncNow();
 
   return {
     store,
-    actions: bindActions({ ...localContext, undoWindow }),
+    actions: bindActions({ ...localContext, undoWindow, engine, runtime }),
     subscribeToNotices: notices.subscribe,
     async dispose() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       undoWindow.dispose();
+      roundTimers.dispose();
+      engine.dispose();
       await repository.flush();
     },
   };

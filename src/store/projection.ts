@@ -42,7 +42,10 @@ export function projectState(
     projects: buildRecord(repository.projects.listAll(), row => [row.id, row]),
     roundsByFileId: buildRecord(repository.rounds.listAll(), round => [
       round.fileId,
-      round,
+      reuseIfEqual(previous?.roundsByFileId[round.fileId], {
+        ...round,
+        ballot: runtime.pendingBallotsByFileId[round.fileId] ?? round.ballot,
+      }),
     ]),
     drafts: buildRecord(repository.drafts.listAll(), row => [row.id, row.text]),
     recoveredTexts: repository.recoveredTexts

@@ -4,6 +4,7 @@ import {
   isWaitingForAnotherWriter,
 } from '../domain/access';
 import { LIMITS } from '../domain/limits';
+import { getPhoneEndTime } from '../domain/rounds';
 import type { SyncStatus } from '../domain/syncStatus';
 import type {
   Entry,
@@ -11,6 +12,7 @@ import type {
   IdeaFile,
   Member,
   Project,
+  Round,
 } from '../domain/types';
 import { getDraftId } from '../storage/rows';
 import type { AppState } from './state';
@@ -140,4 +142,30 @@ export function selectOnlineUserIds(
   fileId: string,
 ): readonly string[] {
   return state.onlineUserIdsByFileId[fileId] ?? EMPTY_LIST;
+}
+
+/** How many more files the account can take from this phone. */
+export function selectUploadCapacity(state: AppState): number {
+  const accountFiles = Object.values(state.files).filter(
+    file => isOwner(file) && file.ownerId !== null,
+  );
+  return Math.max(0, LIMITS.fileCount - accountFiles.length);
+}
+
+/** The file's running round, or the ended one until the user dismisses it. */
+export function selectRound(
+  state: AppState,
+  fileId: string,
+): Round | undefined {
+  const round = state.roundsByFileId[fileId];
+  return round?.isDismissed ? undefined : round;
+}
+
+/** When the file's round ends, by the phone's clock. */
+export function selectRoundEndTime(
+  state: AppState,
+  fileId: string,
+): number | undefined {
+  const round = selectRound(state, fileId);
+  return round && getPhoneEndTime(round, state.clockOffsetMs);
 }

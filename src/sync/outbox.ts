@@ -1,4 +1,5 @@
 import { getLinkedIds } from '../domain/entries';
+import type { ParkedCause } from '../domain/syncStatus';
 import type {
   Entry,
   EntryFields,
@@ -7,8 +8,14 @@ import type {
   Project,
   ProjectFields,
 } from '../domain/types';
-import type { Change, FieldValues, OutboxItem } from '../storage/rows';
+import type {
+  Change,
+  FieldValues,
+  OutboxItem,
+  SentChange,
+} from '../storage/rows';
 import type { LocalContext } from './context';
+import { computeUpdatedAt, reconcile } from './reconcile';
 
 type RowReference = Pick<OutboxItem, 'id' | 'rowType' | 'fileId'>;
 
@@ -40,7 +47,7 @@ export function getProjectReference(project: Project): RowReference {
 }
 
 /** Combines two consecutive changes, less the fields that end where they began. */
-export function mergeChanges(
+function mergeChanges(
   older: Change | null,
   newer: Change | null,
 ): Change | null {
@@ -67,10 +74,7 @@ export function getPendingFields(item: OutboxItem | undefined): FieldValues {
 }
 
 /** Stores `item`, or removes it if nothing is left to send. */
-export function saveOutboxItem(
-  { repository }: LocalContext,
-  item: OutboxItem,
-): void {
+function saveOutboxItem({ repository }: LocalContext, item: OutboxItem): void {
   if (item.sent || item.queued || item.isDeletion) {
     repository.outbox.put(item);
   } else {
@@ -123,6 +127,13 @@ export function enqueueDeletion(
   saveOutboxItem(context, { ...item, isDeletion: true, parkedCause: null });
 }
 
+export function cancelDeletion(context: LocalContext, id: string): void {
+  const item = context.repository.outbox.get(id);
+  if (item) {
+    saveOutboxItem(context, { ...item, isDeletion: false });
+  }
+}
+
 /** Queues the creation of a file and its entries, parents before their dependents. */
 export function enqueueFileCreation(
   context: LocalContext,
@@ -146,4 +157,76 @@ export function unparkItems(
   for (const { id } of repository.outbox.listByFile(fileId)) {
     repository.outbox.update(id, { parkedCause: null });
   }
+}
+
+/** Returns the change to send for `item`: the one already sent, or the queued one, now frozen. */
+export function markSent(
+  context: LocalContext,
+  item: OutboxItem,
+  serverUpdatedAt: number | null = null,
+): SentChange | null {
+  if (item.sent || !item.queued) {
+    return item.sent;
+  }
+  const requestUpdatedAt = computeUpdatedAt(
+    item.queued.editedAt,
+    context.repository.getSetting('clockOffsetMs'),
+    serverUpdatedAt,
+  );
+  const sent = { ...item.queued, requestUpdatedAt };
+  saveOutboxItem(context, { ...item, sent, queued: null });
+  return sent;
+}
+
+/** Ends the sent change of row `id`, which the server applied. */
+export function acknowledgeSent(context: LocalContext, id: string): void {
+  const item = context.repository.outbox.get(id);
+  if (item) {
+    saveOutboxItem(context, { ...item, sent: null });
+  }
+}
+
+/** Returns the sent change of row `id`, which the server refused, to the queue. */
+export function requeueSent(
+  context: LocalContext,
+  id: string,
+  parkedCause: ParkedCause | null,
+): void {
+  const item = context.repository.outbox.get(id);
+  if (item) {
+    const queued = mergeChanges(item.sent, item.queued);
+    saveOutboxItem(context, {
+      ...item,
+      sent: null,
+      queued,
+      parkedCause: item.isDeletion ? null : parkedCause,
+    });
+  }
+}
+
+/** Replaces the changes of `item` with what survives against `remote`. Returns the losing values. */
+export function rebaseItem(
+  context: LocalContext,
+  item: OutboxItem,
+  remote: FieldValues,
+  isPendingLater: boolean,
+): FieldValues {
+  const { change, losingValues } = reconcile({
+    ...item,
+    remote,
+    isPendingLater,
+  });
+  saveOutboxItem(context, { ...item, sent: null, queued: change });
+  return item.isDeletion ? {} : losingValues;
+}
+
+/** Oldest first. */
+export function listUnparkedItems(
+  { repository }: LocalContext,
+  fileId: string | null,
+): OutboxItem[] {
+  return repository.outbox
+    .listByFile(fileId)
+    .filter(item => item.parkedCause === null)
+    .sort((first, second) => first.sequence - second.sequence);
 }

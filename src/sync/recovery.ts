@@ -1,8 +1,11 @@
 import { createId } from '../domain/ids';
 import { isBlank } from '../domain/text';
 import type { Entry, RecoveredText, RecoveryCause } from '../domain/types';
+import { FILE_TEXT_FIELDS } from '../domain/validation';
 import { getUserId } from '../storage/queries';
+import type { Draft, FieldValues } from '../storage/rows';
 import type { LocalContext } from './context';
+import { getPendingFields } from './outbox';
 
 export interface LostText {
   text: string;
@@ -64,4 +67,30 @@ export function recoverTexts(
     });
   }
   return isStored;
+}
+
+/** The title, problem and body among a file's or a project's `fields`. */
+export function listFieldTexts(fields: FieldValues): LostText[] {
+  return FILE_TEXT_FIELDS.flatMap(source => {
+    const text = fields[source];
+    return typeof text === 'string' ? [{ source, text }] : [];
+  });
+}
+
+export function listDraftTexts(drafts: readonly Draft[]): LostText[] {
+  return drafts.map(({ text }) => ({ source: 'draft', text }));
+}
+
+/** The texts of `entries` that the server hasn't confirmed and the user hasn't deleted. */
+export function listPendingTexts(
+  { repository }: LocalContext,
+  entries: readonly Entry[],
+): LostText[] {
+  return entries
+    .filter(
+      ({ id, deletedAt }) =>
+        deletedAt === null &&
+        'text' in getPendingFields(repository.outbox.get(id)),
+    )
+    .map(entry => ({ source: 'entry', text: entry.text, entry }));
 }

@@ -1,3 +1,4 @@
+import * as account from './account';
 import type { ActionContext } from './context';
 import * as entries from './entries';
 import {
@@ -9,6 +10,9 @@ import {
 } from './files';
 import * as preferences from './preferences';
 import * as projects from './projects';
+import * as recoveredText from './recoveredText';
+import * as rounds from './rounds';
+import * as sharing from './sharing';
 
 const ACTION_FUNCTIONS = {
   createFile,
@@ -19,6 +23,10 @@ const ACTION_FUNCTIONS = {
   ...entries,
   ...projects,
   ...preferences,
+  ...account,
+  ...recoveredText,
+  ...sharing,
+  ...rounds,
 };
 
 type WithoutContext<Action> = Action extends (

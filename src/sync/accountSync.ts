@@ -1,0 +1,240 @@
+import type { ApiClient } from '../api/client';
+import type { ApiErrorCode, ApiFile } from '../api/types';
+import { createRefusal, type Result } from '../domain/result';
+import type { IdeaFile } from '../domain/types';
+import { getRound, listAccountFiles } from '../storage/queries';
+import type { ApiCall, Reply, RuntimeContext, SyncContext } from './context';
+import { FileSync } from './fileSync';
+import { SyncInterruption } from './interruption';
+import { unparkItems } from './outbox';
+import {
+  hasOverwritingChange,
+  pullProjects,
+  pushProjects,
+} from './projectSync';
+import { catchInterruption, toResult } from './refusals';
+import { SyncQueue } from './syncQueue';
+
+const ACCOUNT_QUEUE_ID = 'account';
+
+/** Syncs the account's data with one token. After `stop`, responses change nothing. */
+export class AccountSync {
+  private readonly context: SyncContext;
+  private readonly queue: SyncQueue;
+  private readonly fileSyncs = new Map<string, FileSync>();
+  private readonly downloadIds = new Set<string>();
+  private readonly unsubscribe: () => void;
+  private isListingDue = false;
+  private isStopped = false;
+
+  constructor(
+    context: RuntimeContext,
+    readonly api: ApiClient,
+    private readonly onUnauthorized: (code: ApiErrorCode) => void,
+  ) {
+    const { repository, runtime } = context;
+    this.context = { ...context, sendRequest: call => this.sendRequest(call) };
+    this.queue = new SyncQueue(ACCOUNT_QUEUE_ID, runtime, () => this.runSync());
+    this.unsubscribe = repository.changes.subscribe(changes =>
+      changes.get(repository.outbox)?.forEach(fileId => {
+        const queue =
+          fileId === null ? this.queue : this.getFileSync(fileId).queue;
+        queue.schedule();
+      }),
+    );
+  }
+
+  getFileSync(fileId: string): FileSync {
+    const fileSync =
+      this.fileSyncs.get(fileId) ??
+      new FileSync(this.context, fileId, file => this.pushPrerequisites(file));
+    this.fileSyncs.set(fileId, fileSync);
+    return fileSync;
+  }
+
+  /** Pushes everything, parked rows included, and pulls what changed. Never rejects. */
+  async syncAll(): Promise<void> {
+    const { repository, runtime } = this.context;
+    if (!runtime.getState().isConnected) {
+      return;
+    }
+    const fileIds = listAccountFiles(repository).map(file => file.id);
+    repository.transact(() =>
+      [null, ...fileIds].forEach(id => unparkItems(this.context, id)),
+    );
+    this.isListingDue = true;
+    const listing = this.queue.scheduleNow();
+    fileIds.forEach(id => this.getFileSync(id).queue.scheduleNow());
+    await listing;
+    const fileSyncs = Array.from(this.fileSyncs.values());
+    await Promise.all(fileSyncs.map(({ queue }) => queue.schedule()));
+  }
+
+  /** Sends one request that belongs to no file's queue. */
+  runRequest<Value>(call: ApiCall<Value>): Promise<Result<Value>> {
+    return catchInterruption(this.sendRequest(call).then(toResult));
+  }
+
+  /** Flushes the file's outbox, sends `call`, and fetches the file's new state. */
+  async runFileRequest<Value>(
+    fileId: string,
+    call: ApiCall<Value>,
+    onSuccess?: (value: Value) => void,
+  ): Promise<Result<Value>> {
+    const { repository } = this.context;
+    const { queue, cursor } = this.getFileSync(fileId);
+    const result = await catchInterruption(
+      queue.enqueue(async (): Promise<Result<Value>> => {
+        await queue.run();
+        const file = repository.files.get(fileId);
+        if (!file || file.revision === null) {
+          return createRefusal(file ? 'notUploaded' : 'notFound');
+        }
+        // Also after a failure, since the server may have committed the request.
+        cursor.requestSnapshot();
+        const reply = await this.sendRequest(call);
+        if (reply.ok) {
+          repository.transact(() => onSuccess?.(reply.value));
+        }
+        return toResult(reply);
+      }),
+    );
+    const refetch = queue.schedule();
+    if (result.ok) {
+      await refetch;
+    }
+    return result;
+  }
+
+  /** Fetches the snapshot of `listed` if the phone's revision is behind it. */
+  pullListedFile(listed: ApiFile): Promise<void> {
+    const { cursor, queue } = this.getFileSync(listed.id);
+    cursor.listedFile = listed;
+    cursor.requestSnapshot(listed.revision);
+    return queue.scheduleNow();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.unsubscribe();
+    this.queue.stop();
+    this.fileSyncs.forEach(fileSync => fileSync.queue.stop());
+    this.context.runtime.setState({ downloadProgress: null });
+  }
+
+  private async sendRequest<Value>(
+    call: ApiCall<Value>,
+  ): Promise<Reply<Value>> {
+    const result = this.isStopped ? undefined : await call(this.api);
+    if (!result || this.isStopped) {
+      throw new SyncInterruption({ kind: 'sessionEnded' });
+    }
+    if (result.ok) {
+      return result;
+    }
+    const { failure } = result;
+    if (failure.kind === 'api' && failure.status === 401) {
+      this.onUnauthorized(failure.code);
+    } else if (
+      failure.kind === 'api' &&
+      failure.status !== 429 &&
+      failure.status < 500
+    ) {
+      return { ok: false, error: failure };
+    }
+    throw new SyncInterruption(failure);
+  }
+
+  private async runSync(): Promise<void> {
+    const { context, isListingDue } = this;
+    this.isListingDue = false;
+    try {
+      if (isListingDue || hasOverwritingChange(context)) {
+        await pullProjects(context);
+      }
+      await pushProjects(context);
+      if (isListingDue) {
+        await this.pullFileList();
+      }
+    } catch (error) {
+      this.isListingDue ||= isListingDue;
+      throw error;
+    }
+  }
+
+  private async pullFileList(): Promise<void> {
+    const { repository } = this.context;
+    // Read before the request, since a push can advance a revision while it is in flight.
+    const storedFiles = listAccountFiles(repository);
+    const reply = await this.sendRequest(api => api.listFiles());
+    if (!reply.ok) {
+      throw new SyncInterruption(reply.error);
+    }
+    const listedFiles = reply.value;
+    for (const { id, revision } of storedFiles) {
+      const listedRevision = listedFiles.find(file => file.id === id)?.revision;
+      const isMissingOrBehind = (listedRevision ?? 0) < (revision ?? 0);
+      if (isMissingOrBehind || this.hasOverdueRound(id)) {
+        this.getFileSync(id).refetch();
+      }
+    }
+    for (const listed of listedFiles) {
+      const pull = this.pullListedFile(listed);
+      if (!repository.files.get(listed.id)) {
+        this.trackDownload(listed.id, pull);
+      }
+    }
+  }
+
+  /** A round that runs out changes what is visible, but not the revision. */
+  private hasOverdueRound(fileId: string): boolean {
+    const { repository, clock } = this.context;
+    const round = getRound(repository, fileId);
+    const serverTime = clock.getTime() + repository.getSetting('clockOffsetMs');
+    return !!round?.isShared && !round.hasEnded && round.endsAt <= serverTime;
+  }
+
+  private async trackDownload(
+    fileId: string,
+    pull: Promise<void>,
+  ): Promise<void> {
+    if (this.downloadIds.has(fileId)) {
+      return;
+    }
+    this.downloadIds.add(fileId);
+    this.updateDownloadProgress(1);
+    await pull;
+    this.downloadIds.delete(fileId);
+    this.updateDownloadProgress(0);
+  }
+
+  private updateDownloadProgress(addedCount: number): void {
+    const { runtime } = this.context;
+    const totalCount =
+      (runtime.getState().downloadProgress?.totalCount ?? 0) + addedCount;
+    const completedCount = totalCount - this.downloadIds.size;
+    if (!this.isStopped) {
+      runtime.setState({
+        downloadProgress:
+          completedCount < totalCount ? { completedCount, totalCount } : null,
+      });
+    }
+  }
+
+  /** The server needs a file's project first, and a new file needs the room that deletions make. */
+  private async pushPrerequisites(file: IdeaFile): Promise<void> {
+    const { outbox, projects } = this.context.repository;
+    const project = projects.get(file.projectId ?? '');
+    if (project && !project.isOnServer) {
+      await this.queue.enqueue(() => this.queue.run());
+    }
+    if (file.revision === null && !outbox.get(file.id)?.isDeletion) {
+      const deletions = outbox
+        .listAll()
+        .filter(item => item.rowType === 'file' && item.isDeletion);
+      await Promise.all(
+        deletions.map(({ id }) => this.getFileSync(id).queue.schedule()),
+      );
+    }
+  }
+}

@@ -1,0 +1,118 @@
+import type { LiveConnection } from '../api/liveConnection';
+import type { LiveEvent } from '../api/types';
+import { omitKey } from '../domain/records';
+import type { AccountSync } from './accountSync';
+import { computeBackoffMs } from './backoff';
+import type { RuntimeStore } from './runtimeState';
+
+const PING_INTERVAL_MS = 15_000;
+const GREETING_DELAY_MS = 1_000;
+const REPLY_TIMEOUT_MS = 10_000;
+/** Longer than two ping intervals, so that one lost presence event doesn't show. */
+const PRESENCE_TIMEOUT_MS = 40_000;
+
+type Timer = ReturnType<typeof setTimeout>;
+
+/** Keeps one file's socket open until `close`. */
+export class LiveSubscription {
+  private connection: LiveConnection | undefined;
+  private failureCount = 0;
+  /** The next ping, the reply timeout, or the reconnection: only one is ever due. */
+  private timer: Timer | undefined;
+  private isAwaitingReply = false;
+  private readonly presenceTimers = new Map<string, Timer>();
+
+  constructor(
+    private readonly fileId: string,
+    private readonly accountSync: AccountSync,
+    private readonly runtime: RuntimeStore,
+  ) {
+    this.connect();
+  }
+
+  close(): void {
+    clearTimeout(this.timer);
+    this.connection?.close();
+    this.connection = undefined;
+    this.presenceTimers.forEach(timer => clearTimeout(timer));
+    this.presenceTimers.clear();
+    this.publishPresence();
+  }
+
+  private connect(): void {
+    this.awaitReply();
+    this.connection = this.accountSync.api.openLiveConnection(this.fileId, {
+      onEvent: event => this.handleEvent(event),
+      onClose: () => this.reconnect(),
+    });
+  }
+
+  private reconnect(): void {
+    this.close();
+    this.failureCount += 1;
+    this.setTimer(() => this.connect(), computeBackoffMs(this.failureCount));
+    // A closed socket gives no reason. If access has ended, the snapshot says why.
+    this.accountSync.getFileSync(this.fileId).refetch();
+  }
+
+  private handleEvent(event: LiveEvent): void {
+    if (event.type === 'presence') {
+      this.setPresence(event.userId, event.isOnline);
+      return;
+    }
+    if (event.type === 'ready' || event.type === 'pong') {
+      this.schedulePing(PING_INTERVAL_MS);
+    }
+    // Not on `ready`: a server that accepts and then drops sockets still gets backoff.
+    if (event.type === 'pong') {
+      this.failureCount = 0;
+    }
+    this.accountSync.getFileSync(this.fileId).handleEvent(event);
+  }
+
+  private schedulePing(delayMs: number): void {
+    this.isAwaitingReply = false;
+    this.setTimer(() => {
+      this.awaitReply();
+      this.connection?.sendPing();
+    }, delayMs);
+  }
+
+  private awaitReply(): void {
+    this.isAwaitingReply = true;
+    this.setTimer(() => this.reconnect(), REPLY_TIMEOUT_MS);
+  }
+
+  private setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(callback, delayMs);
+  }
+
+  private setPresence(userId: string, isOnline: boolean): void {
+    const timer = this.presenceTimers.get(userId);
+    clearTimeout(timer);
+    if (isOnline) {
+      this.presenceTimers.set(
+        userId,
+        setTimeout(() => this.setPresence(userId, false), PRESENCE_TIMEOUT_MS),
+      );
+      // A newcomer learns who is here only from their pings.
+      if (timer === undefined && !this.isAwaitingReply) {
+        this.schedulePing(GREETING_DELAY_MS);
+      }
+    } else {
+      this.presenceTimers.delete(userId);
+    }
+    this.publishPresence();
+  }
+
+  private publishPresence(): void {
+    const userIds = Array.from(this.presenceTimers.keys());
+    this.runtime.setState(({ onlineUserIdsByFileId: current }) => ({
+      onlineUserIdsByFileId:
+        userIds.length > 0
+          ? { ...current, [this.fileId]: userIds }
+          : omitKey(current, this.fileId),
+    }));
+  }
+}

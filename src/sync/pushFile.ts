@@ -1,0 +1,118 @@
+import type { ApiError } from '../api/result';
+import type { ApiFile, FileWrite } from '../api/types';
+import type { IdeaFile } from '../domain/types';
+import { FILE_TEXT_FIELDS } from '../domain/validation';
+import type { OutboxItem, SentChange } from '../storage/rows';
+import type { SyncContext } from './context';
+import type { FileCursor } from './fileCursor';
+import { applyAccessLoss, isAccessLoss, removeFile } from './fileLoss';
+import { persistOutbox } from './interruption';
+import {
+  acknowledgeSent,
+  cancelDeletion,
+  markSent,
+  requeueSent,
+} from './outbox';
+import { getParkedCause } from './refusals';
+import { applyRemoteFile } from './remoteFiles';
+
+function buildFileWrite(file: IdeaFile, sent: SentChange): FileWrite {
+  const write: FileWrite = { ...sent.fields };
+  if (FILE_TEXT_FIELDS.some(name => name in sent.fields)) {
+    write.baseContentRevision = file.contentRevision;
+  }
+  // Without `technique`, an update can't recreate a file that the server has lost.
+  if (file.revision === null) {
+    write.technique = file.technique;
+    write.createdAt = new Date(file.createdAt).toISOString();
+  }
+  return write;
+}
+
+function applyFileResponse(
+  context: SyncContext,
+  cursor: FileCursor,
+  file: IdeaFile,
+  remote: ApiFile,
+): void {
+  acknowledgeSent(context, file.id);
+  if (remote.revision < (file.revision ?? 0)) {
+    cursor.requestSnapshot();
+    return;
+  }
+  // New content accounts for the one step, so no entry or member changed with it.
+  const isNextRevision =
+    remote.revision === (file.revision ?? 0) + 1 &&
+    remote.contentRevision > file.contentRevision;
+  const revision = isNextRevision ? remote.revision : (file.revision ?? 0);
+  applyRemoteFile(context, remote, revision);
+  cursor.requestSnapshot(remote.revision);
+}
+
+function applyFileError(
+  context: SyncContext,
+  cursor: FileCursor,
+  file: IdeaFile,
+  { code }: ApiError,
+): void {
+  if (isAccessLoss(code)) {
+    applyAccessLoss(context, file.id, code);
+  } else if (
+    code === 'file_conflict' &&
+    cursor.conflictBase !== file.contentRevision
+  ) {
+    // The snapshot has another `contentRevision`, which ends the sent change.
+    cursor.conflictBase = file.contentRevision;
+    cursor.requestSnapshot();
+  } else {
+    requeueSent(context, file.id, getParkedCause(code));
+    if (file.revision !== null) {
+      cursor.requestSnapshot();
+    }
+  }
+}
+
+export async function pushFileChange(
+  context: SyncContext,
+  cursor: FileCursor,
+  file: IdeaFile,
+  item: OutboxItem,
+): Promise<void> {
+  const { repository } = context;
+  const sent = markSent(context, item);
+  if (!sent) {
+    return;
+  }
+  await persistOutbox(repository);
+  const reply = await context.sendRequest(api =>
+    api.putFile(file.id, buildFileWrite(file, sent)),
+  );
+  repository.transact(() =>
+    reply.ok
+      ? applyFileResponse(context, cursor, file, reply.value)
+      : applyFileError(context, cursor, file, reply.error),
+  );
+}
+
+export async function pushFileDeletion(
+  context: SyncContext,
+  file: IdeaFile,
+): Promise<void> {
+  const { repository } = context;
+  await persistOutbox(repository);
+  const reply = await context.sendRequest(api => api.deleteFile(file.id));
+  repository.transact(() => {
+    if (reply.ok || isAccessLoss(reply.error.code)) {
+      removeFile(context, file.id);
+      return;
+    }
+    cancelDeletion(context, file.id);
+    repository.files.update(file.id, { deletedAt: null });
+    context.emitNotice({
+      type: 'changeUndone',
+      cause: 'refused',
+      fileId: file.id,
+      fileTitle: file.title,
+    });
+  });
+}
