@@ -12,6 +12,8 @@ interface ComposerProps extends InputProps {
   error?: string | null;
   /** Shown inside the frame, above the input: where the text will go. */
   header?: ReactNode;
+  /** A button beside the send button, while the input is empty. */
+  inputAction?: ReactNode;
 }
 
 /** Enter submits and keeps the keyboard. It is multiline so that a pasted list keeps its lines. */
@@ -19,6 +21,7 @@ export function Composer({
   onSubmit,
   error,
   header,
+  inputAction,
   ...inputProps
 }: ComposerProps): ReactElement {
   const styles = useStyles();
@@ -38,6 +41,7 @@ export function Composer({
             onSubmitEditing={() => onSubmit()}
             style={styles.input}
           />
+          {isEmpty && inputAction}
           <Touchable
             aria-label="Add"
             disabled={isEmpty}
@@ -67,17 +71,16 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.outline,
     borderRadius: radii.composer,
   },
-  inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', padding: 3 },
   input: {
     flex: 1,
     maxHeight: 132,
-    paddingVertical: 14,
-    paddingStart: sizes.pageMargin,
+    paddingVertical: 11.5,
+    paddingStart: 13,
   },
   submitButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    margin: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

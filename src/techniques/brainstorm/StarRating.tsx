@@ -4,6 +4,7 @@ import { formatCount } from '../../components/formatting';
 import { Glyph, Touchable } from '../../components/ui';
 import { StarIcon } from '../../components/ui/icons';
 import { radii, sizes } from '../../theme';
+import { SCORES } from './scores';
 
 interface StarRatingProps {
   label: string;
@@ -11,8 +12,6 @@ interface StarRatingProps {
   /** Without it, the rating is read-only. Tapping the current score passes 0. */
   onChange?: (score: number) => void;
 }
-
-const SCORES = [1, 2, 3, 4, 5];
 
 export function StarRating({
   label,

@@ -10,7 +10,7 @@ import { useComposerFocusProps, useEditor } from './editorContext';
 import { KeptDraft } from './KeptDraft';
 import { useDraft } from './useDraft';
 
-interface EntryComposerProps {
+export interface EntryComposerProps {
   ref?: Ref<TextInput>;
   /** The placeholder and accessible name: "Add an idea". */
   label: string;
@@ -21,6 +21,8 @@ interface EntryComposerProps {
   header?: ReactNode;
   /** Above the frame. */
   accessory?: ReactNode;
+  /** Beside the send button, while the input is empty. */
+  inputAction?: ReactNode;
   autoFocus?: boolean;
 }
 

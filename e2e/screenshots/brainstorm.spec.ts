@@ -1,0 +1,97 @@
+import {
+  createNumberedBrainstorm,
+  SAMPLE_FILES,
+} from '../../dev/seeds/sampleFiles';
+import {
+  addIdeas,
+  chooseFromFileMenu,
+  getIdea,
+  openFile,
+} from '../editorSteps';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { longPress } from '../support/gestures';
+
+const sample = SAMPLE_FILES.brainstorm;
+
+test('Brainstorming, empty', async ({ phone, page }) => {
+  await phone.seed({
+    files: [{ technique: 'brainstorm', title: 'Café names' }],
+  });
+  await openFile(page, 'Café names');
+  await expect(page.getByText('No ideas yet')).toBeVisible();
+  await captureScreen(phone, 'brainstorm-empty');
+});
+
+test('Brainstorming with ideas, and its menus', async ({ phone, page }) => {
+  await phone.seed({ files: [sample] });
+  await openFile(page, sample.title);
+  await captureScreen(phone, 'brainstorm-ideas');
+  await captureScreen(phone, 'brainstorm-tablet', { size: 'tablet' });
+
+  await longPress(
+    getIdea(page, 'Under the Arches').getByText('Under the Arches'),
+  );
+  await captureScreen(phone, 'brainstorm-idea-menu');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'File menu' }).click();
+  await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
+  await captureScreen(phone, 'editor-menu');
+});
+
+test('Brainstorming while typing', async ({ phone, page }) => {
+  await phone.seed({ files: [sample] });
+  await phone.enableKeyboard();
+  await openFile(page, sample.title);
+  await addIdeas(page, ['Half Past Three', 'Warm Window', 'The Long Table']);
+  await page.keyboard.type('Number Nine');
+  await expect(getIdea(page, 'The Long Table')).toBeInViewport();
+  await captureScreen(phone, 'brainstorm-typing');
+});
+
+test('Brainstorming at the entry limit', async ({ phone, page }) => {
+  await phone.seed({ files: [createNumberedBrainstorm(100)] });
+  await openFile(page, 'Numbered ideas');
+  await page.getByRole('textbox', { name: 'Add an idea' }).fill('One more');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('A file holds 100 entries')).toBeVisible();
+  await captureScreen(phone, 'brainstorm-limit');
+});
+
+test('Brainstorming with long, large and right-to-left text', async ({
+  phone,
+  page,
+}) => {
+  const title =
+    'Names for the café that we hope to open under the old railway bridge next spring';
+  const entries = [
+    { text: 'سلام. حال شما خوبه؟', score: 3 },
+    ...sample.entries!,
+  ];
+  await phone.seed({ files: [{ ...sample, title, entries }] });
+  await openFile(page, title);
+  await captureScreen(phone, 'brainstorm-small', { size: 'small' });
+  await captureScreen(phone, 'brainstorm-large-text', { textScale: 2 });
+});
+
+test('PDF Preview', async ({ phone, page }) => {
+  await phone.seed({ files: [sample] });
+  await openFile(page, sample.title);
+  await chooseFromFileMenu(page, 'Export PDF');
+  await expect(
+    page.getByRole('heading', { name: 'PDF Preview' }),
+  ).toBeVisible();
+  await captureScreen(phone, 'pdf-preview');
+  await captureScreen(phone, 'pdf-preview-large-text', {
+    size: 'small',
+    textScale: 2,
+  });
+});
+
+test('the recovery screen', async ({ phone, page }) => {
+  await phone.setFailing('databaseOpen', true);
+  await phone.restart();
+  await expect(page.getByText('Your files didn’t open')).toBeVisible();
+  await captureScreen(phone, 'recovery');
+});
