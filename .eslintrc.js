@@ -95,6 +95,7 @@ module.exports = {
     'no-warning-comments': 'error',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -71,6 +71,9 @@ export default defineConfig(({ command }) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes: MODULE_TYPES },
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      checks: { bundlerTimings: false },
+    },
   },
 }));

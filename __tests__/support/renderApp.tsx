@@ -5,6 +5,10 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 import { applySeed } from '../../dev/seeds/applySeed';
 import type { Seed, SeededFile } from '../../dev/seeds/seedTypes';
 import type { DeviceState } from '../../dev/standIns/deviceState';
@@ -13,6 +17,9 @@ import {
   type StandInDevice,
 } from '../../dev/standIns/standInDevice';
 import { App } from '../../src/App';
+
+// draggable-flatlist passes dependency arrays, and Reanimated warns about each.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error, strict: false });
 
 interface RenderAppOptions extends Seed {
   /** The device's state at launch, after the seed is applied. */

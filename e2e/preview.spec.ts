@@ -1,0 +1,54 @@
+import { SAMPLE_FILES } from '../dev/seeds/sampleFiles';
+import { expect, test } from './support/fixtures';
+
+const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
+
+test('a reload straight after an edit keeps it', async ({ phone, page }) => {
+  await phone.seed({ files: [SAMPLE_FILES.brainstorm] });
+  await page.getByText('Café names').first().click();
+  await page.getByLabel('Add an idea').fill('Branch Line');
+  await page.keyboard.press('Enter');
+
+  await phone.restart();
+
+  await page.getByText('Café names').first().click();
+  await expect(page.getByText('7 ideas')).toBeVisible();
+});
+
+test('the simulated keyboard leaves the composer uncovered', async ({
+  phone,
+  page,
+}) => {
+  await phone.seed({ files: [SAMPLE_FILES.brainstorm] });
+  await phone.enableKeyboard();
+  await page.getByText('Café names').first().click();
+
+  await page.getByLabel('Add an idea').click();
+
+  await expect(page.locator('.keyboard')).toBeVisible();
+  await expect(page.getByLabel('Add an idea')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('the panel', () => {
+  test.use({ viewport: DESKTOP_VIEWPORT, isMobile: false, hasTouch: false });
+
+  test.beforeEach(async ({ page }) => {
+    await page.goto(process.env.PREVIEW_URL!);
+    await page.getByRole('button', { name: 'Three files' }).click();
+  });
+
+  test('adds sample files to the phone', async ({ page }) => {
+    const app = page.frameLocator('iframe');
+
+    await expect(app.getByText('Open on Sundays?')).toBeVisible();
+  });
+
+  test('erases the phone', async ({ page }) => {
+    const app = page.frameLocator('iframe');
+    await expect(app.getByText('Open on Sundays?')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Erase the phone' }).click();
+
+    await expect(app.getByText('0 of 10 files')).toBeVisible();
+  });
+});
