@@ -52,3 +52,26 @@ test.describe('the panel', () => {
     await expect(app.getByText('0 of 10 files')).toBeVisible();
   });
 });
+
+test('the proxy carries a live update to a second phone', async ({
+  phone,
+  page,
+  openPhone,
+  users,
+}) => {
+  const [file] = await phone.seed({
+    user: users.owner,
+    files: [{ ...SAMPLE_FILES.brainstorm, guestRole: 'editor' }],
+  });
+  const guest = await openPhone();
+  await guest.seed({ user: users.editor, joinCodes: [file!.joinCode] });
+  const socket = page.waitForEvent('websocket', ws =>
+    ws.url().includes('/live'),
+  );
+  await page.getByText('Café names').first().click();
+  await socket;
+
+  await guest.runAction('addEntry', file!.id, { text: 'Branch Line' });
+
+  await expect(page.getByText('7 ideas')).toBeVisible();
+});

@@ -29,7 +29,7 @@ export async function runHeadless<Value>(
   const appStore = await createAppStore(device.services);
   try {
     const value = await run(appStore.actions);
-    await appStore.actions.syncNow?.();
+    await appStore.actions.syncNow();
     return value;
   } finally {
     await appStore.dispose();

@@ -2,11 +2,14 @@ import { settingsStore } from './settings';
 
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
+// The react-native-web patch sets --max-text-scale from maxFontSizeMultiplier.
+const CLAMPED_SCALE = 'min(var(--text-scale), var(--max-text-scale, infinity))';
+
 function makeScalable(style: CSSStyleDeclaration): void {
   for (const property of SCALED_PROPERTIES) {
     const value = style.getPropertyValue(property);
     if (/^[\d.]+px$/.test(value)) {
-      style.setProperty(property, `calc(${value} * var(--text-scale))`);
+      style.setProperty(property, `calc(${value} * ${CLAMPED_SCALE})`);
     }
   }
 }
