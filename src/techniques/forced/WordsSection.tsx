@@ -1,0 +1,151 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOverlay } from '../../components/overlay';
+import { AppText, Chip, ChipGroup, SectionHeader } from '../../components/ui';
+import { DiceFiveIcon, PlusIcon, ShuffleIcon } from '../../components/ui/icons';
+import type { Entry } from '../../domain/types';
+import { useAppStore } from '../../store/hooks';
+import { selectEntries, selectFiles } from '../../store/selectors';
+import type { AppState } from '../../store/state';
+import { drawWords } from '../randomWords/generation';
+import { WordChips } from '../randomWords/WordChips';
+import {
+  WordChoiceSheet,
+  type WordGroup,
+} from '../randomWords/WordChoiceSheet';
+import { filterNewWords } from '../randomWords/wordEntries';
+import { useEditor, useEntries } from '../shared/editorContext';
+import {
+  listSectionEntries,
+  MAX_WORD_COUNT,
+  WORD_LIMIT_MESSAGE,
+} from './forcedModel';
+import { useAddWords } from './useAddWords';
+
+interface WordsSectionProps {
+  onTypeWord: () => void;
+}
+
+export function WordsSection({ onTypeWord }: WordsSectionProps): ReactElement {
+  const { canEdit } = useEditor();
+  const words = useEntries(entries => listSectionEntries(entries, 'word'));
+  const isFull = words.length >= MAX_WORD_COUNT;
+  return (
+    <>
+      <SectionHeader
+        title="Words"
+        detail={`${words.length} of ${MAX_WORD_COUNT}`}
+        isFlush
+      />
+      <View style={styles.content}>
+        {words.length > 0 ? (
+          <WordChips label="Words" words={words} />
+        ) : (
+          <AppText tone="textTertiary" style={styles.hint}>
+            {canEdit
+              ? 'Start with words that have nothing to do with each other.'
+              : 'No words yet'}
+          </AppText>
+        )}
+        {canEdit && !isFull && (
+          <WordSources words={words} onTypeWord={onTypeWord} />
+        )}
+        {canEdit && isFull && (
+          <AppText variant="caption" tone="textTertiary" style={styles.hint}>
+            {WORD_LIMIT_MESSAGE}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+/** The kept words of each Random words file, without repeats or `excludedWords`. */
+function selectKeptWordGroups(
+  state: AppState,
+  excludedWords: readonly Entry[],
+): WordGroup[] {
+  const files = selectFiles(state).filter(
+    file => file.technique === 'randomWords',
+  );
+  const keptWords = filterNewWords(
+    files.flatMap(file => selectEntries(state, file.id)),
+    excludedWords,
+  );
+  return files
+    .map(({ id, title }) => ({
+      id,
+      title,
+      words: keptWords.filter(word => word.fileId === id),
+    }))
+    .filter(group => group.words.length > 0);
+}
+
+function WordSources({
+  words,
+  onTypeWord,
+}: WordsSectionProps & { words: readonly Entry[] }): ReactElement {
+  const { store } = useAppStore();
+  const { openSheet, showToast } = useOverlay();
+  const addWords = useAddWords();
+
+  function addWordsOrWarn(texts: readonly string[]): void {
+    const refused = addWords(texts);
+    if (refused) {
+      showToast({ message: refused.message });
+    }
+  }
+
+  function drawWord(): void {
+    addWordsOrWarn(
+      drawWords(
+        1,
+        words.map(word => word.text.toLowerCase()),
+      ),
+    );
+  }
+
+  function chooseKeptWords(): void {
+    const groups = selectKeptWordGroups(store.getState(), words);
+    if (groups.length === 0) {
+      showToast({
+        message:
+          'No kept words to add. Keep some in a Random words file first.',
+        action: { label: 'Draw one', onPress: drawWord },
+      });
+      return;
+    }
+    openSheet({
+      label: 'From Random words',
+      content: (
+        <WordChoiceSheet
+          title="From Random words"
+          groups={groups}
+          minCount={1}
+          maxCount={MAX_WORD_COUNT - words.length}
+          confirmLabel="Add words"
+          onConfirm={chosenWords =>
+            addWordsOrWarn(chosenWords.map(word => word.text))
+          }
+        />
+      ),
+    });
+  }
+
+  return (
+    <ChipGroup>
+      <Chip label="Type a word" icon={PlusIcon} onPress={onTypeWord} />
+      <Chip label="Draw a word" icon={ShuffleIcon} onPress={drawWord} />
+      <Chip
+        label="From Random words"
+        icon={DiceFiveIcon}
+        onPress={chooseKeptWords}
+      />
+    </ChipGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10 },
+  hint: { paddingHorizontal: 4 },
+});
