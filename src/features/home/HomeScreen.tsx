@@ -1,22 +1,56 @@
-import type { ReactElement } from 'react';
-import { ListRow, Screen, ScrollBody } from '../../components/ui';
+import { useState, type ReactElement } from 'react';
+import { Button, ButtonRow, Screen, ScreenFooter } from '../../components/ui';
+import { PlusIcon, UsersIcon } from '../../components/ui/icons';
+import { isBlank } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppState } from '../../store/hooks';
-import { selectFiles } from '../../store/selectors';
+import { useFileSlotCheck } from '../picker/useFileSlotCheck';
+import { SearchField } from '../search/SearchField';
+import { SearchResults } from '../search/SearchResults';
+import { HomeHeader } from './HomeHeader';
+import { HomeList } from './HomeList';
+import { useFocusedState } from './useFocusedState';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const files = useAppState(selectFiles);
+  const state = useFocusedState();
+  const checkFileSlot = useFileSlotCheck();
+  const [query, setQuery] = useState('');
+  const hasFiles = Object.keys(state.files).length > 0;
+
+  function startNewFile(): void {
+    if (checkFileSlot()) {
+      navigation.navigate('TechniquePicker');
+    }
+  }
+
   return (
     <Screen>
-      <ScrollBody>
-        {files.map(file => (
-          <ListRow
-            key={file.id}
-            title={file.title}
-            onPress={() => navigation.navigate('Editor', { fileId: file.id })}
-          />
-        ))}
-      </ScrollBody>
+      <HomeHeader syncState={state.session && state.syncStatus.state} />
+      {(hasFiles || query !== '') && (
+        <SearchField query={query} onChange={setQuery} />
+      )}
+      {isBlank(query) ? (
+        <>
+          <HomeList state={state} />
+          <ScreenFooter>
+            <ButtonRow>
+              <Button
+                label="Join"
+                variant="secondary"
+                icon={UsersIcon}
+                onPress={() => navigation.navigate('Join')}
+              />
+              <Button
+                label="New file"
+                icon={PlusIcon}
+                fillsRow
+                onPress={startNewFile}
+              />
+            </ButtonRow>
+          </ScreenFooter>
+        </>
+      ) : (
+        <SearchResults state={state} query={query} />
+      )}
     </Screen>
   );
 }

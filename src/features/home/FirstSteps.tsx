@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, EmptyState, SectionHeader } from '../../components/ui';
+import type { TechniqueId } from '../../domain/types';
+import { TECHNIQUES } from '../../techniques/registry';
+import { sizes } from '../../theme';
+import { TechniqueRow } from '../picker/TechniqueList';
+import { useNewFileSheet } from '../picker/useNewFileSheet';
+
+const EMPTY_TITLE = 'No files yet — start with a technique.';
+const FIRST_TECHNIQUE_IDS: readonly TechniqueId[] = [
+  'brainstorm',
+  'sixHats',
+  'randomWords',
+];
+
+interface NoOwnFilesProps {
+  isSignedIn: boolean;
+  /** Leaves the room to the files that others have shared. */
+  isCompact: boolean;
+}
+
+export function NoOwnFiles({
+  isSignedIn,
+  isCompact,
+}: NoOwnFilesProps): ReactElement {
+  if (isCompact) {
+    return (
+      <AppText tone="textTertiary" style={styles.compact}>
+        {EMPTY_TITLE}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.spacious}>
+      <EmptyState
+        title={EMPTY_TITLE}
+        message={
+          isSignedIn
+            ? 'What you make here will be on all your phones.'
+            : 'Everything works offline. No account needed.'
+        }
+      />
+    </View>
+  );
+}
+
+export function FirstSteps(): ReactElement {
+  const openNewFileSheet = useNewFileSheet();
+  return (
+    <>
+      <SectionHeader title="Good first steps" />
+      {TECHNIQUES.filter(({ id }) => FIRST_TECHNIQUE_IDS.includes(id)).map(
+        technique => (
+          <TechniqueRow
+            key={technique.id}
+            technique={technique}
+            onPress={() => openNewFileSheet(technique.id)}
+          />
+        ),
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { paddingVertical: 4, paddingHorizontal: sizes.pageMargin },
+  spacious: { minHeight: 230 },
+});
