@@ -20,5 +20,5 @@ export function createOpenEditorAction(
     ...state.routes.filter(({ name }) => !SELECTION_ROUTE_NAMES.includes(name)),
     { name: 'Editor', params: { fileId } },
   ];
-  return CommonActions.reset({ routes, index: routes.length - 1 });
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
