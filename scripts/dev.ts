@@ -55,6 +55,9 @@ runScript(async () => {
     mailMessages: mailbox.messages,
   });
 
+  // Vite's handler would exit before concurrently has stopped its commands.
+  process.removeAllListeners('SIGTERM');
+
   const serverCommand = {
     name: 'server',
     command: `.venv/bin/python ${getUvicornArguments(apiPort).join(' ')} --reload`,
