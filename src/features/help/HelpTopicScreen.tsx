@@ -32,7 +32,7 @@ export function HelpTopicScreen({
   return (
     <Screen>
       <TopBar title="Help" />
-      <ScrollBody tabIndex={0}>
+      <ScrollBody>
         <HelpArticle technique={getTechnique(techniqueId)} />
       </ScrollBody>
       <ScreenFooter>

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Button, ButtonRow, Screen, ScreenFooter } from '../../components/ui';
 import { PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { isBlank } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
+import { useActions } from '../../store/hooks';
 import { useFileSlotCheck } from '../picker/useFileSlotCheck';
 import { SearchField } from '../search/SearchField';
 import { SearchResults } from '../search/SearchResults';
@@ -12,9 +14,16 @@ import { useFocusedState } from './useFocusedState';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const state = useFocusedState();
+  const actions = useActions();
   const checkFileSlot = useFileSlotCheck();
   const [query, setQuery] = useState('');
   const hasFiles = Object.keys(state.files).length > 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      actions.syncNow();
+    }, [actions]),
+  );
 
   function startNewFile(): void {
     if (checkFileSlot()) {

@@ -30,51 +30,53 @@ export const RecentFileCard = memo(function RecentFileCardView(
   return (
     <Touchable
       aria-label={LABEL}
-      accessibilityHint={`Opens ${file.title}`}
+      accessibilityHint={[file.title, ...shownResults].join('. ')}
       onPress={openFile}
       onLongPress={openFileMenu}
       style={[styles.card, { backgroundColor: fill }]}
     >
-      <View style={styles.row}>
-        <View style={styles.heading}>
-          <AppText variant="caption" weight="semibold" color={color}>
-            {LABEL}
-          </AppText>
-          <AppText variant="heading" numberOfLines={2}>
-            {file.title}
-          </AppText>
-        </View>
-        <Glyph icon={ArrowRightIcon} color={color} />
-      </View>
-      {results.length === 0 ? (
-        <AppText variant="caption" tone="textSecondary" numberOfLines={2}>
-          {file.problem || technique.summary}
-        </AppText>
-      ) : (
+      <View aria-hidden style={styles.content}>
         <View style={styles.row}>
-          {shownResults.map((text, index) => (
-            <View key={index} style={[styles.chip, styles.shrinking]}>
-              <AppText variant="caption" weight="medium" numberOfLines={1}>
-                {text}
-              </AppText>
-            </View>
-          ))}
-          {hiddenCount > 0 && (
-            <View style={styles.chip}>
-              <AppText variant="caption" weight="medium">
-                {`+${hiddenCount}`}
-              </AppText>
-            </View>
-          )}
+          <View style={styles.heading}>
+            <AppText variant="caption" weight="semibold" color={color}>
+              {LABEL}
+            </AppText>
+            <AppText variant="heading" numberOfLines={2}>
+              {file.title}
+            </AppText>
+          </View>
+          <Glyph icon={ArrowRightIcon} color={color} />
         </View>
-      )}
+        {results.length === 0 ? (
+          <AppText variant="caption" tone="textSecondary" numberOfLines={2}>
+            {file.problem || technique.summary}
+          </AppText>
+        ) : (
+          <View style={styles.row}>
+            {shownResults.map((text, index) => (
+              <View key={index} style={[styles.chip, styles.shrinking]}>
+                <AppText variant="caption" weight="medium" numberOfLines={1}>
+                  {text}
+                </AppText>
+              </View>
+            ))}
+            {hiddenCount > 0 && (
+              <View style={styles.chip}>
+                <AppText variant="caption" weight="medium">
+                  {`+${hiddenCount}`}
+                </AppText>
+              </View>
+            )}
+          </View>
+        )}
+      </View>
     </Touchable>
   );
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
+  content: { gap: 10 },
   card: {
-    gap: 10,
     marginTop: 8,
     marginHorizontal: sizes.pageMargin,
     padding: 16,

@@ -13,7 +13,7 @@ interface GuestOfferProps {
 }
 
 export function GuestOffer({
-  sourceFile: { members },
+  sourceFile: { members, collaborative },
   techniqueId,
   isOn,
   onChange,
@@ -23,9 +23,10 @@ export function GuestOffer({
     .filter(member => member.role !== 'owner')
     .map(member => getMemberIdentity(members, member.userId).name)
     .join(', ');
-  const access = TECHNIQUE_RULES[techniqueId].canCollaborate
-    ? `${names} will keep the same access.`
-    : `${names} will be able to read it.`;
+  const access =
+    collaborative && TECHNIQUE_RULES[techniqueId].canCollaborate
+      ? `${names} will keep the same access.`
+      : `${names} will be able to read it.`;
   return (
     <SwitchRow
       title="Bring the same guests"
