@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, CheckMark, Touchable } from '../../components/ui';
+import type { Entry } from '../../domain/types';
+import { radii, sizes, useTheme } from '../../theme';
+import { CaptionedEntry } from '../sectioned/CaptionedEntry';
+import { useEditor, useEntries, useEntry } from '../shared/editorContext';
+import { EntrySlot } from '../shared/EntrySlot';
+import { useEntryActions } from '../shared/useEntryActions';
+
+export const QuestionCard = memo(function QuestionCardView({
+  questionId,
+}: {
+  questionId: string;
+}): ReactElement | null {
+  const question = useEntry(questionId);
+  if (!question) {
+    return null;
+  }
+  return (
+    <Card role="group" aria-label={question.text} style={styles.card}>
+      <View style={styles.question}>
+        <CaptionedEntry
+          entry={question}
+          label="Question"
+          appearance={{ weight: 'semibold' }}
+        />
+      </View>
+      <Answer questionId={questionId} />
+      <ResolvedToggle question={question} />
+    </Card>
+  );
+});
+
+function Answer({ questionId }: { questionId: string }): ReactElement {
+  const { technique } = useEditor();
+  const theme = useTheme();
+  const hasAnswer = useEntries(entries =>
+    entries.some(entry => entry.parentId === questionId),
+  );
+  const backgroundColor = hasAnswer
+    ? theme.resolveAccent(technique.accent).color
+    : theme.colors.outline;
+  return (
+    <View style={styles.answer}>
+      <View style={[styles.answerBar, { backgroundColor }]} />
+      <EntrySlot
+        address={{ section: 'answer', parentId: questionId }}
+        label="Answer"
+        placeholder="Write an answer"
+        emptyText="No answer yet"
+        appearance={{ tone: 'textSecondary' }}
+        style={styles.answerText}
+      />
+    </View>
+  );
+}
+
+function ResolvedToggle({ question }: { question: Entry }): ReactElement {
+  const { canEdit } = useEditor();
+  const { updateEntry } = useEntryActions();
+  const { id, text, resolved } = question;
+  const openLabel = canEdit ? 'Mark resolved' : 'Open';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Resolved: ${text}`}
+      aria-checked={resolved}
+      disabled={!canEdit}
+      onPress={() => updateEntry(id, { resolved: !resolved })}
+      style={styles.toggle}
+    >
+      <CheckMark isChecked={resolved} tone="success" />
+      <AppText
+        variant="caption"
+        weight="medium"
+        tone={resolved ? 'success' : 'textTertiary'}
+      >
+        {resolved ? 'Resolved' : openLabel}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 10, paddingVertical: 2 },
+  question: { flexDirection: 'row', paddingStart: 14 },
+  answer: { marginTop: -8, marginBottom: -4, paddingStart: 28, paddingEnd: 14 },
+  answerBar: {
+    position: 'absolute',
+    top: 7,
+    bottom: 7,
+    start: 15,
+    width: 2.5,
+    borderRadius: radii.pill,
+  },
+  answerText: { paddingVertical: 8 },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 8,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+  },
+});

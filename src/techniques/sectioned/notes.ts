@@ -1,0 +1,28 @@
+import type { Entry } from '../../domain/types';
+import { createExcerpts } from '../shared/excerpts';
+import { formatEntryText, formatHeading, formatList } from '../shared/markdown';
+import type { Excerpt } from '../types';
+import { filterBySection } from './entryQueries';
+import type { Section } from './types';
+
+export function listNoteExcerpts(
+  sections: readonly Section[],
+  entries: readonly Entry[],
+): Excerpt[] {
+  return sections.flatMap(({ id, title }) =>
+    createExcerpts(filterBySection(entries, id), () => title),
+  );
+}
+
+/** A heading and a list for each section that has notes. */
+export function formatNotes(
+  sections: readonly Section[],
+  entries: readonly Entry[],
+): string[] {
+  return sections.flatMap(({ id, title }) => {
+    const notes = filterBySection(entries, id);
+    return notes.length === 0
+      ? []
+      : [formatHeading(2, title), formatList(notes.map(formatEntryText))];
+  });
+}

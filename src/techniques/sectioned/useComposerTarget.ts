@@ -1,0 +1,86 @@
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import type { DraggableListHandle } from '../../components/ui';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { useAppStore } from '../../store/hooks';
+import { selectDraft } from '../../store/selectors';
+import { useEditor, useIsComposing } from '../shared/editorContext';
+
+interface ComposerTargetOptions {
+  /** The sections or parts that can take a new entry. */
+  targetIds: readonly string[];
+  getDraftKey: (targetId: string) => string;
+  /** The row to keep above the composer. */
+  getRowKey: (targetId: string) => string | undefined;
+}
+
+interface ComposerTarget {
+  targetId: string | undefined;
+  /** Its identity is stable. */
+  selectTarget: (targetId: string) => void;
+  clearTarget: () => void;
+  inputRef: RefObject<TextInput | null>;
+  listRef: RefObject<DraggableListHandle | null>;
+}
+
+/** Where the composer adds entries. It starts at the first target that has an unsent draft. */
+export function useComposerTarget({
+  targetIds,
+  getDraftKey,
+  getRowKey,
+}: ComposerTargetOptions): ComposerTarget {
+  const { fileId, viewStore } = useEditor();
+  const { store } = useAppStore();
+  const isComposing = useIsComposing();
+  const inputRef = useRef<TextInput>(null);
+  const listRef = useRef<DraggableListHandle>(null);
+  const [selection, setSelection] = useState(() => ({
+    targetId: targetIds.find(
+      id => selectDraft(store.getState(), fileId, getDraftKey(id)) !== '',
+    ),
+    shouldFocus: false,
+  }));
+  const targetId = targetIds.find(id => id === selection.targetId);
+
+  const scrollToTarget = useLatestCallback(() => {
+    const rowKey = targetId && getRowKey(targetId);
+    if (rowKey) {
+      listRef.current?.scrollToRow(rowKey);
+    }
+  });
+
+  useEffect(() => {
+    if (selection.shouldFocus) {
+      inputRef.current?.focus();
+      scrollToTarget();
+    }
+  }, [scrollToTarget, selection]);
+
+  // The keyboard shrinks the list and collapses its header.
+  useEffect(() => {
+    if (isComposing) {
+      scrollToTarget();
+    }
+  }, [isComposing, scrollToTarget]);
+
+  // An input that unmounts while it has focus reports no blur.
+  useEffect(() => {
+    if (!inputRef.current) {
+      viewStore.setState({ isComposerFocused: false });
+    }
+  });
+
+  return {
+    targetId,
+    selectTarget: useCallback(
+      id => setSelection({ targetId: id, shouldFocus: true }),
+      [],
+    ),
+    clearTarget: () => {
+      inputRef.current?.blur();
+      setSelection({ targetId: undefined, shouldFocus: false });
+    },
+    inputRef,
+    listRef,
+  };
+}

@@ -1,0 +1,28 @@
+import { memo, type ReactElement } from 'react';
+import { Card } from '../../components/ui';
+import { NumberedEntry } from '../sectioned/NumberedEntry';
+import { useEntry } from '../shared/editorContext';
+import { Connector } from './Connector';
+
+interface StageRowProps {
+  entryId: string;
+  index: number;
+}
+
+export const StageRow = memo(function StageRowView({
+  entryId,
+  index,
+}: StageRowProps): ReactElement | null {
+  const stage = useEntry(entryId);
+  if (!stage) {
+    return null;
+  }
+  return (
+    <>
+      <Card role="group" aria-label={stage.text}>
+        <NumberedEntry entry={stage} index={index} label="Stage" />
+      </Card>
+      <Connector />
+    </>
+  );
+});
