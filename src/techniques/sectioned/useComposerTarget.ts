@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { TextInput } from 'react-native';
 import type { DraggableListHandle } from '../../components/ui';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
