@@ -1,0 +1,93 @@
+import type { EntryWrite } from '../../../src/api/types';
+import { TECHNIQUE_RULES } from '../../../src/domain/techniqueRules';
+import { countCodePoints } from '../../../src/domain/text';
+import { isEntryVisible } from '../access';
+import type { CallerContext } from '../context';
+import { createFieldError, RequestError } from '../errors';
+import type { FileRow } from '../state';
+
+const LINK_FIELDS = ['parentId', 'relatedId'] as const;
+
+const SECTIONS_BY_TECHNIQUE: Record<FileRow['technique'], (string | null)[]> = {
+  brainstorm: [null],
+  corpse: [null],
+  randomWords: [null],
+  sixHats: ['white', 'red', 'yellow', 'black', 'green', 'blue'],
+  scamper: ['S', 'C', 'A', 'M', 'P', 'E', 'R'],
+  forced: ['word', 'link', 'solution'],
+  attributes: ['part', 'improvement'],
+  qa: ['question', 'answer'],
+  transformation: ['start', 'end', 'stage'],
+  text: [],
+};
+
+/** For an entry's section, the section to which each of its links must refer. */
+const LINKED_SECTIONS: Record<
+  string,
+  { parentId: string; relatedId?: string }
+> = {
+  link: { parentId: 'word', relatedId: 'word' },
+  improvement: { parentId: 'part' },
+  answer: { parentId: 'question' },
+};
+
+export function validateTextLength(
+  file: FileRow,
+  { text = '' }: EntryWrite,
+): void {
+  const { maxEntryLength } = TECHNIQUE_RULES[file.technique];
+  if (countCodePoints(text) > maxEntryLength) {
+    throw createFieldError(
+      'text',
+      `Must have at most ${maxEntryLength} characters.`,
+    );
+  }
+}
+
+export function validateSectionAndLinks(
+  caller: CallerContext,
+  file: FileRow,
+  write: EntryWrite,
+): void {
+  const section = write.section ?? null;
+  if (!SECTIONS_BY_TECHNIQUE[file.technique].includes(section)) {
+    throw createFieldError(
+      'section',
+      `Technique ${file.technique} has no section ${section}.`,
+    );
+  }
+  for (const field of LINK_FIELDS) {
+    const linkedId = write[field];
+    const expectedSection = LINKED_SECTIONS[section ?? '']?.[field];
+    if (expectedSection) {
+      validateLink(caller, file, field, linkedId ?? '', expectedSection);
+    } else if (linkedId) {
+      throw createFieldError(field, 'Must be null in this section.');
+    }
+  }
+  if (write.relatedId && write.relatedId === write.parentId) {
+    throw createFieldError('relatedId', 'Must differ from parentId.');
+  }
+}
+
+function validateLink(
+  caller: CallerContext,
+  file: FileRow,
+  field: string,
+  linkedId: string,
+  expectedSection: string,
+): void {
+  if (file.deletedEntryIds.includes(linkedId)) {
+    throw new RequestError('entry_deleted');
+  }
+  const row = file.entryRowById[linkedId];
+  if (
+    row?.entry.section !== expectedSection ||
+    !isEntryVisible(caller, file, row, caller.user.id)
+  ) {
+    throw createFieldError(
+      field,
+      `Must be the id of an entry of this file in section ${expectedSection}.`,
+    );
+  }
+}

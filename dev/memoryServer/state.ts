@@ -1,0 +1,70 @@
+import type {
+  ApiEntry,
+  ApiFile,
+  ApiProject,
+  ApiRound,
+  ApiUser,
+  GuestRole,
+} from '../../src/api/types';
+
+/** All of this is plain JSON, so that the state can be saved and restored. */
+
+export interface SignInCodeRow {
+  email: string;
+  code: string;
+  expiresAt: number;
+  wrongAttemptCount: number;
+}
+
+export interface GuestRow {
+  userId: string;
+  role: GuestRole;
+  addedAt: string;
+}
+
+export interface EntryRow {
+  /** Replaced on each write and never mutated, because logs and events share it. */
+  entry: ApiEntry;
+  /** The round that was running when the entry was created. */
+  roundId: string | null;
+}
+
+export interface RoundRow extends Pick<
+  ApiRound,
+  'id' | 'kind' | 'durationSeconds' | 'ideaGoal'
+> {
+  startedAt: number;
+  endsAt: number;
+  ballotByUserId: Record<string, string[]>;
+}
+
+export interface FileRow extends Omit<ApiFile, 'role' | 'ownerName'> {
+  guests: GuestRow[];
+  entryRowById: Record<string, EntryRow>;
+  deletedEntryIds: string[];
+  /** Oldest first. */
+  rounds: RoundRow[];
+}
+
+export interface ServerState {
+  users: ApiUser[];
+  signInCodes: SignInCodeRow[];
+  /** Null after the token's account was deleted. */
+  userIdByToken: Record<string, string | null>;
+  files: FileRow[];
+  projects: ApiProject[];
+  ownerIdByDeletedFileId: Record<string, string>;
+  ownerIdByDeletedProjectId: Record<string, string>;
+}
+
+export function createEmptyState(): ServerState {
+  return {
+    users: [],
+    signInCodes: [],
+    userIdByToken: {},
+    files: [],
+    projects: [],
+    ownerIdByDeletedFileId: {},
+    ownerIdByDeletedProjectId: {},
+  };
+}
