@@ -22,8 +22,9 @@ def delete_account(*, user: User) -> None:
 def request_deletion(user: User) -> User:
     """End every session, and release the address so that it can sign up again at once."""
     with transaction.atomic():
-        user = lock_user(user)
+        # Codes are locked before the user, in the same order as a concurrent sign-in.
         SignInCode.objects.filter(email=user.email).delete()
+        user = lock_user(user)
         for session_key in user.sessions.values_list("key", flat=True):
             close_sockets(user_id=user.id, session_key=session_key)
         user.sessions.update(user=None)

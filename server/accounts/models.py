@@ -1,5 +1,5 @@
 import uuid
-from typing import ClassVar
+from typing import ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -20,7 +20,7 @@ class User(AbstractBaseUser):
     created_at = models.DateTimeField(default=get_current_time)
     deletion_requested_at = models.DateTimeField(null=True)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
 
@@ -39,9 +39,7 @@ class Session(Token):
     """
 
     key = models.CharField(primary_key=True, max_length=64)
-    user = models.ForeignKey(  # type: ignore[assignment]
-        User, null=True, on_delete=models.SET_NULL, related_name="sessions"
-    )
+    user = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="sessions")
 
     def __str__(self) -> str:
         return f"Session of user {self.user_id}"

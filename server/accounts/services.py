@@ -103,5 +103,5 @@ def set_display_name(*, user: User, display_name: str) -> User:
             user.save(update_fields=["display_name"])
             # The name is part of each snapshot that lists the user as a member.
             for access in lock_files(id__in=filter_member_files(user).values("id")):
-                record_change(access)
+                record_change(access, keeps_updated_at=True)
     return user

@@ -14,7 +14,7 @@ from core.timestamps import format_timestamp, get_current_time
 Message = Mapping[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+Application = Callable[..., Awaitable[None]]
 
 MAIL_PATH_PATTERN = re.compile(r"/auth/code|/files/[^/]+/guests")
 MAX_CONCURRENT_MAIL_REQUESTS = 16

@@ -38,6 +38,7 @@ def record_change(
     *,
     changed_fields: Iterable[str] = (),
     former_reader_ids: Iterable[UUID] = (),
+    keeps_updated_at: bool = False,
 ) -> None:
     """Raise the locked file's revision by 1, save it, and publish one event to each reader.
 
@@ -46,7 +47,8 @@ def record_change(
     """
     file = access.file
     file.revision += 1
-    file.updated_at = get_current_time()
+    if not keeps_updated_at:
+        file.updated_at = get_current_time()
     file.save(update_fields=["revision", "updated_at", *changed_fields])
 
     reader_ids = access.list_reader_ids()

@@ -62,7 +62,9 @@ class EntryBatch:
 
     def load(self, writes: list[EntryWrite]) -> None:
         written_ids = {write.entry_id for write in writes}
-        linked_ids = {write.values.get(name) for write in writes for name in LINK_FIELDS} - {None}
+        linked_ids = {
+            write.values[name] for write in writes for name in LINK_FIELDS if write.values.get(name)
+        }
         stored_entries = self.file.entries.filter(uuid__in=written_ids | linked_ids)
         self.entries = {entry.uuid: entry for entry in stored_entries}
         if written_ids <= self.entries.keys():
