@@ -1,5 +1,4 @@
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
-// eslint-disable-next-line no-control-regex -- PostgreSQL can't store NUL.
 const PAIR_OR_UNSTORABLE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
 // eslint-disable-next-line no-control-regex -- The server counts these as white space too.
 const NON_BLANK_CHARACTER = /[^\s\x1c-\x1f\x85]/;

@@ -1,3 +1,4 @@
+import { NewerDatabaseError } from '../domain/errors';
 import type { Database } from '../services/database';
 
 /** Migration N is at index N - 1. A released migration never changes. */
@@ -99,15 +100,6 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   ],
 ];
 
-export class NewerDatabaseError extends Error {
-  constructor(version: number) {
-    super(
-      `Database user_version ${version} is newer than the supported ${MIGRATIONS.length}.`,
-    );
-    this.name = 'NewerDatabaseError';
-  }
-}
-
 /** Applies the missing migrations in one transaction. */
 export async function migrateDatabase(
   database: Database,
@@ -117,7 +109,7 @@ export async function migrateDatabase(
   );
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
-    throw new NewerDatabaseError(version);
+    throw new NewerDatabaseError(version, MIGRATIONS.length);
   }
   if (version < MIGRATIONS.length) {
     await database.executeBatch(
@@ -129,3 +121,4 @@ export async function migrateDatabase(
   }
   return { isNewDatabase: version === 0 };
 }
+export { NewerDatabaseError };

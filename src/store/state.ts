@@ -39,6 +39,7 @@ export interface AppState {
   syncStatusByFileId: ById<SyncStatus>;
   /** By the id of the file, entry or project that the server won't take for now. */
   parkedCauses: ById<ParkedCause>;
+  /** The other members who have each watched file open. */
   onlineUserIdsByFileId: ById<readonly string[]>;
   /** Set while files that are new to this phone are being downloaded. */
   downloadProgress: DownloadProgress | null;

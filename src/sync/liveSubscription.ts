@@ -6,7 +6,6 @@ import { computeBackoffMs } from './backoff';
 import type { RuntimeStore } from './runtimeState';
 
 const PING_INTERVAL_MS = 15_000;
-const GREETING_DELAY_MS = 1_000;
 const REPLY_TIMEOUT_MS = 10_000;
 /** Longer than two ping intervals, so that one lost presence event doesn't show. */
 const PRESENCE_TIMEOUT_MS = 40_000;
@@ -19,7 +18,6 @@ export class LiveSubscription {
   private failureCount = 0;
   /** The next ping, the reply timeout, or the reconnection: only one is ever due. */
   private timer: Timer | undefined;
-  private isAwaitingReply = false;
   private readonly presenceTimers = new Map<string, Timer>();
 
   constructor(
@@ -61,7 +59,7 @@ export class LiveSubscription {
       return;
     }
     if (event.type === 'ready' || event.type === 'pong') {
-      this.schedulePing(PING_INTERVAL_MS);
+      this.schedulePing();
     }
     // Not on `ready`: a server that accepts and then drops sockets still gets backoff.
     if (event.type === 'pong') {
@@ -70,16 +68,14 @@ export class LiveSubscription {
     this.accountSync.getFileSync(this.fileId).handleEvent(event);
   }
 
-  private schedulePing(delayMs: number): void {
-    this.isAwaitingReply = false;
+  private schedulePing(): void {
     this.setTimer(() => {
       this.awaitReply();
       this.connection?.sendPing();
-    }, delayMs);
+    }, PING_INTERVAL_MS);
   }
 
   private awaitReply(): void {
-    this.isAwaitingReply = true;
     this.setTimer(() => this.reconnect(), REPLY_TIMEOUT_MS);
   }
 
@@ -89,17 +85,12 @@ export class LiveSubscription {
   }
 
   private setPresence(userId: string, isOnline: boolean): void {
-    const timer = this.presenceTimers.get(userId);
-    clearTimeout(timer);
+    clearTimeout(this.presenceTimers.get(userId));
     if (isOnline) {
       this.presenceTimers.set(
         userId,
         setTimeout(() => this.setPresence(userId, false), PRESENCE_TIMEOUT_MS),
       );
-      // A newcomer learns who is here only from their pings.
-      if (timer === undefined && !this.isAwaitingReply) {
-        this.schedulePing(GREETING_DELAY_MS);
-      }
     } else {
       this.presenceTimers.delete(userId);
     }

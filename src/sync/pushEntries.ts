@@ -179,15 +179,6 @@ export async function pushBatch(
   const reply = await context.sendRequest(api =>
     api.putEntryBatch(fileId, writes),
   );
-  if (!reply.ok && reply.error.status === 400 && writes.length > 1) {
-    // One malformed write fails a whole batch, so each is sent alone to find it.
-    for (const write of writes) {
-      if (repository.outbox.get(write.id)?.sent) {
-        await pushBatch(context, cursor, [write]);
-      }
-    }
-    return;
-  }
   repository.transact(() => {
     const file = repository.files.get(fileId);
     if (!file) {
