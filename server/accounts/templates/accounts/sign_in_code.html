@@ -8,4 +8,4 @@
 <p class="secondary" style="margin:0;color:#4a4a4a">It works once, for the next {{ lifetime_minutes }} minutes. Please keep it to yourself.</p>
 {% endblock %}
 
-{% block footer %}Didn’t ask for a code? You can ignore this e-mail: nobody can sign in without it.{% endblock %}
+{% block footer %}Didn’t ask for a code? You can ignore this message: nobody can sign in without it.{% endblock %}
