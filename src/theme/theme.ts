@@ -48,4 +48,5 @@ export const statusAccents = {
   danger: createStatusAccent('danger'),
   warning: createStatusAccent('warning'),
   success: createStatusAccent('success'),
+  star: createStatusAccent('star'),
 };

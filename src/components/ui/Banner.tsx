@@ -10,7 +10,7 @@ interface BannerProps {
   message: string;
   title?: string;
   icon?: Icon;
-  severity?: keyof typeof statusAccents;
+  severity?: 'neutral' | 'danger' | 'warning' | 'success';
   action?: { label: string; onPress: () => void };
 }
 

@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     borderColor: colors.controlFill,
   },
   number: { minWidth: 18 },
-  idea: { flex: 1 },
+  idea: { flex: 1, marginEnd: 6 },
   score: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,7 +8,7 @@ import {
   Separator,
   Touchable,
 } from '../../components/ui';
-import { radii, sizes } from '../../theme';
+import { radii, sizes, statusAccents } from '../../theme';
 import { useEditor, useEntry } from '../shared/editorContext';
 import { EntryCaption } from '../shared/EntryCaption';
 import { EntryText } from '../shared/EntryText';
@@ -30,7 +30,7 @@ export const IdeaRow = memo(function IdeaRowView({
   isLast = false,
   onInteraction,
 }: IdeaRowProps): ReactElement | null {
-  const { technique, canEdit } = useEditor();
+  const { canEdit } = useEditor();
   const { updateEntry } = useEntryActions();
   const idea = useEntry(entryId);
   if (!idea) {
@@ -47,7 +47,7 @@ export const IdeaRow = memo(function IdeaRowView({
     <Card
       role="group"
       aria-label={idea.text}
-      accent={idea.selected && !isCompact ? technique.accent : undefined}
+      accent={idea.selected && !isCompact ? statusAccents.star : undefined}
       hasTopEdge={!isCompact || compactIndex === 0}
       hasBottomEdge={!isCompact || isLast}
       onTouchStart={onInteraction}

@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  chooseFromFileMenu,
+  pressButton,
+  renderEditor,
+} from '../../support/editorSteps';
+import { createBrainstorm } from '../../techniques/brainstorm/ideaQueries';
+
+const IDEAS = ['Steam Room', { text: 'Signal Box', score: 5, selected: true }];
+
+async function renderPreview(file = createBrainstorm(IDEAS)) {
+  const app = await renderEditor(file);
+  await chooseFromFileMenu('Export PDF');
+  return app;
+}
+
+async function sharePdf(app: Awaited<ReturnType<typeof renderEditor>>) {
+  await pressButton('Share or save');
+  return app.device.getState().sharedItems[0]!;
+}
+
+function toggleOption(name: string) {
+  fireEvent.press(screen.getByRole('checkbox', { name }));
+}
+
+test('Export PDF is disabled with no ideas, and says why', async () => {
+  await renderEditor(createBrainstorm());
+
+  await pressButton('File menu');
+
+  expect(
+    screen.getByRole('button', { name: /Add an idea first/ }),
+  ).toBeDisabled();
+});
+
+test('an unscored idea shows a dash', async () => {
+  await renderPreview();
+
+  expect(screen.getByRole('img', { name: 'No score' })).toHaveTextContent('–');
+});
+
+test('"Selected only" leaves the other ideas out of the PDF', async () => {
+  const app = await renderPreview();
+  toggleOption('Selected only');
+
+  const { content } = await sharePdf(app);
+
+  expect(content).toContain('Signal Box');
+  expect(content).not.toContain('Steam Room');
+});
+
+test('"Selected only" with no selection disables sharing', async () => {
+  await renderPreview(createBrainstorm(['Steam Room']));
+
+  toggleOption('Selected only');
+
+  expect(screen.getByRole('button', { name: 'Share or save' })).toBeDisabled();
+  expect(screen.getByText(/No idea is selected yet/)).toBeOnTheScreen();
+});
+
+test('without "Show scores" the PDF has no stars', async () => {
+  const app = await renderPreview();
+  toggleOption('Show scores');
+
+  const { content } = await sharePdf(app);
+
+  expect(content).not.toContain('of 5 stars');
+});
+
+test('the PDF follows the sort of the editor', async () => {
+  const app = await renderEditor(createBrainstorm(IDEAS));
+  fireEvent.press(screen.getByRole('radio', { name: 'Score' }));
+  await chooseFromFileMenu('Export PDF');
+
+  const { content } = await sharePdf(app);
+
+  expect(content).toMatch(/Signal Box[^]*Steam Room/);
+});
+
+test('a title with path characters is shared under a safe name', async () => {
+  const app = await renderPreview({
+    ...createBrainstorm(IDEAS),
+    title: 'a/b: "c"',
+  });
+
+  const { name } = await sharePdf(app);
+
+  expect(name).toBe('a b c.pdf');
+});
+
+test.each([
+  ['pdfRenderer', /The PDF couldn’t be made/],
+  ['shareSheet', /The PDF couldn’t be shared/],
+] as const)(
+  'a failing %s gets a message, and sharing stays available',
+  async (service, message) => {
+    const app = await renderPreview();
+    app.device.setFailing(service, true);
+
+    await pressButton('Share or save');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share or save' })).toBeEnabled();
+  },
+);

@@ -1,0 +1,109 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  chooseFromEntryMenu,
+  chooseFromFileMenu,
+  renderEditor,
+} from '../../support/editorSteps';
+import { createBrainstorm, getStar, listIdeas } from './ideaQueries';
+
+function sortByScore() {
+  fireEvent.press(screen.getByRole('radio', { name: 'Score' }));
+}
+
+test('tapping a star scores the idea', async () => {
+  await renderEditor(createBrainstorm(['Signal Box']));
+
+  fireEvent.press(getStar('Signal Box', '4 stars'));
+
+  expect(getStar('Signal Box', '4 stars')).toBeChecked();
+});
+
+test('tapping the current score clears it', async () => {
+  await renderEditor(createBrainstorm([{ text: 'Signal Box', score: 4 }]));
+
+  fireEvent.press(getStar('Signal Box', '4 stars'));
+
+  expect(
+    screen.queryByRole('radio', { name: /star/, checked: true }),
+  ).toBeNull();
+});
+
+test('selecting an idea counts it in the summary', async () => {
+  await renderEditor(createBrainstorm(['Signal Box', 'Slow Train']));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Select Slow Train' }));
+
+  expect(screen.getByText('2 ideas · 1 selected')).toBeOnTheScreen();
+});
+
+test('sorting by score is descending, with ties in list order', async () => {
+  await renderEditor(
+    createBrainstorm([
+      'A',
+      { text: 'B', score: 3 },
+      { text: 'C', score: 5 },
+      { text: 'D', score: 3 },
+    ]),
+  );
+
+  sortByScore();
+
+  expect(listIdeas()).toEqual(['C', 'B', 'D', 'A']);
+});
+
+test('a list sorted by score has no drag handles', async () => {
+  await renderEditor(createBrainstorm(['A', 'B']));
+
+  sortByScore();
+
+  expect(screen.queryByRole('button', { name: /^Reorder/ })).toBeNull();
+});
+
+test('a new score re-sorts the list only after a pause', async () => {
+  await renderEditor(createBrainstorm(['A', 'B']));
+  sortByScore();
+
+  fireEvent.press(getStar('B', '5 stars'));
+
+  expect(listIdeas()).toEqual(['A', 'B']);
+  await waitFor(() => expect(listIdeas()).toEqual(['B', 'A']), {
+    timeout: 10_000,
+  });
+});
+
+test('the Move down accessibility action reorders without a drag', async () => {
+  await renderEditor(createBrainstorm(['A', 'B', 'C']));
+
+  fireEvent(
+    screen.getByRole('button', { name: 'Reorder A' }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'moveDown' },
+    },
+  );
+
+  expect(listIdeas()).toEqual(['B', 'A', 'C']);
+});
+
+test('Move up in the menu reorders without a drag', async () => {
+  await renderEditor(createBrainstorm(['A', 'B', 'C']));
+
+  await chooseFromEntryMenu('C', 'Move up');
+
+  expect(listIdeas()).toEqual(['A', 'C', 'B']);
+});
+
+test('Send as text shares Markdown with scores and selected marks', async () => {
+  const app = await renderEditor(
+    createBrainstorm([
+      { text: 'Signal Box', score: 2, selected: true },
+      '*Slow* Train',
+    ]),
+  );
+
+  await chooseFromFileMenu('Send as text');
+
+  expect(app.device.getState().sharedItems[0]?.content).toBe(
+    '# Café names\n\n- Signal Box ★★ ✓\n- \\*Slow\\* Train\n',
+  );
+});
