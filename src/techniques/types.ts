@@ -44,6 +44,8 @@ export interface Technique {
   /** The editor below the top bar. It reads the file through `useEditor`. */
   Body: ComponentType;
   canExportPdf?: boolean;
+  /** Replaces the Undo toast's quotation, where an entry's text must stay hidden. */
+  deletionMessage?: string;
   /** How much the file holds: "5 ideas". */
   describeSize(content: FileContent): string;
   /** What search and Combine may read, in reading order. */

@@ -33,6 +33,11 @@ export function useTextStyle({
   };
 }
 
+/** Titles are large already, so they grow less than body text, as on both platforms. */
+export function getMaxFontScale(variant?: TextVariant): number {
+  return variant === 'title' ? 1.4 : 2;
+}
+
 export function AppText({
   variant,
   weight,
@@ -47,7 +52,7 @@ export function AppText({
     typeof children === 'string' ? getDirectionStyle(children) : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[textStyle, directionStyle, style]}
     >

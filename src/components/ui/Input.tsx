@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme';
-import { useTextStyle, type TextAppearance } from './AppText';
+import { getMaxFontScale, useTextStyle, type TextAppearance } from './AppText';
 import { getDirectionStyle } from './textDirection';
 import { ScrollContainerContext } from './useScrollIntoView';
 
@@ -49,7 +49,7 @@ export function Input({
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.textPrimary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...inputProps}
       onFocus={() => {
         scrollContainer?.setFocusedInput(inputRef.current);

@@ -58,6 +58,7 @@ function OpenEditor({
 
   useEffect(() => {
     actions.setPreferences({ lastOpenedFileId: fileId });
+    return actions.watchFile(fileId);
   }, [actions, fileId]);
 
   useEffect(

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { NewerDatabaseError } from '../../domain/errors';
 import { useServices } from '../../hooks/useServices';
-import { NewerDatabaseError } from '../../storage/migrations';
 import { createAppStore, type AppStore } from '../../store/createAppStore';
 import { AppStoreProvider } from '../../store/hooks';
 import { ThemeProvider } from '../../theme';

@@ -7,6 +7,7 @@ import { sortByScore } from '../../domain/ordering';
 import type { EntrySort } from '../../domain/types';
 import { useActions, useAppState } from '../../store/hooks';
 import { selectEntrySort } from '../../store/selectors';
+import { usePromptCard } from '../prompts/usePromptCard';
 import { useEditor, useEntries, useIsComposing } from '../shared/editorContext';
 import { EditorList } from '../shared/EditorList';
 import { EntryComposer } from '../shared/EntryComposer';
@@ -24,6 +25,7 @@ export function BrainstormBody(): ReactElement {
   const { fileId, canEdit } = useEditor();
   const actions = useActions();
   const { moveEntry } = useEntryActions();
+  const promptCardProps = usePromptCard();
   const isComposing = useIsComposing();
   const sort = useAppState(state => selectEntrySort(state, fileId));
   const sortedIds = useEntries(entries =>
@@ -79,7 +81,7 @@ export function BrainstormBody(): ReactElement {
           />
         }
       />
-      <EntryComposer label="Add an idea" draftKey="idea" />
+      <EntryComposer {...promptCardProps} label="Add an idea" draftKey="idea" />
     </>
   );
 }

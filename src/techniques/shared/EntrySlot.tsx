@@ -1,9 +1,17 @@
 import { Fragment, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  View,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { AppText, Input, type TextAppearance } from '../../components/ui';
+import { getLinkedIds } from '../../domain/entries';
 import { isBlank } from '../../domain/text';
 import type { Entry } from '../../domain/types';
 import { useFlushOnExit } from '../../hooks/useFlushOnExit';
+import { useAppStore } from '../../store/hooks';
+import { selectEntry } from '../../store/selectors';
 import { useEditor, useEntries } from './editorContext';
 import { EntryCaption } from './EntryCaption';
 import { EntryText } from './EntryText';
@@ -25,6 +33,7 @@ interface EntrySlotProps {
   appearance?: TextAppearance;
   /** For each text. Its padding is part of the touch area. */
   style?: StyleProp<ViewStyle>;
+  captionStyle?: StyleProp<TextStyle>;
 }
 
 /** A link's two ids may be stored in either order. */
@@ -55,7 +64,7 @@ export function EntrySlot(props: EntrySlotProps): ReactElement {
             appearance={appearance}
             style={style}
           />
-          <EntryCaption entry={entry} />
+          <EntryCaption entry={entry} style={props.captionStyle} />
         </Fragment>
       ))}
       {canEdit && (
@@ -79,12 +88,21 @@ function NewEntryField({
   style,
   isSlotEmpty,
 }: EntrySlotProps & { isSlotEmpty: boolean }): ReactElement | null {
+  const { fileId } = useEditor();
+  const { store } = useAppStore();
   const { addEntry } = useEntryActions();
   const draft = useDraft(Object.values(address).join(':'));
 
   function commitDraft(): void {
     const text = draft.readLatestText();
-    if (text !== '' && (isBlank(text) || addEntry({ ...address, text }))) {
+    // A deleted parent unmounts this field. The draft waits for its Undo.
+    const hasParents = getLinkedIds(address).every(entryId =>
+      selectEntry(store.getState(), fileId, entryId),
+    );
+    if (text === '' || !hasParents) {
+      return;
+    }
+    if (isBlank(text) || addEntry({ ...address, text })) {
       draft.setText('');
     }
   }

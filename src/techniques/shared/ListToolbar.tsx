@@ -25,9 +25,10 @@ export function ListToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     paddingBottom: 10,
   },
-  summary: { flex: 1, paddingStart: 4 },
+  summary: { flexGrow: 1, flexShrink: 1, paddingStart: 4 },
 });

@@ -20,7 +20,7 @@ const QUOTED_TEXT_LENGTH = 32;
 
 /** The open file's entry actions, with their haptics and toasts. Identities are stable. */
 export function useEntryActions(): EntryActions {
-  const { fileId } = useEditor();
+  const { fileId, technique } = useEditor();
   const actions = useActions();
   const { haptics } = useServices();
   const { showToast } = useOverlay();
@@ -47,7 +47,9 @@ export function useEntryActions(): EntryActions {
       deleteEntry: entry => {
         if (checkResult(actions.deleteEntry(fileId, entry.id))) {
           showToast({
-            message: `“${truncateText(entry.text, QUOTED_TEXT_LENGTH)}” deleted`,
+            message:
+              technique.deletionMessage ??
+              `“${truncateText(entry.text, QUOTED_TEXT_LENGTH)}” deleted`,
             action: {
               label: 'Undo',
               onPress: () => checkResult(actions.undoDeleteEntry(entry.id)),
@@ -56,5 +58,5 @@ export function useEntryActions(): EntryActions {
         }
       },
     };
-  }, [actions, checkResult, fileId, haptics, showToast]);
+  }, [actions, checkResult, fileId, haptics, showToast, technique]);
 }
