@@ -43,6 +43,19 @@ test.describe('the panel', () => {
     await expect(app.getByText('Open on Sundays?')).toBeVisible();
   });
 
+  test('shows mail from the in-memory server', async ({ page }) => {
+    await page.getByLabel('Connect to').selectOption('In memory');
+    await expect(page.getByLabel('Requests')).toBeVisible();
+
+    await page
+      .frame({ url: /phone/ })!
+      .evaluate(() =>
+        window.phone.runAction('requestSignInCode', ['owner@example.com']),
+      );
+
+    await expect(page.getByText('To owner@example.com')).toBeVisible();
+  });
+
   test('erases the phone', async ({ page }) => {
     const app = page.frameLocator('iframe');
     await expect(app.getByText('Open on Sundays?')).toBeVisible();

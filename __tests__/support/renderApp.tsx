@@ -9,8 +9,9 @@ import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
 } from 'react-native-reanimated';
+import { createMemoryServer, type MemoryServer } from '../../dev/memoryServer';
 import { applySeed } from '../../dev/seeds/applySeed';
-import type { Seed, SeededFile } from '../../dev/seeds/seedTypes';
+import type { Seed } from '../../dev/seeds/seedTypes';
 import type { DeviceState } from '../../dev/standIns/deviceState';
 import {
   createStandInDevice,
@@ -22,6 +23,8 @@ import { App } from '../../src/App';
 configureReanimatedLogger({ level: ReanimatedLogLevel.error, strict: false });
 
 interface RenderAppOptions extends Seed {
+  /** Pass one to share it with `createRemotePhone`. */
+  server?: MemoryServer;
   /** The device's state at launch, after the seed is applied. */
   deviceState?: Partial<DeviceState>;
 }
@@ -33,16 +36,20 @@ async function launchApp(device: StandInDevice): Promise<void> {
 
 /** Launches the whole app on a stand-in phone, and waits for its first screen. */
 export async function renderApp({
+  server = createMemoryServer(),
   deviceState,
   ...seed
 }: RenderAppOptions = {}) {
-  const device = createStandInDevice();
-  const files: SeededFile[] = await applySeed(device, seed, () => []);
+  const network = server.createNetwork();
+  const device = createStandInDevice({ network });
+  const files = await applySeed(device, seed, server.getMail);
   device.setState(deviceState ?? {});
   await launchApp(device);
 
   return {
     device,
+    server,
+    network,
     files,
     userEvent: userEvent.setup(),
 

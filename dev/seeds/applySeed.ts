@@ -21,13 +21,14 @@ function getValue<Value>(result: Result<Value>): Value {
   return result.value;
 }
 
-/** Runs the app's store with no screens. The app itself must not be running. */
+/** Syncs, calls `run` and syncs again, with no screens. The app must be closed. */
 export async function runHeadless<Value>(
   device: StandInDevice,
   run: (actions: Actions) => Value | Promise<Value>,
 ): Promise<Value> {
   const appStore = await createAppStore(device.services);
   try {
+    await appStore.actions.syncNow();
     const value = await run(appStore.actions);
     await appStore.actions.syncNow();
     return value;

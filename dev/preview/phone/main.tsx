@@ -1,21 +1,25 @@
 import { createRoot, type Root } from 'react-dom/client';
 import { App } from '../../../src/App';
-import type { MailMessage } from '../../mail';
 import { applySeed, runHeadless } from '../../seeds/applySeed';
 import { PHONE_READY_EVENT } from '../phoneControls';
-import { LINK_PARAMETER, MAIL_PATH } from '../routes';
-import { browserNetwork } from './browserNetwork';
+import { LINK_PARAMETER } from '../routes';
+import { djangoConnection } from './djangoConnection';
 import { simulateKeyboardFocus } from './keyboardFocus';
+import { createMemoryConnection } from './memoryConnection';
 import { createPersistentDevice } from './persistentDevice';
 import './phone.css';
 import { settingsStore } from './settings';
 import { SystemChrome } from './SystemChrome';
 import { simulateTextScale } from './textScale';
 
-const device = createPersistentDevice(
-  browserNetwork,
-  new URLSearchParams(window.location.search).get(LINK_PARAMETER),
-);
+const { server } = settingsStore.getState();
+const connection =
+  server === 'memory' ? createMemoryConnection() : djangoConnection;
+const device = createPersistentDevice({
+  storageKey: `sparkfold.${server}`,
+  network: connection.network,
+  initialUrl: new URLSearchParams(window.location.search).get(LINK_PARAMETER),
+});
 
 function launchApp(): Root {
   const root = createRoot(document.getElementById('root')!);
@@ -46,27 +50,22 @@ async function runWithAppClosed<Value>(
   }
 }
 
-async function readMail(): Promise<MailMessage[]> {
-  return (await fetch(MAIL_PATH)).json();
-}
-
 simulateKeyboardFocus(device);
 simulateTextScale();
 
 window.phone = {
+  ...connection,
   device,
   settings: settingsStore,
-  readMail,
-  seed: seed => runWithAppClosed(() => applySeed(device, seed, readMail)),
+  seed: seed =>
+    runWithAppClosed(() => applySeed(device, seed, connection.readMail)),
   runAction: (name, args) =>
     runWithAppClosed(() =>
       runHeadless(device, actions => Reflect.apply(actions[name], null, args)),
     ),
   restart: () => window.location.reload(),
   erase() {
-    device.terminateApp();
-    // This listener runs after the device's own, which saves it.
-    window.addEventListener('pagehide', () => localStorage.clear());
+    device.erase();
     window.location.reload();
   },
 };

@@ -6,9 +6,7 @@ import {
   type StandInDevice,
 } from '../../standIns/standInDevice';
 
-const STATE_KEY = 'sparkfold.device';
-const DATABASE_KEY = 'sparkfold.database';
-const SAVE_DELAY_MS = 1000;
+const SAVE_INTERVAL_MS = 1000;
 const CHUNK_BYTE_COUNT = 0x8000;
 
 /** One character a byte, which takes a quarter less of the quota than base64. */
@@ -22,41 +20,56 @@ function encodeBytes(bytes: Uint8Array): string {
   return text;
 }
 
-function readDatabaseBytes(): Uint8Array | undefined {
-  const text = localStorage.getItem(DATABASE_KEY);
+function readBytes(key: string): Uint8Array | undefined {
+  const text = localStorage.getItem(key);
   return text === null
     ? undefined
     : Uint8Array.from(text, character => character.charCodeAt(0));
 }
 
-function saveState(state: DeviceState): void {
+function saveState(key: string, state: DeviceState): void {
   const { token, isConnected, clockOffset, failingOperations } = state;
   localStorage.setItem(
-    STATE_KEY,
+    key,
     JSON.stringify({ token, isConnected, clockOffset, failingOperations }),
   );
+}
+
+interface PersistentDeviceOptions {
+  /** The prefix of the device's localStorage keys. */
+  storageKey: string;
+  network: Network;
+  initialUrl: string | null;
+}
+
+interface PersistentDevice extends StandInDevice {
+  /** Terminates the app and removes what was saved. Reload the page next. */
+  erase(): void;
 }
 
 /**
  * A stand-in device that survives a reload. It saves to localStorage because a
  * synchronous write completes during unload, and an IndexedDB one may not.
  */
-export function createPersistentDevice(
-  network: Network,
-  initialUrl: string | null,
-): StandInDevice {
-  let saveTimer: number | undefined;
+export function createPersistentDevice({
+  storageKey,
+  network,
+  initialUrl,
+}: PersistentDeviceOptions): PersistentDevice {
+  const stateKey = `${storageKey}.state`;
+  const databaseKey = `${storageKey}.database`;
+  let hasUnsavedCommits = false;
 
   const device = createStandInDevice({
     network,
     initialState: {
-      ...JSON.parse(localStorage.getItem(STATE_KEY) ?? '{}'),
+      ...JSON.parse(localStorage.getItem(stateKey) ?? '{}'),
       initialUrl,
     },
-    databaseBytes: readDatabaseBytes(),
+    databaseBytes: readBytes(databaseKey),
     sqlJsConfig: { locateFile: () => sqlJsWasmUrl },
     onDatabaseCommit() {
-      saveTimer ??= window.setTimeout(saveDatabase, SAVE_DELAY_MS);
+      hasUnsavedCommits = true;
       if (!device.getState().isForeground) {
         saveDatabase();
       }
@@ -64,25 +77,33 @@ export function createPersistentDevice(
   });
 
   function saveDatabase(): void {
-    const bytes = saveTimer === undefined ? null : device.exportDatabase();
-    window.clearTimeout(saveTimer);
-    saveTimer = undefined;
+    const bytes = hasUnsavedCommits && device.exportDatabase();
     if (bytes) {
-      localStorage.setItem(DATABASE_KEY, encodeBytes(bytes));
+      localStorage.setItem(databaseKey, encodeBytes(bytes));
+      hasUnsavedCommits = false;
     }
   }
 
   function setForeground(isForeground: boolean): void {
-    if (isForeground !== device.getState().isForeground) {
-      device.setState({ isForeground });
-    }
+    device.setState({ isForeground });
     saveDatabase();
   }
 
-  device.subscribe(saveState);
+  const stopSavingState = device.subscribe(state => saveState(stateKey, state));
+  window.setInterval(saveDatabase, SAVE_INTERVAL_MS);
   window.addEventListener('pagehide', () => setForeground(false));
   document.addEventListener('visibilitychange', () =>
     setForeground(!document.hidden),
   );
-  return device;
+
+  return {
+    ...device,
+    erase() {
+      stopSavingState();
+      device.terminateApp();
+      hasUnsavedCommits = false;
+      localStorage.removeItem(stateKey);
+      localStorage.removeItem(databaseKey);
+    },
+  };
 }

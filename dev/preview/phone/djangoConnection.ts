@@ -1,10 +1,10 @@
 import type { Network } from '../../../src/services/network';
-import { API_PATH, SOCKET_TOKEN_PARAMETER } from '../routes';
+import type { ServerConnection } from '../phoneControls';
+import { API_PATH, MAIL_PATH, SOCKET_TOKEN_PARAMETER } from '../routes';
 
 const baseUrl = window.location.origin + API_PATH;
 
-/** Reaches Django through the preview server's proxy. */
-export const browserNetwork: Network = {
+const network: Network = {
   baseUrl,
   fetch: request => window.fetch(request),
 
@@ -23,4 +23,10 @@ export const browserNetwork: Network = {
       },
     };
   },
+};
+
+/** Reaches Django through the preview server's proxy. */
+export const djangoConnection: ServerConnection = {
+  network,
+  readMail: async () => (await fetch(MAIL_PATH)).json(),
 };
