@@ -12,7 +12,7 @@ test('a reload straight after an edit keeps it', async ({ phone, page }) => {
   await phone.restart();
 
   await page.getByText('Café names').first().click();
-  await expect(page.getByText('7 ideas')).toBeVisible();
+  await expect(page.getByText('7 ideas · 2 selected')).toBeVisible();
 });
 
 test('the simulated keyboard leaves the composer uncovered', async ({

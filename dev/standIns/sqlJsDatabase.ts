@@ -8,6 +8,7 @@ import {
 export interface SqlJsDatabase extends Database {
   /** The bytes of the SQLite file, which `createSqlJsDatabase` can reopen. */
   exportBytes(): Uint8Array;
+  close(): void;
 }
 
 export function createSqlJsDatabase(
@@ -56,5 +57,7 @@ export function createSqlJsDatabase(
       connection.run(`PRAGMA foreign_keys = ${pragma?.foreign_keys ?? 0}`);
       return exportedBytes;
     },
+
+    close: () => connection.close(),
   };
 }

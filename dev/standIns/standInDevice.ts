@@ -36,6 +36,8 @@ export interface StandInDevice extends DeviceStore {
   terminateApp(): void;
   /** Undefined until the database has been opened. */
   exportDatabase(): Uint8Array | undefined;
+  /** Frees the database, which sql.js keeps outside garbage collection. */
+  closeDatabase(): void;
 }
 
 export function createStandInDevice(
@@ -149,5 +151,6 @@ export function createStandInDevice(
       }));
     },
     exportDatabase: () => databaseFile?.exportBytes(),
+    closeDatabase: () => databaseFile?.close(),
   };
 }

@@ -1,6 +1,6 @@
 import type { ClientRequest } from 'node:http';
 import path from 'node:path';
-import type { Connect, InlineConfig, Plugin } from 'vite';
+import type { Connect, InlineConfig, Logger, Plugin } from 'vite';
 import type { MailMessage } from '../../dev/mail';
 import {
   API_PATH,
@@ -41,11 +41,26 @@ function createMailPlugin(messages: MailMessage[]): Plugin {
   };
 }
 
-function createConfig(options: PreviewOptions): InlineConfig {
+/** A page that reloads resets its sockets, which Vite logs as a proxy error. */
+async function createQuietLogger(): Promise<Logger> {
+  const { createLogger } = await import('vite');
+  const logger = createLogger('warn', { allowClearScreen: false });
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (
+      !/ws proxy[^]*(ECONNRESET|EPIPE|ended by the other party)/.test(message)
+    ) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
+async function createConfig(options: PreviewOptions): Promise<InlineConfig> {
   return {
     configFile: path.join(PROJECT_DIRECTORY, 'vite.config.mts'),
     logLevel: 'warn',
-    clearScreen: false,
+    customLogger: await createQuietLogger(),
     plugins: [createMailPlugin(options.mailMessages)],
     preview: { port: options.port },
     server: {
@@ -69,7 +84,7 @@ export async function startDevPreview(
   options: PreviewOptions,
 ): Promise<PreviewServer> {
   const { createServer } = await import('vite');
-  const server = await createServer(createConfig(options));
+  const server = await createServer(await createConfig(options));
   await server.listen();
   return {
     url: `http://localhost:${options.port}`,
@@ -82,8 +97,8 @@ export async function startBuiltPreview(
   options: PreviewOptions,
 ): Promise<PreviewServer> {
   const { build, preview } = await import('vite');
-  await build(createConfig(options));
-  const server = await preview(createConfig(options));
+  await build(await createConfig(options));
+  const server = await preview(await createConfig(options));
   return {
     url: `http://localhost:${options.port}`,
     stop: () => server.close(),
