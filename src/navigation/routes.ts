@@ -7,10 +7,18 @@ export interface Continuation {
   entryIds: string[];
 }
 
+export type SignInPurpose = 'sync' | 'share' | 'join';
+
 export type RootStackParams = {
   Home: undefined;
+  /** `techniqueId` opens the new-file sheet for that technique at once. */
   TechniquePicker:
-    { projectId?: string; continuation?: Continuation } | undefined;
+    | {
+        projectId?: string;
+        continuation?: Continuation;
+        techniqueId?: TechniqueId;
+      }
+    | undefined;
   HelpIndex: undefined;
   HelpTopic: { techniqueId: TechniqueId };
   /** `entryId` opens the file at that entry. */
@@ -19,8 +27,10 @@ export type RootStackParams = {
   Combine: { fileIds?: string[]; mode?: 'project' | 'merge' } | undefined;
   Project: { projectId: string };
   Share: { fileId: string; section?: 'guests' };
+  /** `code` is submitted at once. */
   Join: { code?: string } | undefined;
-  SignIn: undefined;
+  /** Returns to the screen that opened it. */
+  SignIn: { purpose: SignInPurpose } | undefined;
   Account: undefined;
   UploadFiles: undefined;
   RecoveredText: undefined;
