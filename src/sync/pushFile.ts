@@ -5,7 +5,12 @@ import { FILE_TEXT_FIELDS } from '../domain/validation';
 import type { OutboxItem, SentChange } from '../storage/rows';
 import type { SyncContext } from './context';
 import type { FileCursor } from './fileCursor';
-import { applyAccessLoss, isAccessLoss, removeFile } from './fileLoss';
+import {
+  applyAccessLoss,
+  isAccessLoss,
+  removeFile,
+  removeRolledBackFile,
+} from './fileLoss';
 import { persistOutbox } from './interruption';
 import {
   acknowledgeSent,
@@ -35,17 +40,18 @@ function applyFileResponse(
   file: IdeaFile,
   remote: ApiFile,
 ): void {
-  acknowledgeSent(context, file.id);
-  if (remote.revision < (file.revision ?? 0)) {
-    cursor.requestSnapshot();
-    return;
+  const storedRevision = file.revision ?? 0;
+  const hasNewContent = remote.contentRevision > file.contentRevision;
+  const expectedRevision = storedRevision + Number(hasNewContent);
+  if (remote.revision < expectedRevision) {
+    removeRolledBackFile(context, file);
+  } else {
+    // If new content accounts for the whole step, no entry or member changed with it.
+    const revision =
+      remote.revision === expectedRevision ? expectedRevision : storedRevision;
+    acknowledgeSent(context, file.id);
+    applyRemoteFile(context, remote, revision);
   }
-  // New content accounts for the one step, so no entry or member changed with it.
-  const isNextRevision =
-    remote.revision === (file.revision ?? 0) + 1 &&
-    remote.contentRevision > file.contentRevision;
-  const revision = isNextRevision ? remote.revision : (file.revision ?? 0);
-  applyRemoteFile(context, remote, revision);
   cursor.requestSnapshot(remote.revision);
 }
 
@@ -87,11 +93,14 @@ export async function pushFileChange(
   const reply = await context.sendRequest(api =>
     api.putFile(file.id, buildFileWrite(file, sent)),
   );
-  repository.transact(() =>
-    reply.ok
-      ? applyFileResponse(context, cursor, file, reply.value)
-      : applyFileError(context, cursor, file, reply.error),
-  );
+  repository.transact(() => {
+    const current = repository.files.get(file.id);
+    if (current && reply.ok) {
+      applyFileResponse(context, cursor, current, reply.value);
+    } else if (current && !reply.ok) {
+      applyFileError(context, cursor, current, reply.error);
+    }
+  });
 }
 
 export async function pushFileDeletion(
