@@ -16,6 +16,7 @@ import { TechniquePickerScreen } from '../features/picker/TechniquePickerScreen'
 import { ProjectScreen } from '../features/projects/ProjectScreen';
 import { JoinScreen } from '../features/sharing/JoinScreen';
 import { ShareScreen } from '../features/sharing/ShareScreen';
+import { useJoinLinks } from '../features/sharing/useJoinLinks';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { RecoveredTextScreen } from '../features/sync/RecoveredTextScreen';
 import { useNoticeToasts } from '../features/sync/useNoticeToasts';
@@ -25,6 +26,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
   useNoticeToasts();
+  useJoinLinks();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Stack.Screen name="Home" component={HomeScreen} />

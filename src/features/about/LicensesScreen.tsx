@@ -1,10 +1,65 @@
 import type { ReactElement } from 'react';
-import { Screen, TopBar } from '../../components/ui';
+import { FlatList, StyleSheet } from 'react-native';
+import licenses from '../../assets/licenses.generated.json';
+import { SheetTitle, useOverlay } from '../../components/overlay';
+import {
+  AppText,
+  ListRow,
+  Screen,
+  ScrollBody,
+  Separator,
+  TopBar,
+} from '../../components/ui';
+import { sizes } from '../../theme';
+
+type LicenseNotice = (typeof licenses.notices)[number];
 
 export function LicensesScreen(): ReactElement {
+  const { openSheet } = useOverlay();
   return (
     <Screen>
-      <TopBar title="Licenses" />
+      <TopBar title="Licences" />
+      <FlatList
+        data={licenses.notices}
+        keyExtractor={notice => notice.name}
+        initialNumToRender={15}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={
+          <AppText tone="textSecondary" style={styles.introduction}>
+            Sparkfold is built on these works, with thanks to their makers.
+          </AppText>
+        }
+        renderItem={({ item: notice }) => (
+          <ListRow
+            title={notice.name}
+            subtitle={notice.license}
+            hasChevron
+            onPress={() =>
+              openSheet({
+                label: notice.name,
+                content: <LicenseSheet notice={notice} />,
+              })
+            }
+          />
+        )}
+      />
     </Screen>
   );
 }
+
+function LicenseSheet({ notice }: { notice: LicenseNotice }): ReactElement {
+  return (
+    <>
+      <SheetTitle title={notice.name} message={notice.license} />
+      <ScrollBody hasMargin>
+        <AppText selectable variant="caption" tone="textSecondary">
+          {`${notice.copyright}\n\n${licenses.texts[notice.textIndex]}`.trim()}
+        </AppText>
+      </ScrollBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: 8, paddingHorizontal: sizes.pageMargin },
+});

@@ -1,10 +1,124 @@
 import type { ReactElement } from 'react';
-import { Screen, TopBar } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  ListRow,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  SegmentedControl,
+  Separator,
+  TopBar,
+} from '../../components/ui';
+import {
+  DownloadSimpleIcon,
+  FileTextIcon,
+  ShieldCheckIcon,
+  SignOutIcon,
+  TrashIcon,
+} from '../../components/ui/icons';
+import { LIMITS } from '../../domain/limits';
+import type { Appearance } from '../../domain/types';
+import type { ScreenProps } from '../../navigation/routes';
+import { useActions, useAppState } from '../../store/hooks';
+import { selectOwnFileCount } from '../../store/selectors';
+import { sizes } from '../../theme';
+import { FileCounter } from '../home/FileCounter';
+import { ProfileRow, SignInCard } from './AccountHeader';
+import { SyncSection } from './SyncSection';
+import { useSessionDialogs } from './useSessionDialogs';
 
-export function AccountScreen(): ReactElement {
+const APPEARANCE_OPTIONS: readonly { value: Appearance; label: string }[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function AccountScreen({
+  navigation,
+}: ScreenProps<'Account'>): ReactElement {
+  const actions = useActions();
+  const user = useAppState(state => state.session?.user);
+  const fileCount = useAppState(selectOwnFileCount);
+  const appearance = useAppState(state => state.preferences.appearance);
   return (
     <Screen>
       <TopBar title="Account" />
+      <ScrollBody>
+        {user ? <ProfileRow user={user} /> : <SignInCard />}
+        <SyncSection />
+
+        <SectionHeader
+          title="Basic edition"
+          trailing={<FileCounter fileCount={fileCount} />}
+        />
+        <AppText tone="textSecondary" style={styles.inset}>
+          {`Up to ${LIMITS.fileCount} files of your own, each with ${LIMITS.entryCount} entries and ${LIMITS.guestCount} guests. Files shared with you don’t count.`}
+        </AppText>
+
+        <SectionHeader title="Appearance" />
+        <View style={styles.inset}>
+          <SegmentedControl
+            label="Appearance"
+            options={APPEARANCE_OPTIONS}
+            value={appearance}
+            onChange={value => actions.setPreferences({ appearance: value })}
+          />
+        </View>
+
+        <View style={styles.group}>
+          <ListRow
+            title="Back up and restore"
+            icon={DownloadSimpleIcon}
+            hasChevron
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <Separator />
+          <ListRow
+            title="Privacy"
+            icon={ShieldCheckIcon}
+            hasChevron
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <Separator />
+          <ListRow
+            title="Licences"
+            icon={FileTextIcon}
+            hasChevron
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </View>
+        {user && <SessionRows />}
+      </ScrollBody>
     </Screen>
   );
 }
+
+function SessionRows(): ReactElement {
+  const { confirmSignOut, confirmDeletion, isDeleting } = useSessionDialogs();
+  return (
+    <View style={styles.group}>
+      <ListRow
+        title="Sign out"
+        icon={SignOutIcon}
+        disabled={isDeleting}
+        onPress={confirmSignOut}
+      />
+      <Separator />
+      <ListRow
+        title={
+          isDeleting ? 'Deleting your account…' : 'Delete my account and data'
+        }
+        icon={TrashIcon}
+        tone="danger"
+        disabled={isDeleting}
+        onPress={confirmDeletion}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: sizes.pageMargin },
+  group: { marginTop: 16 },
+});

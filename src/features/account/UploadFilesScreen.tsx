@@ -1,10 +1,112 @@
 import type { ReactElement } from 'react';
-import { Screen, TopBar } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../components/formatting';
+import { useOverlay } from '../../components/overlay';
+import {
+  Button,
+  CheckMark,
+  IconTile,
+  ListRow,
+  Screen,
+  ScreenFooter,
+  TopBar,
+} from '../../components/ui';
+import { LIMITS } from '../../domain/limits';
+import { useCloseWhen } from '../../hooks/useCloseWhen';
+import { useRefusalToast } from '../../hooks/useRefusalToast';
+import { useSingleSuccess } from '../../hooks/useSingleSuccess';
+import type { ScreenProps } from '../../navigation/routes';
+import { useActions, useAppState } from '../../store/hooks';
+import { getTechnique } from '../../techniques/registry';
+import { sizes } from '../../theme';
+import { FormPage } from '../signIn/FormPage';
+import { useUploadSelection } from './useUploadSelection';
 
-export function UploadFilesScreen(): ReactElement {
+function describeCapacity(capacity: number, fileCount: number): string {
+  if (capacity === 0) {
+    return `Your account already holds ${LIMITS.fileCount} files. These stay on this phone, and you can upload them from Account once there is room.`;
+  }
+  return capacity < fileCount
+    ? `Your account has room for ${formatCount(capacity, 'more file')}. Choose which to upload. The rest stay on this phone.`
+    : 'These are only on this phone. Upload them to have them on your other devices, and to share them.';
+}
+
+export function UploadFilesScreen({
+  navigation,
+}: ScreenProps<'UploadFiles'>): ReactElement {
+  const actions = useActions();
+  const { showToast } = useOverlay();
+  const reportRefusal = useRefusalToast();
+  const { files, capacity, isCounting, selectedIds, toggleFile } =
+    useUploadSelection();
+  useCloseWhen(useAppState(state => state.session === null));
+  const selectionLabel = formatCount(selectedIds.length, 'file');
+
+  const uploadFiles = useSingleSuccess(() => {
+    const isAccepted = reportRefusal(actions.uploadLocalFiles(selectedIds));
+    if (isAccepted) {
+      showToast({ message: `${selectionLabel} added to your account.` });
+      navigation.goBack();
+    }
+    return isAccepted;
+  });
+
+  function getUploadLabel(): string {
+    if (isCounting) {
+      return 'Checking your account…';
+    }
+    return selectedIds.length > 0
+      ? `Upload ${selectionLabel}`
+      : 'Choose files to upload';
+  }
+
   return (
     <Screen>
-      <TopBar title="UploadFiles" />
+      <TopBar dismissal="close" />
+      <FormPage
+        title={capacity > 0 ? 'Upload your files?' : 'Your account is full'}
+        message={describeCapacity(capacity, files.length)}
+      >
+        <View style={styles.fullWidth}>
+          {files.map(file => {
+            const { name, icon, accent } = getTechnique(file.technique);
+            const isSelected = selectedIds.includes(file.id);
+            const hasRoom = isSelected || selectedIds.length < capacity;
+            return (
+              <ListRow
+                key={file.id}
+                role="checkbox"
+                aria-checked={isSelected}
+                title={file.title}
+                subtitle={hasRoom ? name : `${name} · No room left`}
+                disabled={!hasRoom}
+                leading={<IconTile icon={icon} accent={accent} />}
+                trailing={<CheckMark shape="square" isChecked={isSelected} />}
+                onPress={() => toggleFile(file.id)}
+              />
+            );
+          })}
+        </View>
+      </FormPage>
+      <ScreenFooter>
+        {capacity > 0 && (
+          <Button
+            label={getUploadLabel()}
+            isBusy={isCounting}
+            disabled={selectedIds.length === 0}
+            onPress={uploadFiles}
+          />
+        )}
+        <Button
+          label={capacity > 0 ? 'Not now' : 'Done'}
+          variant={capacity > 0 ? 'plain' : 'primary'}
+          onPress={navigation.goBack}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -sizes.pageMargin },
+});

@@ -1,10 +1,68 @@
 import type { ReactElement } from 'react';
-import { Screen, TopBar } from '../../components/ui';
+import { Platform } from 'react-native';
+import { useOverlay } from '../../components/overlay';
+import { Button, Screen, TopBar } from '../../components/ui';
+import { ClipboardTextIcon } from '../../components/ui/icons';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppState } from '../../store/hooks';
+import { CodeField } from '../signIn/CodeField';
+import { FormPage } from '../signIn/FormPage';
+import { selectActiveUser } from '../signIn/session';
+import { findJoinCode, parseJoinCode } from './joinCodes';
+import { useJoinForm } from './useJoinForm';
 
-export function JoinScreen(): ReactElement {
+// Latin letters and digits, with no suggestions to rewrite the code.
+const KEYBOARD_TYPE = Platform.select({
+  android: 'visible-password',
+  ios: 'ascii-capable',
+} as const);
+
+export function JoinScreen(props: ScreenProps<'Join'>): ReactElement {
+  const { clipboard } = useServices();
+  const { showToast } = useOverlay();
+  const isSignedIn = useAppState(state => selectActiveUser(state) !== null);
+  const form = useJoinForm(props);
+
+  async function pasteCode(): Promise<void> {
+    const code = findJoinCode(await clipboard.readText());
+    if (code) {
+      form.enterCode(code);
+    } else {
+      showToast({ message: 'Copy a join code or link first.' });
+    }
+  }
+
   return (
     <Screen>
-      <TopBar title="Join" />
+      <TopBar />
+      <FormPage
+        title="Join a file"
+        message="Enter the 6-character code from the file’s owner, or paste their link."
+      >
+        <CodeField
+          label="Join code"
+          autoFocus={!props.route.params?.code}
+          autoComplete="off"
+          keyboardType={KEYBOARD_TYPE}
+          code={form.value}
+          error={form.error}
+          parseCode={parseJoinCode}
+          onChange={form.setValue}
+          onSubmit={form.submit}
+        />
+        <Button
+          label={isSignedIn ? 'Join' : 'Sign in and join'}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+        <Button
+          label="Paste"
+          icon={ClipboardTextIcon}
+          variant="plain"
+          onPress={pasteCode}
+        />
+      </FormPage>
     </Screen>
   );
 }

@@ -1,10 +1,40 @@
 import type { ReactElement } from 'react';
-import { Screen, TopBar } from '../../components/ui';
+import { FlatList, StyleSheet } from 'react-native';
+import { AppText, EmptyState, Screen, TopBar } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useAppState } from '../../store/hooks';
+import { sizes } from '../../theme';
+import { RecoveredTextCard } from './RecoveredTextCard';
 
 export function RecoveredTextScreen(): ReactElement {
+  const recoveredTexts = useAppState(state => state.recoveredTexts);
+  const currentTime = useCurrentTime(60_000);
   return (
-    <Screen>
-      <TopBar title="RecoveredText" />
+    <Screen background="editorBackground">
+      <TopBar title="Recovered text" />
+      {recoveredTexts.length === 0 ? (
+        <EmptyState
+          title="Nothing to recover"
+          message="If two phones change the same words, or a file closes while you write, your text waits for you here."
+        />
+      ) : (
+        <FlatList
+          data={recoveredTexts}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <AppText tone="textSecondary">
+              This text couldn’t stay in its file, so it was kept for you.
+            </AppText>
+          }
+          renderItem={({ item }) => (
+            <RecoveredTextCard recovered={item} currentTime={currentTime} />
+          )}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: 12, paddingVertical: 8, paddingHorizontal: sizes.pageMargin },
+});

@@ -1,22 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useOverlay } from '../../components/overlay';
 import { useAppStore } from '../../store/hooks';
+import { describeNotice } from './noticeMessages';
 
 /** Tells the user what happened outside any action of theirs. */
 export function useNoticeToasts(): void {
   const { subscribeToNotices, actions } = useAppStore();
-  const { showToast } = useOverlay();
-  useEffect(
-    () =>
-      subscribeToNotices(notice => {
-        if (notice.type === 'storageFailed') {
-          showToast({
-            message:
-              'This phone couldn’t save your last change. It is still on screen.',
-            action: { label: 'Retry', onPress: actions.syncNow },
-          });
-        }
-      }),
-    [actions, showToast, subscribeToNotices],
-  );
+  const { showToast, closeSheet } = useOverlay();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    function openScreen(name: 'RecoveredText' | 'SignIn'): void {
+      closeSheet();
+      navigation.navigate(name);
+    }
+    const toastActions = {
+      retry: { label: 'Retry', onPress: actions.syncNow },
+      viewRecoveredText: {
+        label: 'View',
+        onPress: () => openScreen('RecoveredText'),
+      },
+      signIn: { label: 'Sign in', onPress: () => openScreen('SignIn') },
+    };
+    return subscribeToNotices(notice => {
+      const description = describeNotice(notice);
+      if (description) {
+        const { message, action } = description;
+        showToast({ message, action: action && toastActions[action] });
+      }
+    });
+  }, [actions, closeSheet, navigation, showToast, subscribeToNotices]);
 }

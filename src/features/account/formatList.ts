@@ -1,0 +1,6 @@
+/** "A", "A and B", "A, B and C". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)]
+    .filter(part => part !== '')
+    .join(' and ');
+}

@@ -1,0 +1,17 @@
+import { formatCount } from '../../components/formatting';
+import type { UnsyncedSummary } from '../../sync/accountData';
+import { formatList } from './formatList';
+
+/** "2 unsynced changes and 1 unsent draft", or '' if there is nothing. */
+export function describeUnsynced(summary: UnsyncedSummary): string {
+  const counts = [
+    [summary.changeCount, 'unsynced change'],
+    [summary.draftCount, 'unsent draft'],
+    [summary.recoveredTextCount, 'recovered text'],
+  ] as const;
+  return formatList(
+    counts
+      .filter(([count]) => count > 0)
+      .map(([count, noun]) => formatCount(count, noun)),
+  );
+}

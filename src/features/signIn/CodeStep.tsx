@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useOverlay } from '../../components/overlay';
+import { AppText, Button } from '../../components/ui';
+import { createRefusal } from '../../domain/result';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useRefusalToast } from '../../hooks/useRefusalToast';
+import { useServices } from '../../hooks/useServices';
+import type { SignInOutcome } from '../../store/actions/account';
+import { useActions } from '../../store/hooks';
+import { CodeField } from './CodeField';
+import { CODE_LENGTH, parseSignInCode } from './codeInput';
+import { FormPage } from './FormPage';
+import { useFormField } from './useFormField';
+
+const RESEND_DELAY_MS = 30_000;
+
+interface CodeStepProps {
+  email: string;
+  onVerified: (outcome: SignInOutcome) => void;
+}
+
+export function CodeStep({ email, onVerified }: CodeStepProps): ReactElement {
+  const actions = useActions();
+  const field = useFormField('', async code => {
+    if (code.length < CODE_LENGTH) {
+      return createRefusal('invalidInput', 'Enter all 6 digits.');
+    }
+    const result = await actions.verifySignInCode(email, code);
+    if (result.ok) {
+      onVerified(result.value);
+    }
+    return result;
+  });
+  return (
+    <FormPage
+      title="Check your e-mail"
+      message={
+        <>
+          We sent a 6-digit code to <AppText weight="medium">{email}</AppText>.
+          It works for 10 minutes.
+        </>
+      }
+    >
+      <CodeField
+        label="6-digit code"
+        autoFocus
+        autoComplete="one-time-code"
+        textContentType="oneTimeCode"
+        keyboardType="number-pad"
+        code={field.value}
+        error={field.error}
+        parseCode={parseSignInCode}
+        onChange={field.setValue}
+        onSubmit={field.submit}
+      />
+      <Button
+        label="Sign in"
+        isBusy={field.isSubmitting}
+        onPress={field.submit}
+      />
+      <ResendButton email={email} onSent={() => field.setValue('')} />
+    </FormPage>
+  );
+}
+
+interface ResendButtonProps {
+  email: string;
+  onSent: () => void;
+}
+
+function ResendButton({ email, onSent }: ResendButtonProps): ReactElement {
+  const actions = useActions();
+  const { clock } = useServices();
+  const { showToast } = useOverlay();
+  const reportRefusal = useRefusalToast();
+  const [sentAt, setSentAt] = useState(() => clock.getTime());
+  const remainingMs = sentAt + RESEND_DELAY_MS - useCurrentTime(1_000);
+  const seconds = String(Math.ceil(remainingMs / 1_000)).padStart(2, '0');
+
+  const [resendCode, isSending] = useExclusiveAction(async () => {
+    if (reportRefusal(await actions.requestSignInCode(email))) {
+      setSentAt(clock.getTime());
+      showToast({ message: 'A new code is on its way.' });
+      onSent();
+    }
+  });
+
+  return (
+    <Button
+      label={
+        remainingMs > 0 ? `Send a new code in 0:${seconds}` : 'Send a new code'
+      }
+      variant="plain"
+      disabled={remainingMs > 0}
+      isBusy={isSending}
+      onPress={resendCode}
+    />
+  );
+}

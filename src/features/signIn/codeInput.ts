@@ -1,0 +1,37 @@
+import { normalizeCode } from '../../domain/validation';
+
+export const CODE_LENGTH = 6;
+
+/** Extracts a whole or partial code from typed or pasted text. */
+export type CodeParser = (text: string) => string;
+
+// Arabic and Persian number pads type these. In both ranges the low 4 bits are the digit.
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+export function parseSignInCode(text: string): string {
+  const normalized = normalizeCode(text).replace(ARABIC_DIGIT_PATTERN, digit =>
+    String(digit.charCodeAt(0) % 16),
+  );
+  return (
+    normalized.match(/\d{6}/)?.[0] ??
+    normalized.replace(/\D/g, '').slice(0, CODE_LENGTH)
+  );
+}
+
+/**
+ * Returns the code after the input's text changed from `previousCode` to
+ * `text`. Pasting a whole code, or typing after a full one, starts again.
+ */
+export function applyCodeInput(
+  previousCode: string,
+  text: string,
+  parseCode: CodeParser,
+): string {
+  const appendedCode = text.startsWith(previousCode)
+    ? parseCode(text.slice(previousCode.length))
+    : '';
+  const isReplacement =
+    appendedCode.length === CODE_LENGTH ||
+    (appendedCode !== '' && previousCode.length === CODE_LENGTH);
+  return isReplacement ? appendedCode : parseCode(text);
+}
