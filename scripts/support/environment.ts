@@ -29,15 +29,18 @@ export function getPythonPath(): string {
   return pythonPath;
 }
 
+export function findExecutable(names: string[]): string | undefined {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory => names.map(name => path.join(directory, name)))
+    .find(existsSync);
+}
+
 export function getChromiumPath(): string {
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
-  const candidatePaths = process.env.CHROMIUM_PATH
-    ? [process.env.CHROMIUM_PATH]
-    : (process.env.PATH ?? '')
-        .split(path.delimiter)
-        .flatMap(directory => names.map(name => path.join(directory, name)));
-  const chromiumPath = candidatePaths.find(existsSync);
-  if (!chromiumPath) {
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    findExecutable(['chromium', 'chromium-browser', 'google-chrome']);
+  if (!chromiumPath || !existsSync(chromiumPath)) {
     throw new PrerequisiteError(
       'Chromium was not found: install it on PATH, or set CHROMIUM_PATH to its executable.',
     );

@@ -6,14 +6,11 @@ import {
 } from './environment';
 
 /** Runs the server's Python in `server/`, and exits with its code if it fails. */
-export function runPythonOrExit(
-  args: string[],
-  environment: Record<string, string> = {},
-): void {
+export function runPythonOrExit(args: string[]): void {
   console.log(`> python ${args.join(' ')}`);
   const { status } = spawnSync(getPythonPath(), args, {
     cwd: SERVER_DIRECTORY,
-    env: getServerEnvironment(environment),
+    env: getServerEnvironment(),
     stdio: 'inherit',
   });
   if (status !== 0) {
