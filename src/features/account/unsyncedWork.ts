@@ -1,6 +1,8 @@
 import { formatCount } from '../../components/formatting';
-import type { UnsyncedSummary } from '../../sync/accountData';
+import type { Actions } from '../../store/createAppStore';
 import { formatList } from './formatList';
+
+export type UnsyncedSummary = ReturnType<Actions['getUnsyncedSummary']>;
 
 /** "2 unsynced changes and 1 unsent draft", or '' if there is nothing. */
 export function describeUnsynced(summary: UnsyncedSummary): string {

@@ -4,8 +4,10 @@ import type { User } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions, useAppState } from '../../store/hooks';
-import type { UnsyncedSummary } from '../../sync/accountData';
-import { describeUnsynced } from '../account/unsyncedWork';
+import {
+  describeUnsynced,
+  type UnsyncedSummary,
+} from '../account/unsyncedWork';
 import { FormPage } from './FormPage';
 
 interface AccountSwitchStepProps {

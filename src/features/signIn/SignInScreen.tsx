@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { selectLocalFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
-import type { UnsyncedSummary } from '../../sync/accountData';
+import type { UnsyncedSummary } from '../account/unsyncedWork';
 import { AccountSwitchStep } from './AccountSwitchStep';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
