@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayProvider } from './components/overlay';
+import { RoundEndAlert } from './features/rounds/RoundEndAlert';
 import { ErrorBoundary } from './features/startup/ErrorBoundary';
 import { StoreLoader } from './features/startup/StoreLoader';
 import { ServicesContext } from './hooks/useServices';
@@ -35,6 +36,7 @@ function LoadedApp(): ReactElement {
       <ErrorBoundary>
         <AppNavigationContainer>
           <OverlayProvider>
+            <RoundEndAlert />
             <RootNavigator />
           </OverlayProvider>
         </AppNavigationContainer>

@@ -1,6 +1,5 @@
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { Dialog } from './Dialog';
 import { Menu } from './Menu';
 import {
@@ -30,34 +29,35 @@ export function OverlayProvider({
       Keyboard.dismiss();
       setSheet(options);
     }
+    function openDialog(options: DialogOptions): void {
+      Keyboard.dismiss();
+      setDialog(options);
+    }
+    function dismissSheet(): void {
+      if (!hasUnsavedInputRef.current) {
+        closeSheet();
+        return;
+      }
+      openDialog({
+        title: 'Discard what you typed?',
+        message: 'It hasn’t been saved yet.',
+        actions: [{ label: 'Discard', variant: 'danger', onPress: closeSheet }],
+        cancelLabel: 'Keep editing',
+      });
+    }
     return {
+      openDialog,
+      dismissSheet,
       openSheet,
       closeSheet,
       showToast,
       openMenu: options =>
         openSheet({ label: options.label, content: <Menu {...options} /> }),
-      openDialog: options => {
-        Keyboard.dismiss();
-        setDialog(options);
-      },
       setHasUnsavedInput: hasUnsavedInput => {
         hasUnsavedInputRef.current = hasUnsavedInput;
       },
     };
   }, [setSheet, closeSheet, setDialog, showToast]);
-
-  const dismissSheet = useLatestCallback(() => {
-    if (!hasUnsavedInputRef.current) {
-      closeSheet();
-      return;
-    }
-    overlay.openDialog({
-      title: 'Discard what you typed?',
-      message: 'It hasn’t been saved yet.',
-      actions: [{ label: 'Discard', variant: 'danger', onPress: closeSheet }],
-      cancelLabel: 'Keep editing',
-    });
-  });
 
   const isSheetOpen = sheet?.isClosing === false;
   const isDialogOpen = dialog?.isClosing === false;
@@ -70,7 +70,7 @@ export function OverlayProvider({
       >
         {children}
       </View>
-      {sheet && <Sheet sheet={sheet} onDismiss={dismissSheet} />}
+      {sheet && <Sheet sheet={sheet} onDismiss={overlay.dismissSheet} />}
       {dialog && <Dialog dialog={dialog} onClose={closeDialog} />}
       {toast && (
         <Toast

@@ -45,6 +45,8 @@ export interface Overlay {
   openSheet(options: SheetOptions): void;
   openMenu(options: MenuOptions): void;
   closeSheet(): void;
+  /** Closes the sheet as the user would: it asks first if that discards typed text. */
+  dismissSheet(): void;
   openDialog(options: DialogOptions): void;
   showToast(options: ToastOptions): void;
   /** Prefer `useDiscardConfirmation`. */

@@ -11,6 +11,7 @@ import {
   useIsComposing,
 } from '../../techniques/shared/editorContext';
 import { useAccent } from '../../theme';
+import { RoundPanel } from '../rounds/RoundPanel';
 import { SyncErrorBanner } from '../sync/SyncErrorBanner';
 
 /** What stands above every technique's content. It collapses while the user types. */
@@ -30,6 +31,7 @@ export function EditorHeader(): ReactElement | null {
           message="You can read this file but not change it."
         />
       )}
+      <RoundPanel />
     </View>
   );
 }

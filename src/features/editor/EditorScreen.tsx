@@ -13,6 +13,7 @@ import {
   type Editor,
 } from '../../techniques/shared/editorContext';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
+import { EditorBody } from './EditorBody';
 import { EditorHeader } from './EditorHeader';
 import { EditorTopBar } from './EditorTopBar';
 
@@ -91,7 +92,7 @@ function OpenEditor({
   return (
     <EditorContext value={editor}>
       <EditorTopBar />
-      <technique.Body />
+      <EditorBody />
     </EditorContext>
   );
 }

@@ -24,12 +24,15 @@ import {
 } from '../../techniques/shared/editorContext';
 import { EntryLimitCount } from './EntryLimitCount';
 import { sizes } from '../../theme';
+import { RoundBadge } from '../rounds/RoundBadge';
+import { useRound } from '../rounds/useRound';
 import { SyncStatusLabel } from '../sync/SyncStatusLabel';
 import { useEditorMenu } from './useEditorMenu';
 
 export function EditorTopBar(): ReactElement {
   const { fileId } = useEditor();
   const openEditorMenu = useEditorMenu();
+  const round = useRound();
   const isComposing = useIsComposing();
   const isTitleShown =
     useEditorView(state => state.isTitleScrolledAway) || isComposing;
@@ -42,7 +45,11 @@ export function EditorTopBar(): ReactElement {
       trailing={
         <>
           <EntryLimitCount />
-          <MemberAvatars />
+          {isTitleShown && round?.hasEnded === false ? (
+            <RoundBadge round={round} />
+          ) : (
+            <MemberAvatars />
+          )}
           <IconButton
             icon={DotsThreeIcon}
             label="File menu"

@@ -4,22 +4,31 @@ import { formatCount } from '../../components/formatting';
 import { Button, EmptyState, SegmentedControl } from '../../components/ui';
 import { ArrowBendDownRightIcon } from '../../components/ui/icons';
 import { sortByScore } from '../../domain/ordering';
-import type { EntrySort } from '../../domain/types';
+import type { Entry, EntrySort } from '../../domain/types';
 import { useActions, useAppState } from '../../store/hooks';
-import { selectEntrySort } from '../../store/selectors';
+import { selectEntries, selectEntrySort } from '../../store/selectors';
 import { usePromptCard } from '../prompts/usePromptCard';
 import { useEditor, useEntries, useIsComposing } from '../shared/editorContext';
 import { EditorList } from '../shared/EditorList';
 import { EntryComposer } from '../shared/EntryComposer';
 import { ListToolbar } from '../shared/ListToolbar';
+import {
+  selectIsPrivateEntry,
+  selectIsSilentRoundRunning,
+} from '../shared/silentRound';
 import { useEntryActions } from '../shared/useEntryActions';
 import { IdeaRow } from './IdeaRow';
+import { describeContinuation, useSelectedIds } from './selection';
 import { useHeldOrder } from './useHeldOrder';
 
 const SORT_OPTIONS = [
   { value: 'order', label: 'Order' },
   { value: 'score', label: 'Score' },
 ] as const;
+
+function listIds(ideas: readonly Entry[]): string[] {
+  return ideas.map(idea => idea.id);
+}
 
 export function BrainstormBody(): ReactElement {
   const { fileId, canEdit } = useEditor();
@@ -28,22 +37,31 @@ export function BrainstormBody(): ReactElement {
   const promptCardProps = usePromptCard();
   const isComposing = useIsComposing();
   const sort = useAppState(state => selectEntrySort(state, fileId));
-  const sortedIds = useEntries(entries =>
-    (sort === 'score' ? sortByScore(entries) : entries).map(idea => idea.id),
+  const isWritingPrivately = useAppState(
+    state => canEdit && selectIsSilentRoundRunning(state, fileId),
   );
+  const sortedIds = useAppState(state => {
+    const ideas = selectEntries(state, fileId);
+    if (isWritingPrivately) {
+      return listIds(ideas.filter(idea => selectIsPrivateEntry(state, idea)));
+    }
+    return listIds(sort === 'score' ? sortByScore(ideas) : ideas);
+  });
   const { displayedIds, holdOrder, releaseOrder } = useHeldOrder(sortedIds);
 
-  const lastCompactIndex = isComposing ? displayedIds.length - 1 : null;
+  const isCompact = isComposing || isWritingPrivately;
+  const lastCompactIndex = isCompact ? displayedIds.length - 1 : null;
   const renderRow = useCallback(
     (entryId: string, index: number) => (
       <IdeaRow
         entryId={entryId}
         compactIndex={lastCompactIndex === null ? undefined : index}
         isLast={index === lastCompactIndex}
+        isPrivate={isWritingPrivately}
         onInteraction={holdOrder}
       />
     ),
-    [holdOrder, lastCompactIndex],
+    [holdOrder, isWritingPrivately, lastCompactIndex],
   );
   const moveIdea = useCallback(
     (entryId: string, toIndex: number) => {
@@ -63,16 +81,19 @@ export function BrainstormBody(): ReactElement {
       <EditorList
         rowKeys={displayedIds}
         renderRow={renderRow}
-        onMove={sort === 'order' ? moveIdea : undefined}
+        onMove={sort === 'order' && !isWritingPrivately ? moveIdea : undefined}
         toolbar={
-          sortedIds.length > 0 && (
+          sortedIds.length > 0 &&
+          (isWritingPrivately ? (
+            <ListToolbar summary="Your ideas" />
+          ) : (
             <IdeaToolbar sort={sort} onSortChange={changeSort} />
-          )
+          ))
         }
-        footer={isComposing ? undefined : <ContinueButton />}
+        footer={isCompact ? undefined : <ContinueButton />}
         emptyState={
           <EmptyState
-            title="No ideas yet"
+            title={isWritingPrivately ? 'Your ideas go here' : 'No ideas yet'}
             message={
               canEdit
                 ? 'Type the first thing that comes to mind and press Enter. Judge them later.'
@@ -83,12 +104,6 @@ export function BrainstormBody(): ReactElement {
       />
       <EntryComposer {...promptCardProps} label="Add an idea" draftKey="idea" />
     </>
-  );
-}
-
-function useSelectedIds(): string[] {
-  return useEntries(entries =>
-    entries.filter(idea => idea.selected).map(idea => idea.id),
   );
 }
 
@@ -125,7 +140,7 @@ function ContinueButton(): ReactElement | null {
     <Button
       variant="plain"
       icon={ArrowBendDownRightIcon}
-      label={`Continue with the ${entryIds.length === 1 ? 'selected idea' : `${entryIds.length} selected`}`}
+      label={describeContinuation(entryIds.length)}
       onPress={() =>
         navigation.navigate('TechniquePicker', {
           continuation: { fileId, entryIds },

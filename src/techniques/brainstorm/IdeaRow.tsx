@@ -5,9 +5,11 @@ import {
   Card,
   CheckMark,
   DragHandle,
+  Glyph,
   Separator,
   Touchable,
 } from '../../components/ui';
+import { EyeSlashIcon } from '../../components/ui/icons';
 import { radii, sizes, statusAccents } from '../../theme';
 import { useEditor, useEntry } from '../shared/editorContext';
 import { EntryCaption } from '../shared/EntryCaption';
@@ -17,9 +19,10 @@ import { StarRating } from './StarRating';
 
 interface IdeaRowProps {
   entryId: string;
-  /** Draws the idea as this line of the compact list that shows while typing. */
+  /** Draws the idea as this line of the compact list that shows while typing and in a silent round. */
   compactIndex?: number;
   isLast?: boolean;
+  isPrivate: boolean;
   /** Called on each touch, so that the list keeps its order for a moment. */
   onInteraction: () => void;
 }
@@ -28,6 +31,7 @@ export const IdeaRow = memo(function IdeaRowView({
   entryId,
   compactIndex,
   isLast = false,
+  isPrivate,
   onInteraction,
 }: IdeaRowProps): ReactElement | null {
   const { canEdit } = useEditor();
@@ -56,13 +60,17 @@ export const IdeaRow = memo(function IdeaRowView({
       <View style={styles.mainRow}>
         {isCompact ? (
           <View style={styles.leading}>
-            <AppText
-              variant="caption"
-              tone="textTertiary"
-              maxFontSizeMultiplier={1.3}
-            >
-              {compactIndex + 1}
-            </AppText>
+            {isPrivate ? (
+              <Glyph icon={EyeSlashIcon} size={18} tone="textTertiary" />
+            ) : (
+              <AppText
+                variant="caption"
+                tone="textTertiary"
+                maxFontSizeMultiplier={1.3}
+              >
+                {compactIndex + 1}
+              </AppText>
+            )}
           </View>
         ) : (
           <Touchable

@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui';
 import type { Entry } from '../../domain/types';
 import { useAppState } from '../../store/hooks';
 import { selectMembers, selectUserId } from '../../store/selectors';
+import { selectIsPrivateEntry } from './silentRound';
 
 interface EntryCaptionProps {
   entry: Entry;
@@ -16,7 +17,7 @@ export function EntryCaption({
   entry,
   style,
 }: EntryCaptionProps): ReactElement | null {
-  const { authorName, isParked } = useAppState(state => {
+  const { authorName, isParked, isPrivate } = useAppState(state => {
     const members = selectMembers(state, entry.fileId);
     const { authorId } = entry;
     return {
@@ -24,11 +25,13 @@ export function EntryCaption({
         authorId !== null && authorId !== selectUserId(state)
           ? getMemberIdentity(members, authorId).name
           : null,
+      isPrivate: selectIsPrivateEntry(state, entry),
       isParked: entry.id in state.parkedCauses,
     };
   });
   const parts = [
     isParked && 'Not synced',
+    isPrivate && 'Only you, for now',
     entry.sourceFileTitle && `From ${entry.sourceFileTitle}`,
     authorName,
   ].filter(Boolean);

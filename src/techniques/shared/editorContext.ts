@@ -1,4 +1,4 @@
-import { createContext, type ReactElement } from 'react';
+import { createContext, useEffect, type ReactElement } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Entry } from '../../domain/types';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
@@ -65,6 +65,11 @@ export function useComposerFocusProps(): {
   onBlur: () => void;
 } {
   const { viewStore } = useEditor();
+  // An input that unmounts while focused reports no blur.
+  useEffect(
+    () => () => viewStore.setState({ isComposerFocused: false }),
+    [viewStore],
+  );
   return {
     onFocus: () => viewStore.setState({ isComposerFocused: true }),
     onBlur: () => viewStore.setState({ isComposerFocused: false }),

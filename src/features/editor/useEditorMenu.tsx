@@ -5,20 +5,22 @@ import {
   FilePdfIcon,
   QuestionIcon,
   StackIcon,
+  TimerIcon,
   UserPlusIcon,
   UsersIcon,
 } from '../../components/ui/icons';
 import { isOwner } from '../../domain/access';
 import { useShareText } from '../../hooks/useShareText';
 import { useAppStore } from '../../store/hooks';
-import { selectEntries, selectFile } from '../../store/selectors';
+import { selectEntries, selectFile, selectRound } from '../../store/selectors';
 import { useEditor } from '../../techniques/shared/editorContext';
 import { formatDocument } from '../../techniques/shared/markdown';
+import { StartRoundSheet } from '../rounds/StartRoundSheet';
 
 export function useEditorMenu(): () => void {
   const { fileId, technique } = useEditor();
   const { store } = useAppStore();
-  const { openMenu } = useOverlay();
+  const { openMenu, openSheet } = useOverlay();
   const navigation = useNavigation();
   const shareText = useShareText();
 
@@ -35,21 +37,35 @@ export function useEditorMenu(): () => void {
   return () => {
     const file = selectFile(store.getState(), fileId);
     const hasEntries = selectEntries(store.getState(), fileId).length > 0;
+    const isOwnFile = file !== undefined && isOwner(file);
+    const isRoundRunning =
+      selectRound(store.getState(), fileId)?.hasEnded === false;
     openMenu({
       label: 'File menu',
       groups: [
         [
-          file &&
-            isOwner(file) && {
-              label: 'Share',
-              icon: UserPlusIcon,
-              onPress: () => navigation.navigate('Share', { fileId }),
-            },
+          isOwnFile && {
+            label: 'Share',
+            icon: UserPlusIcon,
+            onPress: () => navigation.navigate('Share', { fileId }),
+          },
           {
             label: 'Guests',
             icon: UsersIcon,
             onPress: () =>
               navigation.navigate('Share', { fileId, section: 'guests' }),
+          },
+          isOwnFile && {
+            label: 'Start a round',
+            icon: TimerIcon,
+            disabledReason: isRoundRunning ? 'A round is running' : undefined,
+            onPress: () =>
+              openSheet({
+                label: 'Start a round',
+                content: (
+                  <StartRoundSheet fileId={fileId} technique={technique} />
+                ),
+              }),
           },
         ],
         [

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { formatCount } from '../../components/formatting';
+import { getMemberIdentity } from '../../components/members';
+import { Avatar, Chip, ChipGroup } from '../../components/ui';
+import type { Round } from '../../domain/types';
+import { useAppState } from '../../store/hooks';
+import { selectMembers, selectUserId } from '../../store/selectors';
+
+function describeProgress(round: Round, userId: string): string {
+  if (round.kind === 'vote') {
+    return round.voterIds.includes(userId) ? 'voted' : 'deciding';
+  }
+  return formatCount(round.entryCounts[userId] ?? 0, 'idea');
+}
+
+/** How far the other writers are, without what they wrote or chose. */
+export function RoundParticipants({
+  round,
+}: {
+  round: Round;
+}): ReactElement | null {
+  const members = useAppState(state => selectMembers(state, round.fileId));
+  const ownUserId = useAppState(selectUserId);
+  const writers = members.filter(
+    member => member.userId !== ownUserId && member.role !== 'viewer',
+  );
+  if (writers.length === 0) {
+    return null;
+  }
+  return (
+    <ChipGroup>
+      {writers.map(({ userId }) => {
+        const { name, accent } = getMemberIdentity(members, userId);
+        return (
+          <Chip
+            key={userId}
+            leading={<Avatar name={name} accent={accent} size={22} />}
+            label={`${name} · ${describeProgress(round, userId)}`}
+          />
+        );
+      })}
+    </ChipGroup>
+  );
+}

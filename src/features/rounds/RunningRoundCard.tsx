@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Card } from '../../components/ui';
+import type { Round, RoundKind } from '../../domain/types';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useRefusalToast } from '../../hooks/useRefusalToast';
+import { useActions, useAppState } from '../../store/hooks';
+import { useEditor } from '../../techniques/shared/editorContext';
+import { Countdown, CountdownBar } from './Countdown';
+import { ROUND_NAMES } from './roundModel';
+import { RoundParticipants } from './RoundParticipants';
+import { useCanLeadRounds, useIdeaCountText } from './useRound';
+
+const INSTRUCTIONS: Record<RoundKind, string> = {
+  timer: 'Keep writing until time is up',
+  silent: 'Only you see your ideas until time is up',
+  vote: 'Totals stay hidden until time is up',
+};
+const EXTENSION_SECONDS = 60;
+
+export function RunningRoundCard({ round }: { round: Round }): ReactElement {
+  const { technique } = useEditor();
+  const canLead = useCanLeadRounds();
+  const ideaCountText = useIdeaCountText(round);
+  const isCutOff = useAppState(state => round.isShared && !state.isConnected);
+  return (
+    <>
+      <Card accent={technique.accent} style={styles.card}>
+        <View style={styles.row}>
+          <View style={styles.text}>
+            <AppText role="heading" weight="semibold">
+              {ROUND_NAMES[round.kind]}
+            </AppText>
+            <AppText variant="caption" tone="textSecondary">
+              {isCutOff
+                ? 'You’ll catch up when you’re back online'
+                : INSTRUCTIONS[round.kind]}
+            </AppText>
+          </View>
+          <Countdown variant="title" />
+        </View>
+        <CountdownBar round={round} />
+        {(canLead || ideaCountText) && (
+          <View style={[styles.row, styles.controls]}>
+            <AppText variant="caption" weight="medium" style={styles.count}>
+              {ideaCountText}
+            </AppText>
+            {canLead && <RoundControls fileId={round.fileId} />}
+          </View>
+        )}
+      </Card>
+      {round.isShared && <RoundParticipants round={round} />}
+    </>
+  );
+}
+
+function RoundControls({ fileId }: { fileId: string }): ReactElement {
+  const actions = useActions();
+  const checkResult = useRefusalToast();
+  const [extendRound, isExtending] = useExclusiveAction(() =>
+    actions.extendRound(fileId, EXTENSION_SECONDS).then(checkResult),
+  );
+  const [endRound, isEnding] = useExclusiveAction(() =>
+    actions.endRound(fileId).then(checkResult),
+  );
+  return (
+    <>
+      <Button
+        label="+1 minute"
+        variant="secondary"
+        size="small"
+        isBusy={isExtending}
+        onPress={extendRound}
+      />
+      <Button
+        label="End"
+        accessibilityLabel="End round"
+        variant="secondary"
+        size="small"
+        isBusy={isEnding}
+        onPress={endRound}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  controls: { flexWrap: 'wrap' },
+  text: { flex: 1 },
+  count: { flexGrow: 1 },
+});
