@@ -87,7 +87,7 @@ function carryAsEntries(
     problem: file.problem,
     entries,
     completeCount: excerpts.filter(({ text }) =>
-      entries.some(entry => entry.text.includes(text)),
+      entries.some(entry => entry.text === text),
     ).length,
   };
 }

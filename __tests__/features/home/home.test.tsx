@@ -1,0 +1,122 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import { brainstorm } from '../../../src/techniques/brainstorm';
+import { renderApp } from '../../support/renderApp';
+import { enterText, longPressText, pressButton } from './steps';
+
+function getRecentFileCard() {
+  return screen.getByRole('button', { name: 'Pick up where you left off' });
+}
+
+async function renderFileMenu() {
+  await renderApp({ files: [SAMPLE_FILES.brainstorm] });
+  await longPressText('Café names');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the list', () => {
+  it('starts a file from a first step', async () => {
+    await renderApp();
+
+    await pressButton('Random words');
+
+    expect(screen.getByText('New Random words file')).toBeVisible();
+  });
+
+  it('shows the size and the updated time of a file', async () => {
+    await renderApp({ files: [SAMPLE_FILES.brainstorm] });
+
+    expect(screen.getByText('6 ideas · 2 min ago')).toBeVisible();
+  });
+
+  it('does no work for an edit made in a covering editor', async () => {
+    await renderApp({ files: [SAMPLE_FILES.brainstorm] });
+    await pressButton('Café names');
+    const listResults = jest.spyOn(brainstorm, 'listResults');
+
+    await enterText('Add an idea', 'Last Stop');
+    fireEvent(screen.getByLabelText('Add an idea'), 'submitEditing');
+
+    expect(await screen.findByText('Last Stop')).toBeVisible();
+    expect(listResults).not.toHaveBeenCalled();
+  });
+
+  it('shows an edit after going back', async () => {
+    await renderApp({ files: [SAMPLE_FILES.brainstorm] });
+    await pressButton('Café names');
+    await enterText('Add an idea', 'Last Stop');
+    fireEvent(screen.getByLabelText('Add an idea'), 'submitEditing');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('7 ideas · just now')).toBeVisible();
+  });
+});
+
+describe('the card', () => {
+  it('shows the best results of the most recent file', async () => {
+    await renderApp({ files: [SAMPLE_FILES.sixHats, SAMPLE_FILES.brainstorm] });
+
+    expect(getRecentFileCard()).toHaveTextContent(
+      /Café namesSignal BoxThe Slow Train$/,
+    );
+  });
+
+  it('shows only the last segment of an Exquisite Corpse', async () => {
+    await renderApp({ files: [SAMPLE_FILES.corpse] });
+
+    expect(getRecentFileCard()).toHaveTextContent(
+      /ferryBy morning the passengers had all agreed to$/,
+    );
+  });
+});
+
+describe('the file menu', () => {
+  it('renames a file', async () => {
+    await renderFileMenu();
+
+    await pressButton('Rename');
+    await enterText('Title', 'Bakery names');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Bakery names' })).toBeVisible();
+  });
+
+  it('refuses a blank title', async () => {
+    await renderFileMenu();
+
+    await pressButton('Rename');
+    await enterText('Title', ' ');
+    await pressButton('Save');
+
+    expect(screen.getByText('Give it a title.')).toBeVisible();
+  });
+
+  it('duplicates a file', async () => {
+    await renderFileMenu();
+
+    await pressButton('Duplicate');
+
+    expect(
+      screen.getByRole('button', { name: 'Café names (copy)' }),
+    ).toBeVisible();
+  });
+
+  it('deletes a file', async () => {
+    await renderFileMenu();
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('0 of 10 files')).toBeVisible();
+  });
+
+  it('restores a deleted file on Undo', async () => {
+    await renderFileMenu();
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Café names' })).toBeVisible();
+  });
+});

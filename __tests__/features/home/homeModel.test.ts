@@ -1,0 +1,107 @@
+import {
+  listHomeItems,
+  selectRecentFile,
+  selectSyncMark,
+} from '../../../src/features/home/homeModel';
+import { buildState } from './buildState';
+
+const SESSION = {
+  user: { id: 'owner', email: 'owner@example.com', displayName: 'Owner' },
+  isExpired: false,
+};
+
+function buildProjects(count: number) {
+  const projects = Array.from({ length: count }, (_, index) => ({
+    id: `project-${index}`,
+    title: `Project ${index}`,
+    problem: '',
+    ownerId: null,
+    createdAt: index,
+    isOnServer: false,
+  }));
+  return Object.fromEntries(projects.map(project => [project.id, project]));
+}
+
+describe('selectRecentFile', () => {
+  it('prefers the file opened last to the one updated last', () => {
+    const state = buildState([{}, {}]);
+    state.preferences.lastOpenedFileId = 'file-1';
+
+    expect(selectRecentFile(state)?.id).toBe('file-1');
+  });
+
+  it('skips a file that the user cannot open', () => {
+    const state = buildState([{ role: 'editor', collaborative: false }, {}]);
+    state.preferences.lastOpenedFileId = 'file-0';
+
+    expect(selectRecentFile(state)?.id).toBe('file-1');
+  });
+});
+
+describe('selectSyncMark', () => {
+  it.each([
+    ['saved', 0, null],
+    ['savedLocally', 0, 'savedLocally'],
+    ['saving', 1, 'saving'],
+    ['offline', 0, null],
+    ['offline', 1, 'offline'],
+    ['error', 1, 'error'],
+  ] as const)(
+    'maps %s with pendingCount %i to %s',
+    (syncState, pendingCount, expectedMark) => {
+      const status = { state: syncState, pendingCount, cause: null };
+      const state = buildState([{}], {
+        session: SESSION,
+        syncStatusByFileId: { 'file-0': status },
+      });
+
+      expect(selectSyncMark(state, 'file-0')).toBe(expectedMark);
+    },
+  );
+
+  it('marks no local file while signed out', () => {
+    expect(selectSyncMark(buildState([{}]), 'file-0')).toBeNull();
+  });
+});
+
+describe('listHomeItems', () => {
+  it('leaves shared files out of the counter', () => {
+    const items = listHomeItems(buildState([{}, { role: 'viewer' }]), false);
+
+    expect(items[0]).toMatchObject({ type: 'ownFilesHeader', fileCount: 1 });
+  });
+
+  it('lists shared files above the first steps', () => {
+    const items = listHomeItems(buildState([{ role: 'viewer' }]), false);
+
+    expect(items.map(item => item.type).slice(-2)).toEqual([
+      'file',
+      'firstSteps',
+    ]);
+  });
+
+  it('has no empty state during the first download', () => {
+    const downloadProgress = { completedCount: 0, totalCount: 3 };
+
+    const items = listHomeItems(buildState([], { downloadProgress }), false);
+
+    expect(items.map(item => item.type)).toEqual(['ownFilesHeader']);
+  });
+
+  it.each([
+    [4, false, 4],
+    [5, false, 3],
+    [5, true, 5],
+  ])(
+    'of %i projects with isExpanded %s lists %i',
+    (projectCount, isExpanded, expectedCount) => {
+      const state = buildState([], { projects: buildProjects(projectCount) });
+
+      const items = listHomeItems(state, isExpanded);
+
+      expect(items.filter(item => item.type === 'project')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import { renderApp } from '../../support/renderApp';
+
+async function renderSearch(query: string) {
+  const app = await renderApp({
+    files: [SAMPLE_FILES.brainstorm, SAMPLE_FILES.sixHats],
+  });
+  await app.userEvent.paste(
+    screen.getByLabelText('Search files and ideas'),
+    query,
+  );
+  return app;
+}
+
+it('shows an entry with its context', async () => {
+  await renderSearch('TOWPATH');
+
+  expect(await screen.findByText('1 match in 1 file')).toBeVisible();
+  expect(screen.getByRole('button', { name: /towpath/ })).toHaveTextContent(
+    /Yellow/,
+  );
+});
+
+it('opens the file of a result', async () => {
+  const { userEvent } = await renderSearch('arches');
+
+  await userEvent.press(await screen.findByRole('button', { name: /Arches/ }));
+
+  expect(await screen.findByLabelText('Add an idea')).toBeVisible();
+});
+
+it('says when nothing matches', async () => {
+  await renderSearch('zeppelin');
+
+  expect(await screen.findByText('Nothing found')).toBeVisible();
+});
+
+it('returns to the file list when cleared', async () => {
+  const { userEvent } = await renderSearch('zeppelin');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+
+  expect(screen.getByText('2 of 10 files')).toBeVisible();
+});
