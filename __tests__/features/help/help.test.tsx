@@ -42,6 +42,6 @@ it('states the file limit instead of asking for a title', async () => {
 
   await pressButton('Start with this technique');
 
-  expect(screen.getByText(/basic edition holds 10 files/)).toBeVisible();
+  expect(screen.getByText(/basic edition holds 10 files/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

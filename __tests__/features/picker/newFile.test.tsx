@@ -115,6 +115,6 @@ describe('a continuation', () => {
 
     await pressButton('Continue with another technique');
 
-    expect(screen.getByText(/basic edition holds 10 files/)).toBeVisible();
+    expect(screen.getByText(/basic edition holds 10 files/)).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, EmptyState, SectionHeader } from '../../components/ui';
 import type { TechniqueId } from '../../domain/types';
-import { TECHNIQUES } from '../../techniques/registry';
+import { getTechnique } from '../../techniques/registry';
 import { sizes } from '../../theme';
 import { TechniqueRow } from '../picker/TechniqueList';
 import { useNewFileSheet } from '../picker/useNewFileSheet';
@@ -34,7 +34,7 @@ export function NoOwnFiles({
   return (
     <View style={styles.spacious}>
       <EmptyState
-        title={EMPTY_TITLE}
+        title={EMPTY_TITLE.replace('— ', '—\n')}
         message={
           isSignedIn
             ? 'What you make here will be on all your phones.'
@@ -50,15 +50,13 @@ export function FirstSteps(): ReactElement {
   return (
     <>
       <SectionHeader title="Good first steps" />
-      {TECHNIQUES.filter(({ id }) => FIRST_TECHNIQUE_IDS.includes(id)).map(
-        technique => (
-          <TechniqueRow
-            key={technique.id}
-            technique={technique}
-            onPress={() => openNewFileSheet(technique.id)}
-          />
-        ),
-      )}
+      {FIRST_TECHNIQUE_IDS.map(getTechnique).map(technique => (
+        <TechniqueRow
+          key={technique.id}
+          technique={technique}
+          onPress={() => openNewFileSheet(technique.id)}
+        />
+      ))}
     </>
   );
 }

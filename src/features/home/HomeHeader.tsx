@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
+    paddingVertical: 4,
     paddingEnd: 8,
   },
 });

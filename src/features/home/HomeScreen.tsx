@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, ButtonRow, Screen, ScreenFooter } from '../../components/ui';
 import { PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { isBlank } from '../../domain/text';
@@ -51,7 +52,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               <Button
                 label="New file"
                 icon={PlusIcon}
-                fillsRow
+                style={styles.newFile}
                 onPress={startNewFile}
               />
             </ButtonRow>
@@ -63,3 +64,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     </Screen>
   );
 }
+
+// A zero basis keeps both buttons on one line with large text.
+const styles = StyleSheet.create({ newFile: { flex: 1 } });

@@ -52,9 +52,9 @@ export const RecentFileCard = memo(function RecentFileCardView(
             {file.problem || technique.summary}
           </AppText>
         ) : (
-          <View style={styles.row}>
+          <View style={[styles.row, styles.results]}>
             {shownResults.map((text, index) => (
-              <View key={index} style={[styles.chip, styles.shrinking]}>
+              <View key={index} style={[styles.chip, styles.result]}>
                 <AppText variant="caption" weight="medium" numberOfLines={1}>
                   {text}
                 </AppText>
@@ -83,6 +83,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  results: { flexWrap: 'wrap' },
   heading: { flex: 1, gap: 2 },
   chip: {
     paddingVertical: 6,
@@ -90,5 +91,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.card,
     borderRadius: radii.pill,
   },
-  shrinking: { flexShrink: 1 },
+  // Leaves room for the count on the same line.
+  result: { maxWidth: '80%' },
 }));

@@ -47,6 +47,7 @@ export function SearchField({
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.4}
         returnKeyType="search"
         style={styles.input}
       />
