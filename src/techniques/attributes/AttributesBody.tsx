@@ -27,9 +27,14 @@ export function AttributesBody(): ReactElement {
 
   const renderRow = useCallback(
     (partId: string, index: number) => (
-      <PartCard partId={partId} index={index} onAddImprovement={selectTarget} />
+      <PartCard
+        partId={partId}
+        index={index}
+        isComposerOpen={partId === targetId}
+        onAddImprovement={selectTarget}
+      />
     ),
-    [selectTarget],
+    [selectTarget, targetId],
   );
 
   return (

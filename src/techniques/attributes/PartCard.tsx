@@ -13,12 +13,14 @@ import { getImprovementDraftKey } from './parts';
 interface PartCardProps {
   partId: string;
   index: number;
+  isComposerOpen: boolean;
   onAddImprovement: (partId: string) => void;
 }
 
 export const PartCard = memo(function PartCardView({
   partId,
   index,
+  isComposerOpen,
   onAddImprovement,
 }: PartCardProps): ReactElement | null {
   const { canEdit } = useEditor();
@@ -47,6 +49,7 @@ export const PartCard = memo(function PartCardView({
             label="Add an improvement"
             accessibilityLabel={`Add an improvement to ${part.text}`}
             draftKey={getImprovementDraftKey(partId)}
+            isComposerOpen={isComposerOpen}
             onPress={() => onAddImprovement(partId)}
             style={styles.addButton}
           />

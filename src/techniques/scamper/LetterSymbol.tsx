@@ -30,7 +30,7 @@ export function LetterSymbol({
         { borderRadius: size * 0.3 },
       ]}
     >
-      <AppText weight="semibold" tone="textInverse" allowFontScaling={false}>
+      <AppText weight="semibold" tone="textInverse" maxFontSizeMultiplier={1}>
         {letter}
       </AppText>
     </View>

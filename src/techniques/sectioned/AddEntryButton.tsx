@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Glyph, Touchable } from '../../components/ui';
 import { PencilSimpleIcon, PlusIcon } from '../../components/ui/icons';
-import { useDraft } from '../shared/useDraft';
+import { useAppState } from '../../store/hooks';
+import { selectDraft } from '../../store/selectors';
+import { useEditor } from '../shared/editorContext';
 
 interface AddEntryButtonProps {
   label: string;
   accessibilityLabel?: string;
   /** The composer's draft for this target, which the button previews. */
   draftKey: string;
+  /** While the composer shows the draft, the button doesn't. */
+  isComposerOpen: boolean;
   /** Disables the button and says why. */
   disabledReason?: string;
   onPress: () => void;
@@ -20,11 +24,15 @@ export function AddEntryButton({
   label,
   accessibilityLabel = label,
   draftKey,
+  isComposerOpen,
   disabledReason,
   onPress,
   style,
 }: AddEntryButtonProps): ReactElement {
-  const draftText = useDraft(draftKey).text.trim();
+  const { fileId } = useEditor();
+  const draftText = useAppState(state =>
+    isComposerOpen ? '' : selectDraft(state, fileId, draftKey).trim(),
+  );
   const hasDraft = draftText !== '';
   const draftPreview = hasDraft ? `Unsent: ${draftText}` : undefined;
   return (

@@ -8,11 +8,13 @@ import type { Section } from './types';
 
 interface SectionFooterProps {
   section: Section;
+  isComposerOpen: boolean;
   onAdd: (sectionId: string) => void;
 }
 
 export const SectionFooter = memo(function SectionFooterView({
   section,
+  isComposerOpen,
   onAdd,
 }: SectionFooterProps): ReactElement {
   const { canEdit } = useEditor();
@@ -30,6 +32,7 @@ export const SectionFooter = memo(function SectionFooterView({
             label="Add a note"
             accessibilityLabel={`Add a note to ${section.name}`}
             draftKey={getDraftKey(section.id)}
+            isComposerOpen={isComposerOpen}
             onPress={() => onAdd(section.id)}
           />
         ) : (

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 10,
     paddingHorizontal: 14,
+    borderBottomWidth: 1,
   },
   texts: { flex: 1 },
 });

@@ -49,12 +49,18 @@ export function SectionedBody({
           return <SectionHeading section={section} />;
         }
         if (rowKey === getFooterKey(section.id)) {
-          return <SectionFooter section={section} onAdd={selectTarget} />;
+          return (
+            <SectionFooter
+              section={section}
+              isComposerOpen={section.id === targetId}
+              onAdd={selectTarget}
+            />
+          );
         }
       }
       return <NoteRow entryId={rowKey} sections={sections} />;
     },
-    [sections, selectTarget],
+    [sections, selectTarget, targetId],
   );
 
   return (

@@ -46,7 +46,7 @@ export function HatProgress({
           <View style={styles.badge}>
             <AppText
               weight="semibold"
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
               style={styles.count}
             >
               {noteCount}

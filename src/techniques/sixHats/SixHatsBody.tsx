@@ -15,7 +15,7 @@ export function SixHatsBody(): ReactElement {
   return (
     <SectionedBody
       sections={HAT_SECTIONS}
-      introduction="Wear one hat at a time. Start with White, and note what you know."
+      introduction="Wear one hat at a time. Start with the facts."
     />
   );
 }

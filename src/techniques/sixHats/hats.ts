@@ -21,7 +21,7 @@ export const HATS: readonly Hat[] = [
     question: 'What do we know, and what is missing?',
     color: WHITE,
     iconColor: BLACK,
-    accent: { light: '#B4B4B4', dark: WHITE },
+    accent: { light: '#808080', dark: WHITE },
     prompts: [
       'Which number would settle this?',
       'What are you treating as fact without checking?',

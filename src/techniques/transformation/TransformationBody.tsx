@@ -54,6 +54,7 @@ export function TransformationBody(): ReactElement {
               <AddEntryButton
                 label="Add a stage"
                 draftKey={STAGE}
+                isComposerOpen={targetId !== undefined}
                 disabledReason={
                   canAddStage ? undefined : 'Set start and end first'
                 }

@@ -1,0 +1,146 @@
+import type { Page } from '@playwright/test';
+import { SAMPLE_FILES } from '../dev/seeds/sampleFiles';
+import { openFile } from './editorSteps';
+import { expect, test } from './support/fixtures';
+import { dragTo, longPress } from './support/gestures';
+
+const FULL_HATS_FILE = {
+  ...SAMPLE_FILES.sixHats,
+  entries: ['white', 'red', 'yellow', 'black', 'green'].flatMap(section =>
+    Array.from({ length: 20 }, (_, index) => ({
+      section,
+      text: `${section} note ${index + 1}`,
+    })),
+  ),
+};
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function dragCard(page: Page, text: string, targetText: string) {
+  return dragTo(
+    getButton(page, `Reorder ${text}`),
+    page.getByRole('group', { name: targetText }),
+  );
+}
+
+test('a dragged part takes its improvements with it', async ({
+  phone,
+  page,
+}) => {
+  await phone.seed({ files: [SAMPLE_FILES.attributes] });
+  await openFile(page, SAMPLE_FILES.attributes.title);
+
+  await dragCard(page, 'Sleeve', 'Lid');
+
+  await expect(page.getByRole('group')).toHaveText([
+    /^1SleevePrint the nearest/,
+    /^2LidHinge it/,
+    /^3Deposit/,
+  ]);
+});
+
+test('a dragged stage keeps its new index after a restart', async ({
+  phone,
+  page,
+}) => {
+  const { title } = SAMPLE_FILES.transformation;
+  const expectedTexts = [/^1Build/, /^2Hang/, /^3Move/];
+  await phone.seed({ files: [SAMPLE_FILES.transformation] });
+  await openFile(page, title);
+
+  await dragCard(page, 'Move the bins behind a screen', 'Hang a sail');
+  await expect(page.getByRole('group')).toHaveText(expectedTexts);
+  await phone.restart();
+  await openFile(page, title);
+
+  await expect(page.getByRole('group')).toHaveText(expectedTexts);
+});
+
+for (const title of ['Black · Risks', 'Blue · Next steps']) {
+  test(`the strip scrolls to ${title} in a file of 100 notes`, async ({
+    phone,
+    page,
+  }) => {
+    await phone.seed({ files: [FULL_HATS_FILE] });
+    await openFile(page, FULL_HATS_FILE.title);
+
+    await page.getByRole('button', { name: `${title.split(' ')[0]}, ` }).tap();
+
+    await expect(page.getByRole('heading', { name: title })).toBeInViewport();
+  });
+}
+
+test('"Move to" puts a note under another hat', async ({ phone, page }) => {
+  await phone.seed({ files: [SAMPLE_FILES.sixHats] });
+  await openFile(page, SAMPLE_FILES.sixHats.title);
+
+  await longPress(page.getByText('A Sunday shift costs'));
+  await getButton(page, 'Move to…').click();
+  await getButton(page, 'Black · Risks').click();
+
+  await expect(getButton(page, 'White, 1 note')).toBeVisible();
+  await expect(getButton(page, 'Black, 2 notes')).toBeVisible();
+});
+
+test('each new stage stays in view above the keyboard', async ({
+  phone,
+  page,
+}) => {
+  await phone.seed({ files: [SAMPLE_FILES.transformation] });
+  await phone.enableKeyboard();
+  await openFile(page, SAMPLE_FILES.transformation.title);
+  await getButton(page, 'Add a stage').tap();
+
+  for (const text of ['Paint', 'Plant', 'Water', 'Open the gate']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+    await expect(getButton(page, text)).toBeInViewport({ ratio: 1 });
+  }
+
+  await expect(page.getByPlaceholder('Add a stage')).toBeFocused();
+});
+
+test('a question starter begins the question and takes the caret', async ({
+  phone,
+  page,
+}) => {
+  await phone.seed({ files: [SAMPLE_FILES.qa] });
+  await phone.enableKeyboard();
+  await openFile(page, SAMPLE_FILES.qa.title);
+
+  await getButton(page, 'Start with What if').tap();
+  await page.keyboard.type('we had two tills?');
+  await page.keyboard.press('Enter');
+
+  await expect(
+    page.getByRole('group', { name: 'What if we had two tills?' }),
+  ).toBeInViewport();
+});
+
+test('a guest’s note appears under its letter with their name', async ({
+  phone,
+  page,
+  openPhone,
+  users,
+}) => {
+  const { title } = SAMPLE_FILES.scamper;
+  const [file] = await phone.seed({
+    user: users.owner,
+    files: [{ ...SAMPLE_FILES.scamper, guestRole: 'editor' }],
+  });
+  const guest = await openPhone();
+  await guest.seed({ user: users.editor, joinCodes: [file!.joinCode] });
+  await openFile(page, title);
+  await openFile(guest.page, title);
+
+  await getButton(guest.page, 'Add a note to Combine').tap();
+  await guest.page.keyboard.type('Print it on the cup');
+  await guest.page.keyboard.press('Enter');
+
+  await expect(getButton(page, 'Combine, 2 notes')).toBeVisible();
+  await expect(
+    page.getByText(users.editor.displayName, { exact: true }),
+  ).toBeVisible();
+});

@@ -1,0 +1,74 @@
+import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openFile } from '../editorSteps';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const EMPTY_STATE_TEXTS = {
+  sixHats: 'Wear one hat at a time',
+  scamper: 'Picture the thing you want to improve',
+  attributes: 'No parts yet',
+  qa: 'No questions yet',
+  transformation: 'Set start and end first',
+};
+
+for (const [technique, emptyStateText] of Object.entries(EMPTY_STATE_TEXTS)) {
+  const file = SAMPLE_FILES[technique as keyof typeof EMPTY_STATE_TEXTS];
+
+  test(`${technique}, empty`, async ({ phone, page }) => {
+    await phone.seed({ files: [{ ...file, entries: [] }] });
+    await openFile(page, file.title);
+
+    await expect(page.getByText(emptyStateText)).toBeVisible();
+    await captureScreen(phone, `${technique}-empty`);
+  });
+
+  test(`${technique}, filled`, async ({ phone, page }) => {
+    await phone.seed({ files: [file] });
+    await openFile(page, file.title);
+
+    await expect(page.getByText(emptyStateText)).toBeHidden();
+    await captureScreen(phone, `${technique}-filled`);
+    await captureScreen(phone, `${technique}-large-text`, {
+      size: 'small',
+      textScale: 2,
+    });
+  });
+
+  test(`${technique}, read-only`, async ({ phone, page, openPhone, users }) => {
+    const owner = await openPhone();
+    const [sharedFile] = await owner.seed({
+      user: users.owner,
+      files: [{ ...file, guestRole: 'viewer' }],
+    });
+    await phone.seed({ user: users.viewer, joinCodes: [sharedFile!.joinCode] });
+    await openFile(page, file.title);
+
+    await expect(page.getByText('You can read this file')).toBeVisible();
+    await captureScreen(phone, `${technique}-read-only`);
+  });
+}
+
+test('a prompt card above the composer of a hat', async ({ phone, page }) => {
+  await phone.seed({ files: [SAMPLE_FILES.sixHats] });
+  await phone.enableKeyboard();
+  await openFile(page, SAMPLE_FILES.sixHats.title);
+
+  await page.getByRole('button', { name: 'Add a note to Yellow' }).tap();
+  await page.getByRole('button', { name: 'Show a prompt' }).tap();
+
+  await expect(page.getByRole('group', { name: 'Prompt' })).toBeVisible();
+  await captureScreen(phone, 'sixHats-prompt');
+});
+
+test('the composer of a part', async ({ phone, page }) => {
+  await phone.seed({ files: [SAMPLE_FILES.attributes] });
+  await phone.enableKeyboard();
+  await openFile(page, SAMPLE_FILES.attributes.title);
+
+  await page
+    .getByRole('button', { name: 'Add an improvement to Deposit' })
+    .tap();
+
+  await expect(page.getByPlaceholder('Add an improvement')).toBeFocused();
+  await captureScreen(phone, 'attributes-composer');
+});
