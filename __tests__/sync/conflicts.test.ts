@@ -208,3 +208,18 @@ test('a project edit that replaces another phone’s recovers its text', async (
   expect(first.state.projects[projectId]?.problem).toBe('Second');
   expect(second.getRecoveredTexts()).toEqual(['First']);
 });
+
+test('a field that is saved unchanged does not revert a remote edit', async () => {
+  const { first, second, fileId, entryId } = await setUpTwoPhones();
+  first.actions.updateEntry(fileId, entryId, { text: 'Remote' });
+  first.actions.updateFile(fileId, { title: 'Remote' });
+  await flushPromises();
+  await second.actions.syncNow();
+
+  const loaded = { text: '123', title: 'Café names' };
+  second.actions.updateEntry(fileId, entryId, { text: '123 ' }, loaded);
+  second.actions.updateFile(fileId, { title: 'Café names ' }, loaded);
+
+  expect(second.getTexts(fileId)).toEqual(['Remote']);
+  expect(second.state.files[fileId]?.title).toBe('Remote');
+});

@@ -121,4 +121,3 @@ export async function migrateDatabase(
   }
   return { isNewDatabase: version === 0 };
 }
-export { NewerDatabaseError };

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createEmitter } from '../domain/emitter';
 import type { Notice } from '../domain/notices';
 import type { Unsubscribe } from '../services/device';
 import type { Services } from '../services/services';
@@ -8,6 +7,7 @@ import { Repository, type ChangeSummary } from '../storage/repository';
 import { createRuntimeStore } from '../sync/runtimeState';
 import { SyncEngine } from '../sync/syncEngine';
 import { bindActions, type Actions } from './actions';
+import { createNoticeQueue } from './noticeQueue';
 import { projectState } from './projection';
 import { RoundTimers } from './roundTimers';
 import type { AppState } from './state';
@@ -41,14 +41,11 @@ export async function createAppStore(
   const { isNewDatabase } = await migrateDatabase(database);
   const repository = await Repository.load(database);
   const runtime = createRuntimeStore();
-  const notices = createEmitter<Notice>();
+  const notices = createNoticeQueue();
   const localContext = {
     repository,
     clock: services.clock,
-    // Deferred, so that a listener sees the state after the current transaction.
-    emitNotice: (notice: Notice) => {
-      Promise.resolve(notice).then(notices.emit);
-    },
+    emitNotice: notices.emit,
   };
   const undoWindow = new UndoWindow(localContext);
   undoWindow.commitAll();

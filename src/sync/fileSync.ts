@@ -36,7 +36,8 @@ export class FileSync {
         context.repository.transact(() => applyEvent(context, cursor, event)),
       )
       .then(
-        () => queue.schedule(),
+        // An accepted socket shows that the server is back, so the backoff is skipped.
+        () => (event.type === 'ready' ? queue.scheduleNow() : queue.schedule()),
         () => this.refetch(),
       );
   }

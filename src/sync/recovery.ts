@@ -69,6 +69,17 @@ export function recoverTexts(
   return isStored;
 }
 
+/** Keeps text that was being typed when its file left the phone. */
+export function recoverGoneFileTexts(
+  context: LocalContext,
+  fileId: string,
+  lostTexts: readonly LostText[],
+): void {
+  const ownerId = getUserId(context.repository);
+  const origin = { id: fileId, title: '', ownerId };
+  recoverTexts(context, origin, 'fileGone', lostTexts);
+}
+
 /** The title, problem and body among a file's or a project's `fields`. */
 export function listFieldTexts(fields: FieldValues): LostText[] {
   return FILE_TEXT_FIELDS.flatMap(source => {

@@ -1,8 +1,4 @@
-import {
-  canDeleteEntry,
-  canEditEntries,
-  isWaitingForAnotherWriter,
-} from '../../domain/access';
+import { canEditEntries, isWaitingForAnotherWriter } from '../../domain/access';
 import { buildEntry, getLinkedIds } from '../../domain/entries';
 import { LIMITS } from '../../domain/limits';
 import {
@@ -18,25 +14,21 @@ import {
   type Result,
 } from '../../domain/result';
 import { normalizeText } from '../../domain/text';
-import type {
-  Entry,
-  EntryFields,
-  IdeaFile,
-  NewEntry,
-} from '../../domain/types';
+import type { EntryFields, IdeaFile, NewEntry } from '../../domain/types';
 import { validateEntryText } from '../../domain/validation';
-import {
-  getUserId,
-  getVisibleFile,
-  listFileEntries,
-} from '../../storage/queries';
+import { getUserId, listFileEntries } from '../../storage/queries';
 import {
   editEntry,
   insertEntry,
   markFileUpdated,
 } from '../../sync/localWrites';
-import { recoverTexts } from '../../sync/recovery';
+import { recoverGoneFileTexts, recoverTexts } from '../../sync/recovery';
 import type { ActionContext } from './context';
+import {
+  findDeletableEntry,
+  findEditableEntry,
+  findEditableFile,
+} from './entryLookup';
 
 export type EntryChanges = Partial<Omit<EntryFields, 'order'>>;
 
@@ -45,50 +37,6 @@ export interface AddEntriesResult {
   entryIds: string[];
   /** Why the first of those was refused, or null if all were added. */
   refusal: Refusal | null;
-}
-
-function findEditableFile(
-  { repository }: ActionContext,
-  fileId: string,
-): Result<IdeaFile> {
-  const file = getVisibleFile(repository, fileId);
-  if (!file) {
-    return createRefusal('notFound');
-  }
-  return canEditEntries(file) ? createSuccess(file) : createRefusal('readOnly');
-}
-
-function findEditableEntry(
-  context: ActionContext,
-  fileId: string,
-  entryId: string,
-): Result<{ file: IdeaFile; entry: Entry }> {
-  const file = findEditableFile(context, fileId);
-  if (!file.ok) {
-    return file;
-  }
-  const entry = context.repository.entries.get(entryId);
-  return entry?.fileId === fileId
-    ? createSuccess({ file: file.value, entry })
-    : createRefusal('notFound');
-}
-
-function findDeletableEntry(
-  context: ActionContext,
-  fileId: string,
-  entryId: string,
-): Result<Entry> {
-  const found = findEditableEntry(context, fileId, entryId);
-  if (!found.ok) {
-    return found;
-  }
-  const { file, entry } = found.value;
-  if (entry.deletedAt !== null) {
-    return createRefusal('notFound');
-  }
-  return canDeleteEntry(file, entry, getUserId(context.repository))
-    ? createSuccess(entry)
-    : createRefusal('notAuthor');
 }
 
 function appendEntry(
@@ -181,8 +129,7 @@ function recoverRefusedEdit(
     const cause = canEditEntries(file) ? 'entryDeleted' : 'readOnly';
     recoverTexts(context, file, cause, lostTexts);
   } else {
-    const origin = { id: fileId, title: '', ownerId: getUserId(repository) };
-    recoverTexts(context, origin, 'fileGone', lostTexts);
+    recoverGoneFileTexts(context, fileId, lostTexts);
   }
 }
 
@@ -194,34 +141,34 @@ export function updateEntry(
   changes: EntryChanges,
   previous: Pick<EntryChanges, 'text'> = {},
 ): Result {
+  const seenText = previous.text && normalizeText(previous.text);
+  const inputText = changes.text && normalizeText(changes.text);
+  // A field that is saved unchanged must not revert a remote edit.
+  const typedText = inputText === seenText ? undefined : inputText;
   const found = findEditableEntry(context, fileId, entryId);
   if (!found.ok) {
-    if (changes.text !== undefined && changes.text !== previous.text) {
-      recoverRefusedEdit(context, fileId, entryId, normalizeText(changes.text));
-    }
+    recoverRefusedEdit(context, fileId, entryId, typedText ?? '');
     return found;
   }
   const { file, entry } = found.value;
-  const {
-    score = entry.score,
-    selected = entry.selected,
-    resolved = entry.resolved,
-  } = changes;
-  let { text } = entry;
-  if (changes.text !== undefined) {
-    const validated = validateEntryText(changes.text, file.technique);
+  if (typedText !== undefined) {
+    const validated = validateEntryText(typedText, file.technique);
     if (!validated.ok) {
       return validated;
     }
-    text = validated.value;
-    const seenText = normalizeText(previous.text ?? entry.text);
-    if (![seenText, text].includes(normalizeText(entry.text))) {
+    const storedText = normalizeText(entry.text);
+    if (storedText !== (seenText ?? storedText) && storedText !== typedText) {
       recoverTexts(context, file, 'conflict', [
         { source: 'entry', text: entry.text, entry },
       ]);
     }
   }
-  editEntry(context, entry, { text, score, selected, resolved });
+  editEntry(context, entry, {
+    text: typedText ?? entry.text,
+    score: changes.score ?? entry.score,
+    selected: changes.selected ?? entry.selected,
+    resolved: changes.resolved ?? entry.resolved,
+  });
   return SUCCESS;
 }
 

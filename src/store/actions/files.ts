@@ -8,8 +8,8 @@ import {
   type Result,
 } from '../../domain/result';
 import { truncateText } from '../../domain/text';
+import { resolveTextEdit } from '../../domain/textEdits';
 import {
-  FILE_TEXT_FIELDS,
   validateEntryText,
   validateFileText,
   type FileText,
@@ -21,7 +21,11 @@ import {
   listOwnFiles,
 } from '../../storage/queries';
 import { editFile, insertFileCopy } from '../../sync/localWrites';
-import { recoverTexts, type LostText } from '../../sync/recovery';
+import {
+  listFieldTexts,
+  recoverGoneFileTexts,
+  recoverTexts,
+} from '../../sync/recovery';
 import { findOwnFile, type ActionContext } from './context';
 
 const COPY_SUFFIX = ' (copy)';
@@ -111,26 +115,6 @@ export function duplicateFile(
   });
 }
 
-/**
- * Returns the stored texts that an edit replaces unseen: those that differ
- * from what the edited field last loaded or saved.
- */
-export function findUnseenTexts(
-  stored: Partial<FileText>,
-  fields: Partial<FileText>,
-  previous: Partial<FileText>,
-): LostText[] {
-  const normalized = validateFileText(previous);
-  const seen = normalized.ok ? normalized.value : previous;
-  return FILE_TEXT_FIELDS.flatMap(source => {
-    const text = stored[source] ?? '';
-    const isUnseen = [fields[source], seen[source]].every(
-      other => other !== undefined && other !== text,
-    );
-    return isUnseen && text !== previous[source] ? [{ source, text }] : [];
-  });
-}
-
 /** `previous` holds what each edited field last loaded or saved. */
 export function updateFile(
   context: ActionContext,
@@ -138,26 +122,21 @@ export function updateFile(
   changes: Partial<FileText>,
   previous: Partial<FileText> = {},
 ): Result {
-  const fields = validateFileText(changes);
-  if (!fields.ok) {
-    return fields;
-  }
   const file = context.repository.files.get(fileId);
+  const edit = resolveTextEdit(file ?? {}, changes, previous);
+  if (!edit.ok) {
+    return edit;
+  }
+  const { fields, unseenTexts } = edit.value;
   if (!file) {
-    const typedTexts = FILE_TEXT_FIELDS.filter(
-      source => changes[source] !== previous[source],
-    ).map(source => ({ source, text: fields.value[source] ?? '' }));
-    const ownerId = getUserId(context.repository);
-    const origin = { id: fileId, title: '', ownerId };
-    recoverTexts(context, origin, 'fileGone', typedTexts);
+    recoverGoneFileTexts(context, fileId, listFieldTexts(fields));
     return createRefusal('notFound');
   }
   if (!isOwner(file)) {
     return createRefusal('notOwner');
   }
-  const unseenTexts = findUnseenTexts(file, fields.value, previous);
-  recoverTexts(context, file, 'conflict', unseenTexts);
-  editFile(context, file, fields.value);
+  recoverTexts(context, file, 'conflict', listFieldTexts(unseenTexts));
+  editFile(context, file, fields);
   return SUCCESS;
 }
 

@@ -7,6 +7,7 @@ import {
   SUCCESS,
   type Result,
 } from '../../domain/result';
+import { resolveTextEdit } from '../../domain/textEdits';
 import type { Project, ProjectFields } from '../../domain/types';
 import { validateFileText } from '../../domain/validation';
 import { getUserId } from '../../storage/queries';
@@ -17,9 +18,9 @@ import {
   insertFileCopy,
   insertProject,
 } from '../../sync/localWrites';
-import { recoverTexts } from '../../sync/recovery';
+import { listFieldTexts, recoverTexts } from '../../sync/recovery';
 import { findOwnFile, type ActionContext } from './context';
-import { findUnseenTexts, reserveFileSlots, validateFileSource } from './files';
+import { reserveFileSlots, validateFileSource } from './files';
 
 export interface ProjectSource {
   title: string;
@@ -91,13 +92,14 @@ export function updateProject(
   if (!project) {
     return createRefusal('notFound');
   }
-  const fields = validateFileText(changes);
-  if (!fields.ok) {
-    return fields;
+  const edit = resolveTextEdit(project, changes, previous);
+  if (!edit.ok) {
+    return edit;
   }
-  const unseenTexts = findUnseenTexts(project, fields.value, previous);
-  recoverTexts(context, { ...project, id: null }, 'conflict', unseenTexts);
-  editProject(context, project, fields.value);
+  const { fields, unseenTexts } = edit.value;
+  const origin = { ...project, id: null };
+  recoverTexts(context, origin, 'conflict', listFieldTexts(unseenTexts));
+  editProject(context, project, fields);
   return SUCCESS;
 }
 

@@ -1,0 +1,14 @@
+import { createNoticeQueue } from '../../src/store/noticeQueue';
+import { flushPromises } from '../sync/support/time';
+
+test('a notice waits for the first listener', async () => {
+  const notices = createNoticeQueue();
+  const listener = jest.fn();
+  notices.emit({ type: 'sessionExpired' });
+  await flushPromises();
+
+  notices.subscribe(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[{ type: 'sessionExpired' }]]);
+});
