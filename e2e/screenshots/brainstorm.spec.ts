@@ -95,3 +95,27 @@ test('the recovery screen', async ({ phone, page }) => {
   await expect(page.getByText('Your files didn’t open')).toBeVisible();
   await captureScreen(phone, 'recovery');
 });
+
+test('Brainstorming as a viewer', async ({ phone, page, openPhone, users }) => {
+  const owner = await openPhone();
+  const [file] = await owner.seed({
+    user: users.owner,
+    files: [{ ...sample, guestRole: 'viewer' }],
+  });
+  await phone.seed({ user: users.viewer, joinCodes: [file!.joinCode] });
+  await openFile(page, sample.title);
+  await expect(page.getByText('You can read this file')).toBeVisible();
+  await captureScreen(phone, 'brainstorm-read-only');
+});
+
+test('the editor with a sync error', async ({ phone, page, users }) => {
+  await phone.seed({ user: users.owner, files: [sample] });
+  await openFile(page, sample.title);
+  await page.route('**/api/files/**', route => route.fulfill({ status: 500 }));
+  await addIdeas(page, ['The Long Table']);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({
+    timeout: 30_000,
+  });
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'editor-sync-error');
+});
