@@ -35,7 +35,7 @@ const darkColors: Colors = {
   scrim: 'rgba(0,0,0,0.56)',
   textPrimary: '#E6E6E6',
   textSecondary: '#B8B8B8',
-  textTertiary: '#9C9C9C',
+  textTertiary: '#A6A6A6',
   textInverse: '#161616',
   danger: '#FF7A70',
   warning: '#FFB340',

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { getMemberIdentity } from '../../components/members';
 import { AppText } from '../../components/ui';
+import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { Entry } from '../../domain/types';
 import { useAppState } from '../../store/hooks';
 import { selectMembers, selectUserId } from '../../store/selectors';
+import { useEditor } from './editorContext';
 import { selectIsPrivateEntry } from './silentRound';
 
 interface EntryCaptionProps {
@@ -17,12 +19,13 @@ export function EntryCaption({
   entry,
   style,
 }: EntryCaptionProps): ReactElement | null {
+  const { canCollaborate } = TECHNIQUE_RULES[useEditor().technique.id];
   const { authorName, isParked, isPrivate } = useAppState(state => {
     const members = selectMembers(state, entry.fileId);
     const { authorId } = entry;
     return {
       authorName:
-        authorId !== null && authorId !== selectUserId(state)
+        canCollaborate && authorId !== null && authorId !== selectUserId(state)
           ? getMemberIdentity(members, authorId).name
           : null,
       isPrivate: selectIsPrivateEntry(state, entry),

@@ -14,7 +14,7 @@ import { canDeleteEntry } from '../../domain/access';
 import type { Entry } from '../../domain/types';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useAppStore } from '../../store/hooks';
-import { selectFile, selectUserId } from '../../store/selectors';
+import { selectEntries, selectFile, selectUserId } from '../../store/selectors';
 import { useEditor } from './editorContext';
 import { useEntryActions } from './useEntryActions';
 
@@ -28,7 +28,7 @@ export function useEntryMenu(): (
   entry: Entry,
   options?: EntryMenuOptions,
 ) => void {
-  const { fileId, canEdit } = useEditor();
+  const { fileId, canEdit, technique } = useEditor();
   const { store } = useAppStore();
   const { openMenu } = useOverlay();
   const { deleteEntry } = useEntryActions();
@@ -40,6 +40,11 @@ export function useEntryMenu(): (
     const state = store.getState();
     const file = selectFile(state, fileId);
     const canDelete = file && canDeleteEntry(file, entry, selectUserId(state));
+    const canContinue =
+      file &&
+      technique
+        .listExcerpts({ file, entries: selectEntries(state, fileId) })
+        .some(excerpt => excerpt.entryId === entry.id);
     // A child entry shares its parent's row, and moving that row would move the parent.
     const reordering = entry.parentId === null ? rowReordering : null;
     openMenu({
@@ -69,7 +74,7 @@ export function useEntryMenu(): (
             onPress: reordering.moveDown,
           },
           ...(canDelete ? relocationItems : []),
-          {
+          canContinue && {
             label: 'Continue with another technique',
             icon: ArrowBendDownRightIcon,
             onPress: () =>
