@@ -278,6 +278,7 @@ describe('deleting the account', () => {
     unwrap(await first.actions.deleteAccount());
 
     expect(first.state.session).toBeNull();
+    expect(first.notices).toEqual([]);
   });
 
   test('signs out the account’s other phones', async () => {

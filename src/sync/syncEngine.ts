@@ -1,6 +1,11 @@
 import { createApiClient, type ApiClient } from '../api/client';
 import type { ApiErrorCode, ApiSession } from '../api/types';
-import { createRefusal, createSuccess, type Result } from '../domain/result';
+import {
+  createRefusal,
+  createSuccess,
+  SUCCESS,
+  type Result,
+} from '../domain/result';
 import type { User } from '../domain/types';
 import type { Unsubscribe } from '../services/device';
 import type { Services } from '../services/services';
@@ -15,6 +20,7 @@ export class SyncEngine {
   /** A different user's verified session, held until the previous user's data is dealt with. */
   pendingSession: ApiSession | undefined;
   private accountSync: AccountSync | undefined;
+  private isDeletingAccount = false;
   private isDisposed = false;
   private readonly subscriptions: Unsubscribe[];
 
@@ -119,19 +125,38 @@ export class SyncEngine {
     await this.endSession(keepLocalCopies);
   }
 
-  async endSession(keepLocalCopies: boolean): Promise<void> {
+  async deleteAccount(): Promise<Result> {
+    const accountSync = this.getOnlineSync();
+    if (!accountSync.ok) {
+      return accountSync;
+    }
+    this.isDeletingAccount = true;
+    const result = await accountSync.value.runRequest(api =>
+      api.deleteAccount(),
+    );
+    this.isDeletingAccount = false;
+    if (result.ok) {
+      await this.endSession(false);
+    }
+    // An `account_deleted` reply to this or another request also ends the session.
+    return this.context.repository.getSetting('session') ? result : SUCCESS;
+  }
+
+  private async endSession(keepLocalCopies: boolean): Promise<void> {
     this.stopSync();
     removeAccountData(this.context, keepLocalCopies);
     await this.context.repository.flush();
     await this.clearToken();
   }
 
-  handleUnauthorized(code: ApiErrorCode): void {
+  private handleUnauthorized(code: ApiErrorCode): void {
     const { repository, emitNotice } = this.context;
     const session = repository.getSetting('session');
     if (code === 'account_deleted') {
       this.endSession(false);
-      emitNotice({ type: 'accountDeleted' });
+      if (!this.isDeletingAccount) {
+        emitNotice({ type: 'accountDeleted' });
+      }
     } else if (session) {
       this.stopSync();
       repository.setSetting('session', { ...session, isExpired: true });

@@ -167,20 +167,8 @@ export async function signOut(
 }
 
 /** Nothing leaves the phone until the server confirms. */
-export async function deleteAccount({
-  engine,
-  repository,
-}: ActionContext): Promise<Result> {
-  const accountSync = engine.getOnlineSync();
-  if (!accountSync.ok) {
-    return accountSync;
-  }
-  const result = await accountSync.value.runRequest(api => api.deleteAccount());
-  if (result.ok) {
-    await engine.endSession(false);
-  }
-  // An `account_deleted` reply to this or another request has already ended the session.
-  return result.ok || getUserId(repository) === null ? SUCCESS : result;
+export function deleteAccount({ engine }: ActionContext): Promise<Result> {
+  return engine.deleteAccount();
 }
 
 /** Moves local files, with their projects, into the account: all of them, or none. */
