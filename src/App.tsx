@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import { OverlayProvider } from './components/overlay';
 import { RoundEndAlert } from './features/rounds/RoundEndAlert';
 import { ErrorBoundary } from './features/startup/ErrorBoundary';
 import { StoreLoader } from './features/startup/StoreLoader';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { AppNavigationContainer } from './navigation/AppNavigationContainer';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
@@ -31,6 +31,11 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function LoadedApp(): ReactElement {
   const appearance = useAppState(state => state.preferences.appearance);
+  const { systemAppearance } = useServices();
+  useEffect(
+    () => systemAppearance.setAppearance(appearance),
+    [appearance, systemAppearance],
+  );
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary>

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Appearance } from '../../src/domain/types';
 import type { Unsubscribe } from '../../src/services/device';
 import type { ShareOutcome } from '../../src/services/documents';
 
@@ -34,6 +35,8 @@ export interface DeviceState {
   isForeground: boolean;
   isKeyboardVisible: boolean;
   isSplashVisible: boolean;
+  /** The appearance that the app asked of system views. */
+  appearance: Appearance;
   /** Milliseconds that the device clock is ahead of `Date.now()`. */
   clockOffset: number;
   token: string | null;
@@ -60,6 +63,7 @@ export function createDeviceStore(
     isForeground: true,
     isKeyboardVisible: false,
     isSplashVisible: true,
+    appearance: 'system',
     clockOffset: 0,
     token: null,
     initialUrl: null,

@@ -128,6 +128,9 @@ export function createStandInDevice(
       playImpact: () => playHaptic('impact'),
       playNotification: () => playHaptic('notification'),
     },
+    systemAppearance: {
+      setAppearance: appearance => store.setState({ appearance }),
+    },
     splashScreen: { hide: () => store.setState({ isSplashVisible: false }) },
   };
 

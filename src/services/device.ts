@@ -1,3 +1,5 @@
+import type { Appearance } from '../domain/types';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -39,6 +41,11 @@ export interface Haptics {
   playImpact(): void;
   /** A stronger pattern: a round has ended. */
   playNotification(): void;
+}
+
+export interface SystemAppearance {
+  /** Makes the keyboard, share sheet and other system views follow the app's theme. */
+  setAppearance(appearance: Appearance): void;
 }
 
 export interface SplashScreen {

@@ -8,6 +8,7 @@ import type {
   Haptics,
   SoftKeyboard,
   SplashScreen,
+  SystemAppearance,
   TokenStorage,
 } from './device';
 import type {
@@ -30,6 +31,7 @@ export interface Services {
   deepLinks: DeepLinks;
   clipboard: Clipboard;
   haptics: Haptics;
+  systemAppearance: SystemAppearance;
   splashScreen: SplashScreen;
   pdfRenderer: PdfRenderer;
   fileCache: FileCache;

@@ -14,6 +14,11 @@ const JOIN_URL = 'sparkfold://join/ABC234';
 function setUp() {
   let clipboardText = '';
   const fakeModules = {
+    Appearance: {
+      ...createEventEmitterMethods(),
+      getColorScheme: () => 'light',
+      setColorScheme: jest.fn(),
+    },
     AppState: {
       ...createEventEmitterMethods(),
       getConstants: () => ({ initialAppState: 'active' }),
@@ -156,6 +161,21 @@ describe('haptics', () => {
     expect(fakeModules.RNHapticFeedback.trigger).toHaveBeenCalledWith(
       type,
       expect.objectContaining({ ignoreAndroidSystemSettings: false }),
+    );
+  });
+});
+
+describe('systemAppearance', () => {
+  it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ] as const)('passes %s as %s', (appearance, expectedScheme) => {
+    const { systemAppearance, fakeModules } = setUp();
+
+    systemAppearance.setAppearance(appearance);
+
+    expect(fakeModules.Appearance.setColorScheme).toHaveBeenCalledWith(
+      expectedScheme,
     );
   });
 });

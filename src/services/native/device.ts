@@ -1,6 +1,6 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import type {
   Haptics,
   SoftKeyboard,
   SplashScreen,
+  SystemAppearance,
 } from '../device';
 
 // By default NetInfo polls a third-party address. configure() also drops
@@ -65,6 +66,13 @@ export const clipboard: Clipboard = {
 export const haptics: Haptics = {
   playImpact: () => HapticFeedback.trigger('impactLight'),
   playNotification: () => HapticFeedback.trigger('notificationSuccess'),
+};
+
+export const systemAppearance: SystemAppearance = {
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
 };
 
 export const splashScreen: SplashScreen = {

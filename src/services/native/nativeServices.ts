@@ -8,6 +8,7 @@ import {
   haptics,
   softKeyboard,
   splashScreen,
+  systemAppearance,
 } from './device';
 import { documentPicker } from './documentPicker';
 import { fileCache } from './fileCache';
@@ -28,6 +29,7 @@ export const nativeServices: Services = {
   clipboard,
   haptics,
   splashScreen,
+  systemAppearance,
   pdfRenderer,
   fileCache,
   shareSheet,
