@@ -34,6 +34,7 @@ export function SegmentComposer({ label }: { label: string }): ReactElement {
   const { fileId, canEdit, technique } = useEditor();
   const { addEntry } = useEntryActions();
   const focusProps = useComposerFocusProps();
+  const isComposing = useIsComposing();
   const draft = useDraft('segment');
   const [error, setError] = useState<string | null>(null);
   const isWaiting = useAppState(state =>
@@ -52,6 +53,16 @@ export function SegmentComposer({ label }: { label: string }): ReactElement {
   if (!canEdit) {
     return <KeptDraft text={draft.text} />;
   }
+  // With the keyboard up it moves into the frame, to leave room for the last segment.
+  const addButton = (
+    <Button
+      label={isWaiting ? 'Waiting for another writer' : 'Add segment'}
+      icon={isWaiting ? HourglassMediumIcon : undefined}
+      size={isComposing ? 'small' : 'regular'}
+      disabled={isWaiting || isBlank(draft.text)}
+      onPress={submitDraft}
+    />
+  );
   return (
     <ScreenFooter>
       {isWaiting && <InvitationBanner />}
@@ -72,16 +83,12 @@ export function SegmentComposer({ label }: { label: string }): ReactElement {
           enterKeyHint="send"
           style={styles.input}
         />
-        <View style={styles.count}>
+        <View style={styles.frameFooter}>
           <CharacterCount text={draft.text} limit={LIMITS.segmentLength} />
+          {isComposing && addButton}
         </View>
       </View>
-      <Button
-        label={isWaiting ? 'Waiting for another writer' : 'Add segment'}
-        icon={isWaiting ? HourglassMediumIcon : undefined}
-        disabled={isWaiting || isBlank(draft.text)}
-        onPress={submitDraft}
-      />
+      {!isComposing && addButton}
     </ScreenFooter>
   );
 }
@@ -116,10 +123,17 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.control,
   },
   input: {
-    minHeight: 60,
+    minHeight: 56,
     maxHeight: 104,
     paddingTop: 12,
     paddingHorizontal: 12,
   },
-  count: { alignItems: 'flex-end', paddingVertical: 8, paddingHorizontal: 12 },
+  frameFooter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    padding: 8,
+  },
 }));

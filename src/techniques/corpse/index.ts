@@ -29,6 +29,7 @@ export const corpse: Technique = {
   accent: { light: '#9B1BA8', dark: '#E9A0F5' },
   help,
   Body: CorpseBody,
+  deletionMessage: 'Segment deleted',
   describeSize: ({ entries }) => formatCount(entries.length, 'segment'),
   listExcerpts: listLastSegment,
   listResults: listLastSegment,

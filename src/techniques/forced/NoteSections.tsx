@@ -73,6 +73,7 @@ export function PairCard({
         placeholder="What links these two?"
         emptyText="No link yet"
         style={styles.linkText}
+        captionStyle={styles.caption}
       />
     </Card>
   );
@@ -90,6 +91,7 @@ export function SolutionSection(): ReactElement {
           placeholder="What do the links suggest for your problem?"
           emptyText="No solution yet"
           style={styles.solutionText}
+          captionStyle={styles.caption}
         />
       </Card>
     </>
@@ -111,6 +113,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingTop: 8,
     paddingBottom: 14,
+    paddingHorizontal: sizes.pageMargin,
+  },
+  caption: {
+    marginTop: -8,
+    paddingBottom: 12,
     paddingHorizontal: sizes.pageMargin,
   },
   solutionText: {

@@ -38,6 +38,8 @@ export function WordsSection({ onTypeWord }: WordsSectionProps): ReactElement {
         isFlush
       />
       <View style={styles.content}>
+        {/* Above the words, so that a new word never moves these from under a finger. */}
+        {canEdit && <WordSources words={words} onTypeWord={onTypeWord} />}
         {words.length > 0 ? (
           <WordChips label="Words" words={words} />
         ) : (
@@ -46,9 +48,6 @@ export function WordsSection({ onTypeWord }: WordsSectionProps): ReactElement {
               ? 'Start with words that have nothing to do with each other.'
               : 'No words yet'}
           </AppText>
-        )}
-        {canEdit && !isFull && (
-          <WordSources words={words} onTypeWord={onTypeWord} />
         )}
         {canEdit && isFull && (
           <AppText variant="caption" tone="textTertiary" style={styles.hint}>
@@ -88,6 +87,8 @@ function WordSources({
   const { store } = useAppStore();
   const { openSheet, showToast } = useOverlay();
   const addWords = useAddWords();
+  const freeCount = MAX_WORD_COUNT - words.length;
+  const isFull = freeCount <= 0;
 
   function addWordsOrWarn(texts: readonly string[]): void {
     const refused = addWords(texts);
@@ -122,7 +123,7 @@ function WordSources({
           title="From Random words"
           groups={groups}
           minCount={1}
-          maxCount={MAX_WORD_COUNT - words.length}
+          maxCount={freeCount}
           confirmLabel="Add words"
           onConfirm={chosenWords =>
             addWordsOrWarn(chosenWords.map(word => word.text))
@@ -134,11 +135,22 @@ function WordSources({
 
   return (
     <ChipGroup>
-      <Chip label="Type a word" icon={PlusIcon} onPress={onTypeWord} />
-      <Chip label="Draw a word" icon={ShuffleIcon} onPress={drawWord} />
+      <Chip
+        label="Type a word"
+        icon={PlusIcon}
+        disabled={isFull}
+        onPress={onTypeWord}
+      />
+      <Chip
+        label="Draw a word"
+        icon={ShuffleIcon}
+        disabled={isFull}
+        onPress={drawWord}
+      />
       <Chip
         label="From Random words"
         icon={DiceFiveIcon}
+        disabled={isFull}
         onPress={chooseKeptWords}
       />
     </ChipGroup>

@@ -16,32 +16,16 @@ export function GeneratorControls({
 }: {
   generator: WordGenerator;
 }): ReactElement {
-  const { onFocus, onBlur } = useComposerFocusProps();
   return (
     <View style={styles.controls}>
       <SegmentedControl
         label="Mode"
         options={MODE_OPTIONS}
         value={generator.mode}
-        onChange={mode => {
-          // The seed field may unmount while focused, without a blur event.
-          onBlur();
-          generator.changeMode(mode);
-        }}
+        onChange={generator.changeMode}
       />
       {generator.mode === 'fromWord' ? (
-        <TextField
-          label="Starting word"
-          placeholder="Type a word to start from"
-          isLabelHidden
-          value={generator.seedText}
-          onChangeText={generator.setSeedText}
-          onSubmitEditing={generator.generateWords}
-          onFocus={onFocus}
-          onBlur={onBlur}
-          autoCapitalize="none"
-          enterKeyHint="go"
-        />
+        <SeedField generator={generator} />
       ) : (
         <LetterTiles
           letters={generator.generatedWords.map(({ matchedText }) =>
@@ -50,6 +34,23 @@ export function GeneratorControls({
         />
       )}
     </View>
+  );
+}
+
+function SeedField({ generator }: { generator: WordGenerator }): ReactElement {
+  const focusProps = useComposerFocusProps();
+  return (
+    <TextField
+      {...focusProps}
+      label="Starting word"
+      placeholder="Type a word to start from"
+      isLabelHidden
+      value={generator.seedText}
+      onChangeText={generator.setSeedText}
+      onSubmitEditing={generator.generateWords}
+      autoCapitalize="none"
+      enterKeyHint="go"
+    />
   );
 }
 

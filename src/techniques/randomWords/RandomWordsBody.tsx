@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import {
   Button,
   ButtonRow,
   EmptyState,
   ScreenFooter,
   SectionHeader,
+  type DraggableListHandle,
 } from '../../components/ui';
 import { IntersectIcon, ShuffleIcon } from '../../components/ui/icons';
 import { useEditor, useEntries } from '../shared/editorContext';
@@ -15,6 +16,7 @@ import { useLinkWords } from './useLinkWords';
 import { useWordGenerator } from './useWordGenerator';
 import { WordChips } from './WordChips';
 
+const GENERATOR_ROW_KEY = 'generator';
 const KEPT_ROW_KEY = 'kept';
 
 export function RandomWordsBody(): ReactElement {
@@ -22,11 +24,20 @@ export function RandomWordsBody(): ReactElement {
   const generator = useWordGenerator();
   const linkWords = useLinkWords();
   const hasKeptWords = useEntries(entries => entries.length > 0);
+  const listRef = useRef<DraggableListHandle>(null);
+
+  useEffect(() => {
+    if (generator.generatedWords.length > 0) {
+      listRef.current?.scrollToRow(GENERATOR_ROW_KEY);
+    }
+  }, [generator.generatedWords]);
+
   return (
     <>
       <EditorList
+        ref={listRef}
         rowKeys={[
-          ...(canEdit ? ['generator'] : []),
+          ...(canEdit ? [GENERATOR_ROW_KEY] : []),
           ...(hasKeptWords ? [KEPT_ROW_KEY] : []),
         ]}
         getRowKey={() => KEPT_ROW_KEY}
@@ -55,7 +66,7 @@ export function RandomWordsBody(): ReactElement {
               variant="secondary"
               icon={IntersectIcon}
               onPress={linkWords}
-              fillsRow={!canEdit}
+              fillsRow
             />
           )}
           {canEdit && (

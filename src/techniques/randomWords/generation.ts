@@ -1,4 +1,5 @@
 import wordList from '../../assets/wordList.json';
+import { foldText } from '../../features/search/textMatching';
 
 /** Returns a number from 0 up to, but excluding, 1. */
 type RandomSource = () => number;
@@ -14,7 +15,6 @@ export const GENERATED_WORD_COUNT = 5;
 const PREFIX_LENGTH = 2;
 const SUBSTRING_LENGTH = 3;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-const COMBINING_MARK = /[\u0300-\u036F]/g;
 
 /** Up to `count` different items, in random order. */
 function sampleItems<Item>(
@@ -63,11 +63,7 @@ export function generateFromWord(
   seedText: string,
   random: RandomSource = Math.random,
 ): GeneratedWord[] {
-  const seed = seedText
-    .normalize('NFD')
-    .replace(COMBINING_MARK, '')
-    .toLowerCase()
-    .trim();
+  const seed = foldText(seedText).trim();
   const matches = sampleItems(findMatches(seed), GENERATED_WORD_COUNT, random);
   const randomWords = drawWords(
     GENERATED_WORD_COUNT - matches.length,

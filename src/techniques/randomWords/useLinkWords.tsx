@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOverlay } from '../../components/overlay';
-import { createRefusal } from '../../domain/result';
 import type { Entry } from '../../domain/types';
-import { useRefusalToast } from '../../hooks/useRefusalToast';
+import { useFileSlotCheck } from '../../features/picker/useFileSlotCheck';
 import { useAppStore } from '../../store/hooks';
-import { selectEntries, selectFreeFileCount } from '../../store/selectors';
+import { selectEntries } from '../../store/selectors';
 import { MAX_WORD_COUNT, MIN_WORD_COUNT } from '../forced/forcedModel';
 import { useEditor } from '../shared/editorContext';
 import { WordChoiceSheet } from './WordChoiceSheet';
@@ -15,10 +14,11 @@ export function useLinkWords(): () => void {
   const { store } = useAppStore();
   const { openSheet, showToast } = useOverlay();
   const navigation = useNavigation();
-  const checkResult = useRefusalToast();
+  const checkFileSlot = useFileSlotCheck();
 
   function continueWithWords(words: readonly Entry[]): void {
     navigation.navigate('TechniquePicker', {
+      techniqueId: 'forced',
       continuation: { fileId, entryIds: words.map(word => word.id) },
     });
   }
@@ -27,9 +27,12 @@ export function useLinkWords(): () => void {
     const words = selectEntries(store.getState(), fileId);
     if (words.length < MIN_WORD_COUNT) {
       showToast({ message: 'It takes two kept words to make a link.' });
-    } else if (selectFreeFileCount(store.getState()) === 0) {
-      checkResult(createRefusal('fileLimit'));
-    } else if (words.length <= MAX_WORD_COUNT) {
+      return;
+    }
+    if (!checkFileSlot()) {
+      return;
+    }
+    if (words.length <= MAX_WORD_COUNT) {
       continueWithWords(words);
     } else {
       openSheet({

@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { SeedFile } from '../../../dev/seeds/seedTypes';
+import {
+  chooseFromEntryMenu,
+  chooseFromFileMenu,
+  openFile,
+  pressButton,
+  renderEditor,
+  submitText,
+} from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
+
+const COMPOSER_LABEL = 'Continue the story';
+const file: SeedFile = {
+  technique: 'corpse',
+  title: 'Night ferry',
+  entries: ['A heron', 'read the manual', 'upside down'],
+};
+
+/** Includes covered screens and accessibility labels. */
+function expectNowhere(pattern: RegExp) {
+  const options = { includeHiddenElements: true };
+  expect(screen.queryAllByText(pattern, options)).toHaveLength(0);
+  expect(screen.queryAllByLabelText(pattern, options)).toHaveLength(0);
+}
+
+function showSegments() {
+  fireEvent.press(screen.getByRole('radio', { name: 'Segments' }));
+}
+
+describe('while folded', () => {
+  test('Home and the editor show only the last segment', async () => {
+    await renderEditor(file);
+
+    expect(
+      screen.getByRole('button', { name: 'upside down' }),
+    ).toBeOnTheScreen();
+    expectNowhere(/heron|manual/);
+  });
+
+  test('search finds no earlier segment', async () => {
+    await renderApp({ files: [file] });
+
+    fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'heron');
+
+    expectNowhere(/A heron|Night ferry/);
+  });
+
+  test('Send as text holds only the last segment', async () => {
+    const app = await renderEditor(file);
+
+    await chooseFromFileMenu('Send as text');
+
+    expect(app.device.getState().sharedItems[0]?.content).toBe(
+      '# Night ferry\n\n_2 segments folded away_\n\nupside down\n',
+    );
+  });
+
+  test('the Undo toast does not quote a segment deleted while revealed', async () => {
+    await renderEditor(file);
+    await pressButton('Reveal');
+    showSegments();
+    await chooseFromEntryMenu('A heron', 'Delete');
+
+    await pressButton('Fold again');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    expectNowhere(/heron.*deleted/);
+  });
+});
+
+describe('adding a segment', () => {
+  test('folds the previous one away, and a solo writer can continue', async () => {
+    await renderEditor(file);
+
+    submitText(COMPOSER_LABEL, 'and steered');
+    submitText(COMPOSER_LABEL, 'for the moon');
+
+    expect(screen.getByText('4 segments folded away')).toBeOnTheScreen();
+    expect(screen.queryByText('and steered')).not.toBeOnTheScreen();
+  });
+
+  test('accepts 199 letters and an emoji', async () => {
+    const text = `${'a'.repeat(199)}😀`;
+    await renderEditor(file);
+
+    submitText(COMPOSER_LABEL, text);
+
+    expect(screen.getByRole('button', { name: text })).toBeOnTheScreen();
+  });
+
+  test('refuses a family emoji at the limit and keeps the text', async () => {
+    const text = `${'a'.repeat(199)}👨‍👩‍👧`;
+    await renderEditor(file);
+
+    submitText(COMPOSER_LABEL, text);
+
+    expect(screen.getByText(/This has 4 too many/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(text);
+  });
+
+  test('keeps the text at the entry limit', async () => {
+    const entries = Array.from({ length: 100 }, (_, index) => `part ${index}`);
+    await renderEditor({ ...file, entries });
+
+    submitText(COMPOSER_LABEL, 'one more');
+
+    expect(screen.getByText(/A file holds 100 entries/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
+      'one more',
+    );
+  });
+});
+
+describe('Reveal', () => {
+  test('shows the whole composition', async () => {
+    await renderEditor(file);
+
+    await pressButton('Reveal');
+
+    expect(
+      screen.getByText('A heron read the manual upside down'),
+    ).toBeOnTheScreen();
+  });
+
+  test('sends the whole composition as text', async () => {
+    const app = await renderEditor(file);
+    await pressButton('Reveal');
+
+    await pressButton('Send as text');
+
+    expect(app.device.getState().sharedItems[0]?.content).toBe(
+      '# Night ferry\n\nA heron read the manual upside down\n',
+    );
+  });
+
+  test('ends when the file is closed', async () => {
+    await renderEditor(file);
+    await pressButton('Reveal');
+
+    await pressButton('Back');
+    await openFile(file.title);
+
+    expectNowhere(/heron|manual/);
+  });
+});

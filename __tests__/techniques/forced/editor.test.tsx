@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import {
+  openFile,
+  pressButton,
+  renderEditor,
+  submitText,
+} from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
+
+const sample = SAMPLE_FILES.forced;
+const EMPTY_LINK_LABEL = 'Link between bicycle and seed';
+
+function createFile(words: string[]) {
+  return { ...sample, entries: words.map(text => ({ section: 'word', text })) };
+}
+
+async function typeWords(text: string) {
+  await pressButton('Type a word');
+  submitText('Add a word', text);
+}
+
+test('one word has no link field, and a hint says why', async () => {
+  await renderEditor(createFile(['library']));
+
+  expect(screen.queryByLabelText(/^Link between/)).not.toBeOnTheScreen();
+  expect(screen.getByText(/Add at least two words/)).toBeOnTheScreen();
+});
+
+test('a second word enables the link field', async () => {
+  await renderEditor(createFile(['library']));
+
+  await typeWords('kite');
+
+  expect(
+    screen.getByLabelText('Link between library and kite'),
+  ).toBeOnTheScreen();
+});
+
+test('words past the sixth stay in the composer', async () => {
+  await renderEditor(createFile(['acorn', 'bell', 'comet', 'drum', 'easel']));
+
+  await typeWords('- fern\n- gate');
+
+  expect(screen.getByText('6 of 6')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add a word')).toHaveDisplayValue('gate');
+});
+
+test('a repeated word is refused', async () => {
+  await renderEditor(sample);
+
+  await typeWords('Seed');
+
+  expect(screen.getByText('You already have “Seed”.')).toBeOnTheScreen();
+});
+
+test('Draw a word adds one word', async () => {
+  await renderEditor(sample);
+
+  await pressButton('Draw a word');
+
+  expect(screen.getByText('4 of 6')).toBeOnTheScreen();
+});
+
+test('words can be taken from a Random words file', async () => {
+  await renderApp({ files: [SAMPLE_FILES.randomWords, sample] });
+  await openFile(sample.title);
+  await pressButton('From Random words');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'orchard' }));
+  await pressButton('Add words');
+
+  expect(
+    screen.getByRole('button', { name: 'Remove orchard' }),
+  ).toBeOnTheScreen();
+});
+
+test('From Random words says what to do when no word is kept', async () => {
+  await renderEditor(sample);
+
+  await pressButton('From Random words');
+
+  expect(
+    screen.getByText(/Keep some in a Random words file/),
+  ).toBeOnTheScreen();
+});
+
+test('a link note is saved when its field is left', async () => {
+  await renderEditor(sample);
+
+  fireEvent.changeText(
+    screen.getByLabelText(EMPTY_LINK_LABEL),
+    'Seeds by bike',
+  );
+  fireEvent(screen.getByLabelText(EMPTY_LINK_LABEL), 'blur');
+
+  expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+});
+
+test('removing a word removes its links', async () => {
+  await renderEditor(sample);
+
+  await pressButton('Remove bicycle');
+
+  expect(screen.queryByText(/Lend tools/)).not.toBeOnTheScreen();
+  expect(screen.getByText(/A drawer of seeds/)).toBeOnTheScreen();
+});
+
+test('Undo restores a word with its links', async () => {
+  await renderEditor(sample);
+  await pressButton('Remove bicycle');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText(/Lend tools/)).toBeOnTheScreen();
+});
+
+test('Undo restores a link note that was still being typed', async () => {
+  await renderEditor(sample);
+  fireEvent.changeText(screen.getByLabelText(EMPTY_LINK_LABEL), 'Seeds by');
+  await pressButton('Remove bicycle');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText(EMPTY_LINK_LABEL)).toHaveDisplayValue(
+    'Seeds by',
+  );
+});

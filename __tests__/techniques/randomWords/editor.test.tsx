@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import {
+  chooseFromEntryMenu,
+  openFile,
+  pressButton,
+  renderEditor,
+  submitText,
+} from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
+
+const sample = SAMPLE_FILES.randomWords;
+const emptyFile = { ...sample, entries: [] };
+const SEVEN_WORDS = ['acorn', 'bell', 'comet', 'drum', 'easel', 'fern', 'gate'];
+
+function getKeepButtons() {
+  return screen.getAllByRole('button', { name: /^Keep / });
+}
+
+function toggleWord(name: string) {
+  fireEvent.press(screen.getByRole('checkbox', { name }));
+}
+
+test('random characters mode shows the letters that it drew', async () => {
+  await renderEditor(emptyFile);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Random characters' }));
+  await pressButton('Generate');
+
+  expect(
+    screen.getByLabelText(/^Letters drawn: [A-Z](, [A-Z]){4}$/),
+  ).toBeOnTheScreen();
+});
+
+test('a double tap on Keep stores the word once', async () => {
+  await renderEditor(emptyFile);
+  submitText('Starting word', 'coffee');
+  const keepButton = getKeepButtons()[0]!;
+
+  await act(async () => {
+    fireEvent.press(keepButton);
+    fireEvent.press(keepButton);
+  });
+
+  expect(screen.getByText('Kept · 1')).toBeOnTheScreen();
+});
+
+test('Discard removes a word from the generated five', async () => {
+  await renderEditor(emptyFile);
+  await pressButton('Generate');
+
+  fireEvent.press(screen.getAllByRole('button', { name: /^Discard / })[0]!);
+
+  expect(getKeepButtons()).toHaveLength(4);
+});
+
+test('Keep is refused at the entry limit', async () => {
+  const entries = Array.from({ length: 100 }, (_, index) => `word ${index}`);
+  await renderEditor({ ...sample, entries });
+  await pressButton('Generate');
+
+  fireEvent.press(getKeepButtons()[0]!);
+
+  expect(screen.getByText(/A file holds 100 entries/)).toBeOnTheScreen();
+  expect(screen.getByText('Kept · 100')).toBeOnTheScreen();
+});
+
+test('Undo restores a removed word', async () => {
+  await renderEditor(sample);
+  await pressButton('Remove orchard');
+
+  await pressButton('Undo');
+
+  expect(
+    screen.getByRole('button', { name: 'Remove orchard' }),
+  ).toBeOnTheScreen();
+});
+
+test('a kept word can be edited from its menu', async () => {
+  await renderEditor(sample);
+  await chooseFromEntryMenu('Remove orchard', 'Edit');
+
+  submitText('Word', 'orchid');
+
+  expect(
+    await screen.findByRole('button', { name: 'Remove orchid' }),
+  ).toBeOnTheScreen();
+});
+
+test('an edit that repeats another word is refused', async () => {
+  await renderEditor(sample);
+  await chooseFromEntryMenu('Remove orchard', 'Edit');
+
+  submitText('Word', 'Lantern');
+
+  expect(screen.getByText('You already have “Lantern”.')).toBeOnTheScreen();
+});
+
+describe('Link words', () => {
+  test('starts a Forced relationship file with the kept words', async () => {
+    await renderEditor(sample);
+
+    await pressButton('Link words');
+    await pressButton('Create file');
+
+    const words = within(await screen.findByLabelText('Words'));
+    expect(words.getAllByRole('button')).toHaveLength(4);
+  });
+
+  test('carries only the chosen words when more than six are kept', async () => {
+    await renderEditor({ ...sample, entries: SEVEN_WORDS });
+    await pressButton('Link words');
+
+    toggleWord('gate');
+    toggleWord('bell');
+    await pressButton('Continue');
+    await pressButton('Create file');
+
+    expect(await screen.findByLabelText('Words')).toHaveTextContent('gatebell');
+  });
+
+  test('offers no seventh word', async () => {
+    await renderEditor({ ...sample, entries: SEVEN_WORDS });
+    await pressButton('Link words');
+
+    SEVEN_WORDS.slice(0, 6).forEach(toggleWord);
+
+    expect(screen.getByRole('checkbox', { name: 'gate' })).toBeDisabled();
+  });
+
+  test('asks for a second word', async () => {
+    await renderEditor({ ...sample, entries: ['acorn'] });
+
+    await pressButton('Link words');
+
+    expect(
+      screen.getByText('It takes two kept words to make a link.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('stays in the editor at the file limit', async () => {
+    await renderApp({ files: TEN_SAMPLE_FILES });
+    await openFile(sample.title);
+
+    await pressButton('Link words');
+
+    expect(
+      screen.getByText(/The basic edition holds 10 files/),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Generate' })).toBeOnTheScreen();
+  });
+});

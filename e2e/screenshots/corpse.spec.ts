@@ -1,0 +1,61 @@
+import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openFile } from '../editorSteps';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const sample = SAMPLE_FILES.corpse;
+
+test('Exquisite Corpse, empty', async ({ phone, page }) => {
+  await phone.seed({ files: [{ ...sample, entries: [] }] });
+  await openFile(page, sample.title);
+  await expect(page.getByText('A blank sheet')).toBeVisible();
+  await captureScreen(phone, 'corpse-empty');
+});
+
+test('Exquisite Corpse, folded and while typing', async ({ phone, page }) => {
+  await phone.seed({ files: [sample] });
+  await openFile(page, sample.title);
+  await captureScreen(phone, 'corpse-folded');
+  await captureScreen(phone, 'corpse-large-text', {
+    size: 'small',
+    textScale: 2,
+  });
+
+  await phone.enableKeyboard();
+  await page
+    .getByRole('textbox', { name: 'Continue the story' })
+    .fill('swap coats, and never');
+  await expect(
+    page.getByText('By morning the passengers').last(),
+  ).toBeInViewport();
+  await captureScreen(phone, 'corpse-typing');
+});
+
+test('Exquisite Corpse with two writers', async ({
+  phone,
+  openPhone,
+  users,
+}) => {
+  const [file] = await phone.seed({
+    user: users.owner,
+    files: [
+      { ...sample, entries: sample.entries!.slice(0, 1), guestRole: 'editor' },
+    ],
+  });
+  const guest = await openPhone();
+  await guest.seed({ user: users.editor, joinCodes: [file!.joinCode] });
+  await guest.runAction('addEntry', file!.id, {
+    text: 'steered by a heron who had read the manual twice',
+  });
+  await openFile(guest.page, sample.title);
+  await expect(
+    guest.page.getByText('Waiting for another writer'),
+  ).toBeVisible();
+  await captureScreen(guest, 'corpse-waiting');
+
+  await guest.page.getByRole('button', { name: 'Reveal' }).click();
+  await captureScreen(guest, 'corpse-revealed');
+
+  await guest.page.getByRole('radio', { name: 'Segments' }).click();
+  await captureScreen(guest, 'corpse-segments');
+});

@@ -1,0 +1,41 @@
+import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openFile } from '../editorSteps';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const sample = SAMPLE_FILES.text;
+
+test('Write text, empty and filled', async ({ phone, page }) => {
+  await phone.seed({ files: [{ ...sample, body: '' }] });
+  await openFile(page, sample.title);
+  await expect(page.getByText('0 words').last()).toBeVisible();
+  await captureScreen(phone, 'text-empty');
+
+  const input = page.getByRole('textbox', { name: 'Text' });
+  await input.fill(sample.body!);
+  await input.blur();
+  await captureScreen(phone, 'text-filled');
+});
+
+test('Write text, typing past the limit', async ({ phone, page }) => {
+  await phone.seed({ files: [sample] });
+  await phone.enableKeyboard();
+  await openFile(page, sample.title);
+  await page
+    .getByRole('textbox', { name: 'Text' })
+    .fill(`${sample.body}\n\n`.repeat(55));
+  await expect(page.getByRole('alert')).toContainText('too many');
+  await captureScreen(phone, 'text-over-limit');
+});
+
+test('Write text, read-only', async ({ phone, openPhone, users }) => {
+  const [file] = await phone.seed({
+    user: users.owner,
+    files: [{ ...sample, guestRole: 'viewer' }],
+  });
+  const guest = await openPhone();
+  await guest.seed({ user: users.viewer, joinCodes: [file!.joinCode] });
+  await openFile(guest.page, sample.title);
+  await expect(guest.page.getByText('You can read this file')).toBeVisible();
+  await captureScreen(guest, 'text-read-only');
+});
