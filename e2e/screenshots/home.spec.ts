@@ -79,6 +79,7 @@ test('Home offline, and after a sync error', async ({ phone, page, users }) => {
   await page.route('**/api/**', route =>
     route.fulfill({
       status: 401,
+      headers: { 'Server-Time': new Date().toISOString() },
       json: { code: 'not_authenticated', message: 'The token is invalid.' },
     }),
   );
@@ -87,6 +88,52 @@ test('Home offline, and after a sync error', async ({ phone, page, users }) => {
     page.getByRole('button', { name: 'Sign in again' }),
   ).toBeVisible();
   await captureScreen(phone, 'home-sync-error');
+});
+
+test('long and right-to-left titles, and the keyboard', async ({
+  phone,
+  page,
+}) => {
+  await phone.seed({
+    files: [
+      {
+        ...brainstorm,
+        title:
+          'A name for the café by the old railway bridge that people will still like in May',
+      },
+      { ...sixHats, title: 'هل نفتح المقهى يوم الأحد؟' },
+    ],
+  });
+  await expect(page.getByText('2 of 10 files')).toBeVisible();
+  await captureScreen(phone, 'home-long-titles', { size: 'small' });
+
+  await phone.enableKeyboard();
+  await page.getByRole('button', { name: 'New file' }).click();
+  await page.getByRole('button', { name: /^SCAMPER/ }).click();
+  await page.getByRole('button', { name: 'Create file' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).click();
+  await expect(page.getByText('Give it a title.')).toBeVisible();
+  await captureScreen(phone, 'picker-new-file-keyboard', { size: 'small' });
+});
+
+test('Home during the first download', async ({
+  phone,
+  page,
+  openPhone,
+  users,
+}) => {
+  await phone.seed({ user: users.owner });
+  const otherPhone = await openPhone();
+  const [file] = await otherPhone.seed({
+    user: users.owner,
+    files: [brainstorm, sixHats, qa],
+  });
+  await page.route(`**/api/files/${file!.id}`, () => {});
+
+  await phone.restart();
+
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(phone, 'home-downloading');
 });
 
 test('Home at the limit, its menu and search', async ({ phone, page }) => {

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
 import { TECHNIQUES } from '../../../src/techniques/registry';
+import { pressButton } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, pressButton } from '../home/steps';
 
 async function renderHelpTopic(name: string, files: SeedFile[] = []) {
   await renderApp({ files, deviceState: { isConnected: false } });
@@ -30,7 +30,7 @@ it('starts a file whose Back leads to Home', async () => {
   await renderHelpTopic('Brainstorming');
 
   await pressButton('Start with this technique');
-  await enterText('Title', 'Café names');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Café names');
   await pressButton('Create file');
   await pressButton('Back');
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { brainstorm } from '../../../src/techniques/brainstorm';
+import { pressButton, submitText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, longPressText, pressButton } from './steps';
 
 function getRecentFileCard() {
   return screen.getByRole('button', { name: 'Pick up where you left off' });
@@ -10,7 +10,7 @@ function getRecentFileCard() {
 
 async function renderFileMenu() {
   await renderApp({ files: [SAMPLE_FILES.brainstorm] });
-  await longPressText('Café names');
+  fireEvent(screen.getByRole('button', { name: 'Café names' }), 'longPress');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -35,8 +35,7 @@ describe('the list', () => {
     await pressButton('Café names');
     const listResults = jest.spyOn(brainstorm, 'listResults');
 
-    await enterText('Add an idea', 'Last Stop');
-    fireEvent(screen.getByLabelText('Add an idea'), 'submitEditing');
+    submitText('Add an idea', 'Last Stop');
 
     expect(await screen.findByText('Last Stop')).toBeVisible();
     expect(listResults).not.toHaveBeenCalled();
@@ -45,8 +44,7 @@ describe('the list', () => {
   it('shows an edit after going back', async () => {
     await renderApp({ files: [SAMPLE_FILES.brainstorm] });
     await pressButton('Café names');
-    await enterText('Add an idea', 'Last Stop');
-    fireEvent(screen.getByLabelText('Add an idea'), 'submitEditing');
+    submitText('Add an idea', 'Last Stop');
 
     await pressButton('Back');
 
@@ -77,7 +75,7 @@ describe('the file menu', () => {
     await renderFileMenu();
 
     await pressButton('Rename');
-    await enterText('Title', 'Bakery names');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Bakery names');
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Bakery names' })).toBeVisible();
@@ -87,7 +85,7 @@ describe('the file menu', () => {
     await renderFileMenu();
 
     await pressButton('Rename');
-    await enterText('Title', ' ');
+    fireEvent.changeText(screen.getByLabelText('Title'), ' ');
     await pressButton('Save');
 
     expect(screen.getByText('Give it a title.')).toBeVisible();

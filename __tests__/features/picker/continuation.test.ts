@@ -106,6 +106,15 @@ it('carries only the last segment of an Exquisite Corpse', () => {
   expect(source?.excerpts.map(excerpt => excerpt.text)).toEqual(['last']);
 });
 
+it('warns that a hidden segment is left out', () => {
+  const { warning } = buildPrefill({
+    technique: 'corpse',
+    texts: ['folded', 'last'],
+  });
+
+  expect(warning).toMatch(/keeps hidden/);
+});
+
 it('has no source in a file that the user cannot open', () => {
   expect(findSource({ role: 'editor', collaborative: false })).toBeUndefined();
 });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TECHNIQUES } from '../../../src/techniques/registry';
+import { chooseFromEntryMenu, pressButton } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, longPressText, pressButton } from '../home/steps';
 
 async function renderNewFileSheet() {
   await renderApp();
@@ -13,8 +13,7 @@ async function renderNewFileSheet() {
 async function renderContinuationPicker() {
   await renderApp({ files: [SAMPLE_FILES.brainstorm] });
   await pressButton('Café names');
-  await longPressText('Signal Box');
-  await pressButton('Continue with another technique');
+  await chooseFromEntryMenu('Signal Box', 'Continue with another technique');
 }
 
 describe('the picker', () => {
@@ -33,7 +32,7 @@ describe('the picker', () => {
 describe('the new-file sheet', () => {
   it('opens an editor whose Back leads to Home', async () => {
     await renderNewFileSheet();
-    await enterText('Title', '  Café names ');
+    fireEvent.changeText(screen.getByLabelText('Title'), '  Café names ');
 
     await pressButton('Create file');
     await pressButton('Back');
@@ -43,7 +42,7 @@ describe('the new-file sheet', () => {
 
   it('refuses a blank title', async () => {
     await renderNewFileSheet();
-    await enterText('Title', '   ');
+    fireEvent.changeText(screen.getByLabelText('Title'), '   ');
 
     await pressButton('Create file');
 
@@ -56,7 +55,7 @@ describe('the new-file sheet', () => {
   ])('keeps and reports a %s of %i characters', async (label, length) => {
     await renderNewFileSheet();
 
-    await enterText(label, 'a'.repeat(length));
+    fireEvent.changeText(screen.getByLabelText(label), 'a'.repeat(length));
 
     expect(screen.getByText(/This has 1 too many/)).toBeVisible();
     expect(screen.getByLabelText(label)).toHaveDisplayValue('a'.repeat(length));
@@ -64,7 +63,7 @@ describe('the new-file sheet', () => {
 
   it('creates one file on a double tap', async () => {
     await renderNewFileSheet();
-    await enterText('Title', 'Café names');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Café names');
     const button = screen.getByRole('button', { name: 'Create file' });
 
     await act(async () => {
@@ -111,9 +110,8 @@ describe('a continuation', () => {
   it('states the file limit before a technique is chosen', async () => {
     await renderApp({ files: TEN_SAMPLE_FILES });
     await pressButton('Café names');
-    await longPressText('Signal Box');
 
-    await pressButton('Continue with another technique');
+    await chooseFromEntryMenu('Signal Box', 'Continue with another technique');
 
     expect(screen.getByText(/basic edition holds 10 files/)).toBeOnTheScreen();
   });

@@ -11,6 +11,7 @@ import { canOpenFile, isOwner } from '../../domain/access';
 import type { IdeaFile } from '../../domain/types';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
+import { useLeaveFile } from '../sharing/useLeaveFile';
 import { RenameSheet } from './RenameSheet';
 
 interface FileActions {
@@ -21,8 +22,9 @@ interface FileActions {
 export function useFileActions(file: IdeaFile): FileActions {
   const actions = useActions();
   const navigation = useNavigation();
-  const { openDialog, openMenu, openSheet, showToast } = useOverlay();
+  const { openMenu, openSheet, showToast } = useOverlay();
   const reportRefusal = useRefusalToast();
+  const [confirmLeave] = useLeaveFile(file);
   const { id: fileId, title } = file;
 
   function openRenameSheet(): void {
@@ -53,20 +55,6 @@ export function useFileActions(file: IdeaFile): FileActions {
         },
       });
     }
-  }
-
-  async function leaveFile(): Promise<void> {
-    if (reportRefusal(await actions.leaveFile(fileId))) {
-      showToast({ message: `You left “${title}”` });
-    }
-  }
-
-  function confirmLeave(): void {
-    openDialog({
-      title: 'Leave this file?',
-      message: `“${title}” will disappear from your list. What you wrote stays in it, and you’ll need a code or an invitation to come back.`,
-      actions: [{ label: 'Leave', variant: 'danger', onPress: leaveFile }],
-    });
   }
 
   function openFile(): void {

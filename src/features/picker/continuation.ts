@@ -29,6 +29,8 @@ export interface ContinuationSource {
   file: IdeaFile;
   /** In the order of the continuation's `entryIds`. */
   excerpts: Excerpt[];
+  /** True if the technique hides one of the entries, or it was deleted. */
+  hasHiddenEntry: boolean;
 }
 
 interface CarriedText extends Pick<FilePrefill, 'entries'> {
@@ -55,6 +57,9 @@ export function findContinuationSource(
     file,
     excerpts: entryIds.flatMap(entryId =>
       excerpts.filter(excerpt => excerpt.entryId === entryId),
+    ),
+    hasHiddenEntry: entryIds.some(entryId =>
+      excerpts.every(excerpt => excerpt.entryId !== entryId),
     ),
   };
 }
@@ -139,9 +144,12 @@ function carryText(
 }
 
 function describeOmission(
-  { file, excerpts }: ContinuationSource,
+  { file, excerpts, hasHiddenEntry }: ContinuationSource,
   completeCount: number,
 ): string | undefined {
+  if (hasHiddenEntry) {
+    return `Text that “${file.title}” keeps hidden isn’t brought along.`;
+  }
   if (completeCount === excerpts.length) {
     return undefined;
   }

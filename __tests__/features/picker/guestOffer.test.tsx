@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import { TEST_LOGINS } from '../../../dev/testLogins';
+import { createRemotePhone } from '../../support/createRemotePhone';
+import {
+  chooseFromEntryMenu,
+  openFile,
+  pressButton,
+} from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
+
+async function renderGuestOffer(techniqueName: string) {
+  const app = await renderApp({
+    user: TEST_LOGINS.owner,
+    files: [{ ...SAMPLE_FILES.brainstorm, guestRole: 'editor' }],
+  });
+  await act(() =>
+    createRemotePhone(app.server, {
+      user: TEST_LOGINS.editor,
+      joinCodes: [app.files[0]!.joinCode],
+    }),
+  );
+  await openFile('Café names');
+  await screen.findByRole('button', { name: /^Members/ });
+  await chooseFromEntryMenu('Signal Box', 'Continue with another technique');
+  await pressButton(techniqueName);
+  return app;
+}
+
+it('says that guests can only read a solo technique', async () => {
+  await renderGuestOffer('Transformation');
+
+  expect(screen.getByRole('switch')).toHaveTextContent(
+    /Editor will be able to read it/,
+  );
+});
+
+it('is disabled offline, with the reason', async () => {
+  const app = await renderGuestOffer('SCAMPER');
+
+  await app.setDeviceState({ isConnected: false });
+
+  expect(
+    screen.getByRole('switch', { name: /needs a connection/ }),
+  ).toBeDisabled();
+});
+
+it('opens the editor before the server answers', async () => {
+  const { network } = await renderGuestOffer('SCAMPER');
+  const releaseResponses = network.holdResponses();
+  fireEvent.press(screen.getByRole('switch'));
+
+  await pressButton('Create file');
+
+  expect(screen.getByText('Substitute')).toBeOnTheScreen();
+  releaseResponses();
+  expect(
+    await screen.findByText('Your guests have this file too'),
+  ).toBeOnTheScreen();
+});
+
+it('offers Retry after an invitation fails', async () => {
+  const { network } = await renderGuestOffer('SCAMPER');
+  network.addFault({ kind: 'serverError' }, { path: /guests/ });
+  fireEvent.press(screen.getByRole('switch'));
+  await pressButton('Create file');
+  await screen.findByText(/Your guests weren’t added/);
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByText('Your guests have this file too'),
+  ).toBeOnTheScreen();
+});
