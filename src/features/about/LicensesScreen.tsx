@@ -48,12 +48,13 @@ export function LicensesScreen(): ReactElement {
 }
 
 function LicenseSheet({ notice }: { notice: LicenseNotice }): ReactElement {
+  const text = licenses.texts[notice.textIndex] ?? '';
   return (
     <>
       <SheetTitle title={notice.name} message={notice.license} />
       <ScrollBody hasMargin>
         <AppText selectable variant="caption" tone="textSecondary">
-          {`${notice.copyright}\n\n${licenses.texts[notice.textIndex]}`.trim()}
+          {text.includes(notice.copyright) ? text : `${notice.copyright}\n\n${text}`}
         </AppText>
       </ScrollBody>
     </>

@@ -46,7 +46,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
     paragraphs: [
       'Deleting a file erases its text from the server and takes it off your guests’ phones.',
       'To delete everything, sign in, open Account and choose “Delete my account and data”. That removes your address, name, files, projects and votes, and what you wrote in other people’s files. Where someone has replied to you, their reply stays under the word “Removed”.',
-      'Only the scrambled keys remain, tied to no one, so that your other phones learn of the deletion. Files you never uploaded stay on this phone until you delete them or the app. Copies that other people made stay with them.',
+      'The scrambled keys remain, tied to no one, so that your other phones learn of the deletion. Files you never uploaded stay on this phone until you delete them or the app. Copies that other people made stay with them.',
     ],
   },
 ];

@@ -21,7 +21,7 @@ function describeStatus({
   if (pendingCount > 0) {
     return `${formatCount(pendingCount, 'change')} waiting`;
   }
-  return state === 'saved' ? 'Everything is up to date' : undefined;
+  return state === 'saved' ? 'Your account is up to date' : undefined;
 }
 
 export function SyncSection(): ReactElement {
@@ -52,6 +52,7 @@ export function SyncSection(): ReactElement {
         <>
           <ListRow
             title="Upload files from this phone"
+            titleLineCount={3}
             icon={UploadSimpleIcon}
             value={String(uploadableCount)}
             hasChevron

@@ -57,7 +57,7 @@ export function JoinCodeCard({
             })
           }
         >
-          <QrCode text={link} size={100} />
+          <QrCode text={link} size={94} />
         </Touchable>
       </View>
       <ButtonRow>
@@ -91,7 +91,7 @@ function CodeText({ code }: { code: string }): ReactElement {
       selectable
       variant="title"
       aria-label={`Join code ${[...code].join(' ')}`}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1}
       style={styles.code}
     >
       {code}
@@ -105,7 +105,7 @@ function QrSheet({ code, link }: { code: string; link: string }): ReactElement {
     <>
       <SheetTitle
         title="Scan to join"
-        message="Point a phone’s camera here, or enter the code under Join."
+        message="Point a phone’s camera at it, or type the code."
       />
       <ScrollBody contentContainerStyle={styles.sheet}>
         <QrCode text={link} size={280} />
@@ -125,7 +125,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
-  codeColumn: { flexGrow: 1, flexBasis: 0, minWidth: 180, gap: 2 },
-  code: { fontSize: 30, lineHeight: 38, letterSpacing: 4 },
+  codeColumn: { flexGrow: 1, flexBasis: 0, minWidth: 184, gap: 2 },
+  // The largest size at which WWWWWW fits `codeColumn` on one line.
+  code: { fontSize: 28, lineHeight: 36, letterSpacing: 3 },
   sheet: { alignItems: 'center', gap: 12 },
 });

@@ -38,7 +38,7 @@ function describeMember(
   } else if (isOnline) {
     details.push('Here now');
   } else if (member.role !== 'owner' && member.email) {
-    details.push(member.displayName === '' ? 'Invited' : member.email);
+    details.push(member.email);
   }
   return details.join(' · ');
 }
@@ -72,7 +72,7 @@ export function MemberList({
       />
       {guestCount === 0 ? (
         <AppText tone="textTertiary" style={styles.note}>
-          No guests yet. Share a code, or invite someone by e-mail.
+          No guests yet. People who join show here.
         </AppText>
       ) : (
         file.members.map((member, index) => {

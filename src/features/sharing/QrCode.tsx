@@ -7,7 +7,7 @@ import { radii, themes } from '../../theme';
 const QUIET_ZONE_MODULES = 4;
 
 // Many scanners can't read light on dark, so both themes use the light colours.
-const { background, textPrimary } = themes.light.colors;
+const { background, outline, textPrimary } = themes.light.colors;
 
 interface QrCodeProps {
   text: string;
@@ -38,5 +38,5 @@ export const QrCode = memo(function QrCodeView({
 });
 
 const styles = StyleSheet.create({
-  frame: { backgroundColor: background, borderRadius: radii.control },
+  frame: { backgroundColor: background, borderWidth: 1, borderColor: outline, borderRadius: radii.control },
 });

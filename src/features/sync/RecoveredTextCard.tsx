@@ -56,7 +56,7 @@ export function RecoveredTextCard({
       message: 'This may be its only copy, and you can’t get it back.',
       actions: [
         {
-          label: 'Dismiss',
+          label: 'Dismiss for good',
           variant: 'danger',
           onPress: () => actions.dismissRecoveredText(recovered.id),
         },

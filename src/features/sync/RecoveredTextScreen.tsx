@@ -23,7 +23,7 @@ export function RecoveredTextScreen(): ReactElement {
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <AppText tone="textSecondary">
-              This text couldn’t stay in its file, so it was kept for you.
+              Text that couldn’t stay in its file is kept here.
             </AppText>
           }
           renderItem={({ item }) => (

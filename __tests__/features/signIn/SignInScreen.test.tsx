@@ -1,0 +1,189 @@
+import { act, screen } from '@testing-library/react-native';
+import { createMemoryServer } from '../../../dev/memoryServer';
+import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import { TEST_LOGINS } from '../../../dev/testLogins';
+import { createRemotePhone } from '../../support/createRemotePhone';
+import { openFile, pressButton, submitText } from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
+import {
+  enterText,
+  findButton,
+  openSignIn,
+  requestCode,
+  signIn,
+  submitName,
+} from './steps';
+
+const { owner, outsider } = TEST_LOGINS;
+
+describe('signing in', () => {
+  test('a code pasted with a space signs in, and a first use asks for a name', async () => {
+    const app = await renderApp();
+    await openSignIn();
+    await requestCode(' Owner@Example.com ');
+    const code = app.server.getSignInCode(owner.email);
+
+    await enterText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+    await submitName('Owner');
+
+    expect(await findButton('Sign out')).toBeOnTheScreen();
+    expect(screen.getByText('Owner')).toBeOnTheScreen();
+  });
+
+  test('an incomplete address is refused without a request', async () => {
+    const app = await renderApp();
+    await openSignIn();
+
+    await requestCode('owner@example');
+
+    expect(
+      screen.getByText('Enter a complete e-mail address.'),
+    ).toBeOnTheScreen();
+    expect(app.network.getRequestLog()).toEqual([]);
+  });
+
+  test('an unreachable server is reported and the address is kept', async () => {
+    const app = await renderApp();
+    app.network.addFault({ kind: 'loseRequest' });
+    await openSignIn();
+
+    await requestCode(owner.email);
+
+    expect(
+      await screen.findByText(/couldn’t reach the server/),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+      owner.email,
+    );
+  });
+
+  test('a rate-limited address can still enter an earlier code', async () => {
+    const app = await renderApp();
+    app.network.addFault({ kind: 'refuse', code: 'rate_limited' });
+    await openSignIn();
+    await requestCode(owner.email);
+
+    await pressButton('I already have a code');
+
+    expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+
+  test('a new code can be sent once the countdown ends', async () => {
+    const app = await renderApp();
+    await openSignIn();
+    await requestCode(owner.email);
+    expect(await findButton(/^Send a new code in 0:/)).toBeDisabled();
+
+    await app.setDeviceState({ clockOffset: 30_000 });
+    await findButton('Send a new code');
+    await pressButton('Send a new code');
+
+    expect(app.server.getMail()).toHaveLength(2);
+  });
+});
+
+describe('the upload prompt', () => {
+  async function signInWithLocalFiles(accountFileCount: number) {
+    const server = createMemoryServer();
+    await createRemotePhone(server, {
+      user: owner,
+      files: TEN_SAMPLE_FILES.slice(0, accountFileCount),
+    });
+    const app = await renderApp({
+      server,
+      files: [
+        { technique: 'brainstorm', title: 'Newer draft', ageMinutes: 1 },
+        { technique: 'brainstorm', title: 'Older draft', ageMinutes: 9 },
+      ],
+    });
+    await openSignIn();
+    await signIn(app, owner.email);
+    return app;
+  }
+
+  test('offers every local file when they all fit', async () => {
+    const app = await signInWithLocalFiles(0);
+    await findButton('Upload 2 files');
+
+    await pressButton('Upload 2 files');
+
+    await screen.findByText('Your account is up to date');
+    expect(app.server.saveState()).toContain('Newer draft');
+    expect(app.server.saveState()).toContain('Older draft');
+  });
+
+  test('uploads only the chosen file when one fits', async () => {
+    const app = await signInWithLocalFiles(9);
+    await findButton('Upload 1 file');
+
+    await app.userEvent.press(
+      screen.getByRole('checkbox', { name: /Newer draft/ }),
+    );
+    await app.userEvent.press(
+      screen.getByRole('checkbox', { name: /Older draft/ }),
+    );
+    await pressButton('Upload 1 file');
+
+    await screen.findByText('Your account is up to date');
+    expect(app.server.saveState()).toContain('Older draft');
+    expect(app.server.saveState()).not.toContain('Newer draft');
+  });
+
+  test('says so when the account is full', async () => {
+    await signInWithLocalFiles(10);
+
+    expect(await screen.findByText('Your account is full')).toBeOnTheScreen();
+  });
+});
+
+describe('after the token is revoked', () => {
+  async function expireSessionWithQueuedIdea() {
+    const app = await renderApp({
+      user: owner,
+      files: [SAMPLE_FILES.brainstorm],
+    });
+    await openFile(SAMPLE_FILES.brainstorm.title);
+    await app.setDeviceState({ isConnected: false });
+    await act(async () => submitText('Add an idea', 'Queued idea'));
+    app.server.revokeToken(app.device.getState().token!);
+    await app.setDeviceState({ isConnected: true });
+    await findButton('Sign in again');
+    await pressButton('Sign in again');
+    return app;
+  }
+
+  test('the same user returns to the file and the queue is sent', async () => {
+    const app = await expireSessionWithQueuedIdea();
+
+    await signIn(app, owner.email);
+
+    await screen.findByRole('status', { name: 'Saved' });
+    expect(app.server.saveState()).toContain('Queued idea');
+  });
+
+  test('a different user can keep the unsynced work as a local file', async () => {
+    const app = await expireSessionWithQueuedIdea();
+    await signIn(app, outsider.email);
+    await screen.findByText(/1 unsynced change from owner@example.com/);
+
+    await pressButton('Keep on this phone and switch');
+    await submitName('Outsider');
+
+    expect(
+      await screen.findByRole('checkbox', { name: /Café names/ }),
+    ).toBeOnTheScreen();
+    expect(app.server.saveState()).not.toContain('Queued idea');
+  });
+
+  test('declining the switch returns to the previous address', async () => {
+    const app = await expireSessionWithQueuedIdea();
+    await signIn(app, outsider.email);
+    await findButton('Go back');
+
+    await pressButton('Go back');
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+      owner.email,
+    );
+  });
+});
