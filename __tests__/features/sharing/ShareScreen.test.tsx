@@ -109,9 +109,7 @@ test('switching collaboration on offers to promote viewers', async () => {
   await findButton('Let them edit');
   await pressButton('Let them edit');
 
-  expect(
-    await findButton('Role of guest: Editor'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Role of guest: Editor')).toBeOnTheScreen();
 });
 
 test('switching collaboration off can keep editors as viewers', async () => {
@@ -130,9 +128,7 @@ test('the role menu demotes an editor', async () => {
   await pressButton('Role of guest: Editor');
   await pressButton(/^Viewer/);
 
-  expect(
-    await findButton('Role of guest: Viewer'),
-  ).toBeOnTheScreen();
+  expect(await findButton('Role of guest: Viewer')).toBeOnTheScreen();
 });
 
 test('a fourth invitation is refused and its address is kept', async () => {

@@ -54,7 +54,9 @@ function LicenseSheet({ notice }: { notice: LicenseNotice }): ReactElement {
       <SheetTitle title={notice.name} message={notice.license} />
       <ScrollBody hasMargin>
         <AppText selectable variant="caption" tone="textSecondary">
-          {text.includes(notice.copyright) ? text : `${notice.copyright}\n\n${text}`}
+          {text.includes(notice.copyright)
+            ? text
+            : `${notice.copyright}\n\n${text}`}
         </AppText>
       </ScrollBody>
     </>

@@ -54,7 +54,8 @@ export function AccountScreen({
         />
         <AppText tone="textSecondary" style={styles.inset}>
           {`Up to ${LIMITS.fileCount} files of your own, each with ${LIMITS.entryCount} entries and ${LIMITS.guestCount} guests. Files shared with you don’t count.`}
-          {fileCount > LIMITS.fileCount && ' You keep every file you have, but need to make room before adding one.'}
+          {fileCount > LIMITS.fileCount &&
+            ' You keep every file you have, but need to make room before adding one.'}
         </AppText>
 
         <SectionHeader title="Appearance" />

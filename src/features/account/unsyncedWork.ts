@@ -1,6 +1,6 @@
 import { formatCount } from '../../components/formatting';
 import type { Actions } from '../../store/createAppStore';
-import { formatList } from './formatList';
+import { formatConjunction } from './formatConjunction';
 
 export type UnsyncedSummary = ReturnType<Actions['getUnsyncedSummary']>;
 
@@ -11,7 +11,7 @@ export function describeUnsynced(summary: UnsyncedSummary): string {
     [summary.draftCount, 'unsent draft'],
     [summary.recoveredTextCount, 'recovered text'],
   ] as const;
-  return formatList(
+  return formatConjunction(
     counts
       .filter(([count]) => count > 0)
       .map(([count, noun]) => formatCount(count, noun)),

@@ -38,5 +38,10 @@ export const QrCode = memo(function QrCodeView({
 });
 
 const styles = StyleSheet.create({
-  frame: { backgroundColor: background, borderWidth: 1, borderColor: outline, borderRadius: radii.control },
+  frame: {
+    backgroundColor: background,
+    borderWidth: 1,
+    borderColor: outline,
+    borderRadius: radii.control,
+  },
 });

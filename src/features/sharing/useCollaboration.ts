@@ -5,7 +5,7 @@ import type { GuestRole, Member } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { formatList } from '../account/formatList';
+import { formatConjunction } from '../account/formatConjunction';
 import type { SharedFile } from './useSharedFile';
 
 export interface Collaboration {
@@ -26,7 +26,7 @@ export function useCollaboration(file: SharedFile): Collaboration {
   const viewers = file.members.filter(({ role }) => role === 'viewer');
 
   function formatNames(guests: Member[]): string {
-    return formatList(
+    return formatConjunction(
       guests.map(({ userId }) => getMemberIdentity(file.members, userId).name),
     );
   }

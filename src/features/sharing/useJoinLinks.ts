@@ -9,13 +9,13 @@ import { findLinkCode } from './joinCodes';
 export function useJoinLinks(): void {
   const { deepLinks } = useServices();
   const { store } = useAppStore();
-  const { closeSheet } = useOverlay();
+  const { dismissSheet } = useOverlay();
   const navigation = useNavigation();
 
   useEffect(() => {
     function openJoinScreen(code: string | null | undefined): void {
       if (code) {
-        closeSheet();
+        dismissSheet();
         navigation.navigate('Join', { code }, { pop: true });
       }
     }
@@ -24,5 +24,5 @@ export function useJoinLinks(): void {
       .getInitialUrl()
       .then(url => openJoinScreen(findLinkCode(url ?? '') ?? pendingJoinCode));
     return deepLinks.subscribe(url => openJoinScreen(findLinkCode(url)));
-  }, [deepLinks, closeSheet, navigation, store]);
+  }, [deepLinks, dismissSheet, navigation, store]);
 }

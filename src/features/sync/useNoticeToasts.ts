@@ -7,12 +7,12 @@ import { describeNotice } from './noticeMessages';
 /** Tells the user what happened outside any action of theirs. */
 export function useNoticeToasts(): void {
   const { subscribeToNotices, actions } = useAppStore();
-  const { showToast, closeSheet } = useOverlay();
+  const { showToast, dismissSheet } = useOverlay();
   const navigation = useNavigation();
 
   useEffect(() => {
     function openScreen(name: 'RecoveredText' | 'SignIn'): void {
-      closeSheet();
+      dismissSheet();
       navigation.navigate(name);
     }
     const toastActions = {
@@ -30,5 +30,5 @@ export function useNoticeToasts(): void {
         showToast({ message, action: action && toastActions[action] });
       }
     });
-  }, [actions, closeSheet, navigation, showToast, subscribeToNotices]);
+  }, [actions, dismissSheet, navigation, showToast, subscribeToNotices]);
 }
