@@ -29,6 +29,9 @@ test('Exquisite Corpse, folded and while typing', async ({ phone, page }) => {
     page.getByText('By morning the passengers').last(),
   ).toBeInViewport();
   await captureScreen(phone, 'corpse-typing');
+
+  await page.getByRole('button', { name: 'Add segment' }).click();
+  await expect(page.getByText('4 segments folded away')).toBeInViewport();
 });
 
 test('Exquisite Corpse with two writers', async ({

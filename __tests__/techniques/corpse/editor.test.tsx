@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
+import { TEST_LOGINS } from '../../../dev/testLogins';
 import {
   chooseFromEntryMenu,
   chooseFromFileMenu,
@@ -9,6 +10,7 @@ import {
   submitText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { renderGuestEditor } from '../../support/sharedEditor';
 
 const COMPOSER_LABEL = 'Continue the story';
 const file: SeedFile = {
@@ -142,5 +144,39 @@ describe('Reveal', () => {
     await openFile(file.title);
 
     expectNowhere(/heron|manual/);
+  });
+});
+
+describe('in a shared file', () => {
+  const openingOnly = { ...file, entries: ['A heron'] };
+
+  test('Enter out of turn adds nothing and keeps the draft', async () => {
+    await renderGuestEditor(openingOnly);
+    submitText(COMPOSER_LABEL, 'read the manual');
+
+    submitText(COMPOSER_LABEL, 'upside down');
+
+    expect(screen.getByText('1 segment folded away')).toBeOnTheScreen();
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
+      'upside down',
+    );
+  });
+
+  test('a viewer has no composer', async () => {
+    await renderGuestEditor(openingOnly, 'viewer');
+
+    expect(screen.getByRole('button', { name: 'Reveal' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(COMPOSER_LABEL)).not.toBeOnTheScreen();
+  });
+
+  test('a waiting owner with no editor is offered an invitation', async () => {
+    await renderApp({
+      user: TEST_LOGINS.owner,
+      files: [{ ...openingOnly, guestRole: 'editor' }],
+    });
+
+    await openFile(file.title);
+
+    expect(screen.getByRole('button', { name: 'Invite' })).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,7 @@ import {
   submitText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { renderGuestEditor } from '../../support/sharedEditor';
 
 const sample = SAMPLE_FILES.randomWords;
 const emptyFile = { ...sample, entries: [] };
@@ -94,6 +95,15 @@ test('an edit that repeats another word is refused', async () => {
   submitText('Word', 'Lantern');
 
   expect(screen.getByText('You already have “Lantern”.')).toBeOnTheScreen();
+});
+
+test('a viewer sees the kept words, and can neither generate nor remove', async () => {
+  await renderGuestEditor(sample, 'viewer');
+
+  expect(screen.getByRole('button', { name: 'orchard' })).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /^(Generate|Remove)/ }),
+  ).not.toBeOnTheScreen();
 });
 
 describe('Link words', () => {

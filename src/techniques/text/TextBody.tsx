@@ -136,7 +136,7 @@ const TextFooter = memo(function TextFooterView({
 });
 
 const styles = StyleSheet.create({
-  header: { maxHeight: '45%' },
+  header: { minHeight: 8, maxHeight: '45%' },
   headerContent: { paddingBottom: 0 },
   editorCard: { flex: 1, marginHorizontal: sizes.pageMargin },
   input: { flex: 1, paddingVertical: 16, paddingHorizontal: 18 },
