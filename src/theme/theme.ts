@@ -6,7 +6,10 @@ import {
 } from './colors';
 
 /** A content colour (technique, hat, author) as #RRGGBB, per scheme. */
-export type Accent = Record<ColorScheme, string>;
+export interface Accent extends Record<ColorScheme, string> {
+  /** A brighter colour for light fills, where `light` would tint them grey. */
+  lightFillBase?: string;
+}
 
 export interface AccentColors {
   /** Text and icons. Keeps a contrast of 4.5:1 on `fill`. */
@@ -26,11 +29,15 @@ function createTheme(scheme: ColorScheme): Theme {
   return {
     scheme,
     colors,
-    resolveAccent: accent => ({
-      color: accent[scheme],
-      fill: blendColors(accent[scheme], colors.card, 0.12),
-      border: blendColors(accent[scheme], colors.card, 0.36),
-    }),
+    resolveAccent: accent => {
+      const color = accent[scheme];
+      const fillBase = (scheme === 'light' && accent.lightFillBase) || color;
+      return {
+        color,
+        fill: blendColors(fillBase, colors.card, 0.12),
+        border: blendColors(fillBase, colors.card, 0.36),
+      };
+    },
   };
 }
 
@@ -48,5 +55,4 @@ export const statusAccents = {
   danger: createStatusAccent('danger'),
   warning: createStatusAccent('warning'),
   success: createStatusAccent('success'),
-  star: createStatusAccent('star'),
 };

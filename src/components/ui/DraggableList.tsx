@@ -26,6 +26,7 @@ import { useScrollToRow } from './useScrollToRow';
 
 export interface DraggableListHandle {
   scrollToRow(rowKey: string, alignment?: ScrollAlignment): void;
+  scrollToTop(): void;
 }
 
 export interface DraggableListProps {
@@ -95,7 +96,14 @@ export function DraggableList({
       }
     },
   });
-  useImperativeHandle(ref, () => ({ scrollToRow }), [scrollToRow]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToRow,
+      scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0 }),
+    }),
+    [scrollToRow],
+  );
 
   const isInserted = useCallback(
     (rowKey: string) => !knownKeys.has(rowKey),

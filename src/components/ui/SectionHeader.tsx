@@ -9,6 +9,8 @@ interface SectionHeaderProps {
   trailing?: ReactNode;
   /** For a parent that already has the page margin. */
   isFlush?: boolean;
+  /** For a header with nothing above it to stand apart from. */
+  isFirst?: boolean;
 }
 
 export function SectionHeader({
@@ -16,9 +18,12 @@ export function SectionHeader({
   detail,
   trailing,
   isFlush = false,
+  isFirst = false,
 }: SectionHeaderProps): ReactElement {
   return (
-    <View style={[styles.header, isFlush && styles.flush]}>
+    <View
+      style={[styles.header, isFlush && styles.flush, isFirst && styles.first]}
+    >
       <AppText
         role="heading"
         variant="caption"
@@ -48,6 +53,7 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
     paddingHorizontal: sizes.pageMargin,
   },
+  first: { paddingTop: 6 },
   flush: { paddingHorizontal: 4 },
   title: { flexGrow: 1, flexShrink: 1 },
 });

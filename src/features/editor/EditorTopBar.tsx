@@ -45,7 +45,7 @@ export function EditorTopBar(): ReactElement {
       trailing={
         <>
           <EntryLimitCount />
-          {isTitleShown && round?.hasEnded === false ? (
+          {isTitleShown && round ? (
             <RoundBadge round={round} />
           ) : (
             <MemberAvatars />

@@ -1,16 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui';
+import { Keyboard, StyleSheet } from 'react-native';
+import { AppText, Touchable } from '../../components/ui';
 import type { Round } from '../../domain/types';
+import { useEditor } from '../../techniques/shared/editorContext';
+import { sizes, useAccent } from '../../theme';
 import { Countdown } from './Countdown';
 import { useIdeaCountText } from './useRound';
 
-/** Keeps a running round in the top bar while its card is out of sight. */
+/** Keeps a round in the top bar while its card is out of sight. A tap brings the card back. */
 export function RoundBadge({ round }: { round: Round }): ReactElement {
+  const { technique, viewStore } = useEditor();
+  const { color } = useAccent(technique.accent);
   const ideaCountText = useIdeaCountText(round);
   return (
-    <View style={styles.badge}>
-      <Countdown variant="bar" />
+    <Touchable
+      accessibilityHint="Shows the round"
+      onPress={() => {
+        Keyboard.dismiss();
+        viewStore.setState({ scrollTarget: 'top' });
+      }}
+      style={styles.badge}
+    >
+      {round.hasEnded ? (
+        <AppText variant="bar" color={color} maxFontSizeMultiplier={1.2}>
+          Time’s up
+        </AppText>
+      ) : (
+        <Countdown variant="bar" />
+      )}
       {ideaCountText && (
         <AppText
           variant="caption"
@@ -20,10 +37,15 @@ export function RoundBadge({ round }: { round: Round }): ReactElement {
           {ideaCountText}
         </AppText>
       )}
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'flex-end', paddingStart: 8 },
+  badge: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingStart: 8,
+  },
 });

@@ -26,7 +26,7 @@ import {
   useEntry,
 } from '../../techniques/shared/editorContext';
 import { EditorList } from '../../techniques/shared/EditorList';
-import { sizes, statusAccents } from '../../theme';
+import { sizes } from '../../theme';
 import { removeVote } from './roundModel';
 
 function selectBallot(state: AppState, fileId: string): readonly string[] {
@@ -91,7 +91,7 @@ const BallotRow = memo(function BallotRowView({
 }: {
   entryId: string;
 }): ReactElement | null {
-  const { fileId, canEdit } = useEditor();
+  const { fileId, technique, canEdit } = useEditor();
   const { store, actions } = useAppStore();
   const { haptics } = useServices();
   const checkResult = useRefusalToast();
@@ -114,7 +114,7 @@ const BallotRow = memo(function BallotRowView({
     <Card
       role="group"
       aria-label={idea.text}
-      accent={voteCount > 0 ? statusAccents.star : undefined}
+      accent={voteCount > 0 ? technique.accent : undefined}
       style={styles.card}
     >
       <AppText weight="medium" style={styles.text}>

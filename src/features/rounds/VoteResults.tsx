@@ -57,13 +57,12 @@ export function VoteResults({ round }: { round: Round }): ReactElement {
         rowKeys={rowKeys}
         renderRow={renderRow}
         toolbar={
-          <View style={styles.toolbar}>
-            <SectionHeader
-              title="Vote results"
-              detail={`${formatCount(round.voterIds.length, 'person', 'people')} · ${formatCount(totalVoteCount, 'vote')}`}
-              isFlush
-            />
-          </View>
+          <SectionHeader
+            title="Vote results"
+            detail={`${formatCount(round.voterIds.length, 'person', 'people')} · ${formatCount(totalVoteCount, 'vote')}`}
+            isFlush
+            isFirst
+          />
         }
         emptyState={
           <EmptyState
@@ -137,7 +136,6 @@ const ResultRow = memo(function ResultRowView({
 });
 
 const styles = StyleSheet.create({
-  toolbar: { marginTop: -16 },
   card: { marginBottom: 8 },
   row: { flexDirection: 'row', gap: 12, padding: 14 },
   result: { flex: 1, gap: 10 },

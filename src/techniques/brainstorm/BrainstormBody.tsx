@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { formatCount } from '../../components/formatting';
-import { Button, EmptyState, SegmentedControl } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  SectionHeader,
+  SegmentedControl,
+} from '../../components/ui';
 import { ArrowBendDownRightIcon } from '../../components/ui/icons';
 import { sortByScore } from '../../domain/ordering';
 import type { Entry, EntrySort } from '../../domain/types';
@@ -85,7 +90,7 @@ export function BrainstormBody(): ReactElement {
         toolbar={
           sortedIds.length > 0 &&
           (isWritingPrivately ? (
-            <ListToolbar summary="Your ideas" />
+            <SectionHeader title="Your ideas" isFlush isFirst />
           ) : (
             <IdeaToolbar sort={sort} onSortChange={changeSort} />
           ))

@@ -10,7 +10,7 @@ import {
   Touchable,
 } from '../../components/ui';
 import { EyeSlashIcon } from '../../components/ui/icons';
-import { radii, sizes, statusAccents } from '../../theme';
+import { radii, sizes } from '../../theme';
 import { useEditor, useEntry } from '../shared/editorContext';
 import { EntryCaption } from '../shared/EntryCaption';
 import { EntryText } from '../shared/EntryText';
@@ -34,7 +34,7 @@ export const IdeaRow = memo(function IdeaRowView({
   isPrivate,
   onInteraction,
 }: IdeaRowProps): ReactElement | null {
-  const { canEdit } = useEditor();
+  const { technique, canEdit } = useEditor();
   const { updateEntry } = useEntryActions();
   const idea = useEntry(entryId);
   if (!idea) {
@@ -51,7 +51,7 @@ export const IdeaRow = memo(function IdeaRowView({
     <Card
       role="group"
       aria-label={idea.text}
-      accent={idea.selected && !isCompact ? statusAccents.star : undefined}
+      accent={idea.selected && !isCompact ? technique.accent : undefined}
       hasTopEdge={!isCompact || compactIndex === 0}
       hasBottomEdge={!isCompact || isLast}
       onTouchStart={onInteraction}

@@ -19,7 +19,7 @@ export const brainstorm: Technique = {
   summary: 'List many ideas, then pick the best',
   goal: 'generate',
   icon: LightbulbIcon,
-  accent: { light: '#A14A06', dark: '#FBBF24' },
+  accent: { light: '#A14A06', dark: '#FBBF24', lightFillBase: '#D97706' },
   help,
   Body: BrainstormBody,
   canExportPdf: true,

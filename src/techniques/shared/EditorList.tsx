@@ -54,10 +54,19 @@ export function EditorList({
     }
   });
   useEffect(() => {
-    if (scrollTarget) {
+    if (scrollTarget === 'top') {
+      listRef.current?.scrollToTop();
+    } else if (scrollTarget) {
       scrollToEntry(scrollTarget.entryId);
     }
-  }, [scrollTarget, scrollToEntry]);
+    viewStore.setState({ scrollTarget: null });
+  }, [scrollTarget, scrollToEntry, viewStore]);
+
+  // A vote swaps one list for another, which starts at the top.
+  useEffect(
+    () => () => viewStore.setState({ isTitleScrolledAway: false }),
+    [viewStore],
+  );
 
   return (
     <DraggableList

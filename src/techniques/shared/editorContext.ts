@@ -1,4 +1,4 @@
-import { createContext, useEffect, type ReactElement } from 'react';
+import { createContext, useLayoutEffect, type ReactElement } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Entry } from '../../domain/types';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
@@ -11,8 +11,8 @@ interface EditorViewState {
   isKeyboardVisible: boolean;
   isComposerFocused: boolean;
   isTitleScrolledAway: boolean;
-  /** The entry that the list should scroll to. A new object repeats the request. */
-  scrollTarget: { entryId: string } | null;
+  /** Where the list should scroll. The list clears it. */
+  scrollTarget: { entryId: string } | 'top' | null;
   highlightedEntryId: string | null;
 }
 
@@ -66,7 +66,7 @@ export function useComposerFocusProps(): {
 } {
   const { viewStore } = useEditor();
   // An input that unmounts while focused reports no blur.
-  useEffect(
+  useLayoutEffect(
     () => () => viewStore.setState({ isComposerFocused: false }),
     [viewStore],
   );
