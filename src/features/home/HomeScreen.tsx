@@ -66,4 +66,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 }
 
 // A zero basis keeps both buttons on one line with large text.
-const styles = StyleSheet.create({ newFile: { flex: 1 } });
+const styles = StyleSheet.create({
+  newFile: { flex: 1, paddingHorizontal: 4 },
+});
