@@ -1,0 +1,160 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../components/formatting';
+import { useOverlay } from '../../components/overlay';
+import {
+  Banner,
+  Button,
+  IconTile,
+  ListRow,
+  ScreenFooter,
+  SectionHeader,
+  TopBar,
+} from '../../components/ui';
+import { StackIcon } from '../../components/ui/icons';
+import { LIMITS } from '../../domain/limits';
+import { useRefusalToast } from '../../hooks/useRefusalToast';
+import { useSingleSuccess } from '../../hooks/useSingleSuccess';
+import { useAppStore } from '../../store/hooks';
+import { selectFreeFileCount } from '../../store/selectors';
+import { sizes } from '../../theme';
+import { FileCheckRow } from '../combine/FileCheckRow';
+import { useFocusedState } from '../home/useFocusedState';
+import { FormPage } from '../signIn/FormPage';
+import type { Backup, BackupFile } from './backupSchema';
+import {
+  describeBackupFile,
+  describeContents,
+  isOnPhone,
+  listNewProjects,
+  restoreFiles,
+} from './restoreModel';
+
+interface RestorePreviewProps {
+  backup: Backup;
+  onCancel: () => void;
+}
+
+function describeCapacity(capacity: number): string {
+  return capacity === 0
+    ? `All ${LIMITS.fileCount} of your files are in use.`
+    : `There’s room for ${formatCount(capacity, 'more file')}. Choose which to restore. The rest stay in the backup.`;
+}
+
+export function RestorePreview({
+  backup,
+  onCancel,
+}: RestorePreviewProps): ReactElement {
+  const appStore = useAppStore();
+  const navigation = useNavigation();
+  const { showToast } = useOverlay();
+  const reportRefusal = useRefusalToast();
+  const state = useFocusedState();
+  const sizeLabels = useMemo(
+    () => backup.files.map(describeBackupFile),
+    [backup],
+  );
+  // Until the user chooses, the selection follows the capacity, which Make room can raise.
+  const [chosenFiles, setChosenFiles] = useState<BackupFile[] | null>(null);
+  const capacity = selectFreeFileCount(state);
+  const missingFiles = backup.files.filter(file => !isOnPhone(state, file));
+  const selectedFiles = (chosenFiles ?? missingFiles).slice(0, capacity);
+  const newProjects = listNewProjects(state, backup, selectedFiles);
+  const selectionLabel = describeContents(
+    selectedFiles.length,
+    newProjects.length,
+  );
+  const isShortOfRoom =
+    backup.files.length > 0 &&
+    (capacity === 0 || missingFiles.length > capacity);
+
+  const restoreSelection = useSingleSuccess(() => {
+    const isRestored = reportRefusal(
+      restoreFiles(appStore, backup, selectedFiles),
+    );
+    if (isRestored) {
+      showToast({ message: `${selectionLabel} restored` });
+      navigation.dispatch(StackActions.popToTop());
+    }
+    return isRestored;
+  });
+
+  function renderFile(file: BackupFile, index: number): ReactElement {
+    const isChecked = selectedFiles.includes(file);
+    const hasRoom = isChecked || selectedFiles.length < capacity;
+    const details = [
+      sizeLabels[index],
+      !missingFiles.includes(file) && 'Already on this phone',
+      !hasRoom && 'No room left',
+    ];
+    return (
+      <FileCheckRow
+        key={index}
+        file={file}
+        subtitle={details.filter(Boolean).join(' · ')}
+        isChecked={isChecked}
+        disabled={!hasRoom}
+        onToggle={() =>
+          setChosenFiles(
+            isChecked
+              ? selectedFiles.filter(other => other !== file)
+              : [...selectedFiles, file],
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <TopBar dismissal="close" onDismiss={onCancel} />
+      <FormPage
+        title="Restore this backup?"
+        message={`It holds ${describeContents(backup.files.length, backup.projects.length)} from ${format(backup.createdAt, 'd MMMM yyyy, HH:mm')}. You get copies, and nothing on this phone is replaced.`}
+      >
+        {isShortOfRoom && (
+          <Banner
+            severity="warning"
+            message={describeCapacity(capacity)}
+            action={
+              capacity < LIMITS.fileCount
+                ? {
+                    label: 'Make room',
+                    onPress: () => navigation.navigate('MakeRoom'),
+                  }
+                : undefined
+            }
+          />
+        )}
+        <View style={styles.fullWidth}>
+          {backup.files.map(renderFile)}
+          {newProjects.length > 0 && <SectionHeader title="Projects to add" />}
+          {newProjects.map(({ id, title }) => (
+            <ListRow
+              key={id}
+              leading={<IconTile icon={StackIcon} />}
+              title={title}
+            />
+          ))}
+        </View>
+      </FormPage>
+      <ScreenFooter>
+        <Button
+          label={
+            selectionLabel
+              ? `Restore ${selectionLabel}`
+              : 'Choose files to restore'
+          }
+          disabled={selectionLabel === ''}
+          onPress={restoreSelection}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -sizes.pageMargin },
+});

@@ -1,0 +1,120 @@
+import { LIMITS } from '../../domain/limits';
+import { normalizeSingleLine, truncateText } from '../../domain/text';
+import { validateFileText, validateTitle } from '../../domain/validation';
+import { validateFileSource } from '../../store/actions/files';
+import { getTechnique } from '../../techniques/registry';
+import {
+  MAX_BACKUP_FILE_COUNT,
+  MAX_BACKUP_PROJECT_COUNT,
+  type Backup,
+  type BackupEntry,
+  type BackupFile,
+} from './backupSchema';
+import { LINKED_SECTIONS, SECTIONS_BY_TECHNIQUE } from './sectionRules';
+
+/** Each `find…Fault` function returns a sentence for the user, or undefined if all is well. */
+
+const LINK_FIELDS = ['parentId', 'relatedId'] as const;
+
+function hasRepeatedId(rows: readonly { id: string }[]): boolean {
+  return new Set(rows.map(({ id }) => id)).size < rows.length;
+}
+
+function hasValidLinks(entry: BackupEntry, file: BackupFile): boolean {
+  const isSelfPair =
+    entry.relatedId !== null && entry.relatedId === entry.parentId;
+  return (
+    !isSelfPair &&
+    LINK_FIELDS.every(field => {
+      const expectedSection = LINKED_SECTIONS[entry.section ?? '']?.[field];
+      return expectedSection === undefined
+        ? entry[field] === null
+        : file.entries.some(
+            ({ id, section }) =>
+              id === entry[field] && section === expectedSection,
+          );
+    })
+  );
+}
+
+function hasValidSourceTitle({ sourceFileTitle }: BackupEntry): boolean {
+  if (sourceFileTitle === null) {
+    return true;
+  }
+  const title = validateTitle(sourceFileTitle);
+  return title.ok && title.value === sourceFileTitle;
+}
+
+function findEntryFault(
+  entry: BackupEntry,
+  index: number,
+  file: BackupFile,
+): string | undefined {
+  const subject = `Entry ${index + 1}`;
+  if (!SECTIONS_BY_TECHNIQUE[file.technique].includes(entry.section)) {
+    return `${subject} isn’t in a section of ${getTechnique(file.technique).name}.`;
+  }
+  if (!hasValidLinks(entry, file)) {
+    return `${subject} is linked to a missing or wrong entry.`;
+  }
+  return hasValidSourceTitle(entry)
+    ? undefined
+    : `${subject} names its source file wrongly.`;
+}
+
+function findFileFault(file: BackupFile, backup: Backup): string | undefined {
+  if (file.entries.length > LIMITS.entryCount) {
+    return `It has ${file.entries.length} entries, and a file holds ${LIMITS.entryCount}.`;
+  }
+  const source = validateFileSource(file);
+  if (!source.ok) {
+    return source.reason === 'emptyText'
+      ? 'Its title or one of its entries is empty.'
+      : source.message;
+  }
+  if (file.body !== '' && SECTIONS_BY_TECHNIQUE[file.technique].length > 0) {
+    return 'It has free text, which its technique can’t show.';
+  }
+  if (
+    file.projectId !== null &&
+    !backup.projects.some(({ id }) => id === file.projectId)
+  ) {
+    return 'Its project is missing.';
+  }
+  if (hasRepeatedId(file.entries)) {
+    return 'Two of its entries have the same id.';
+  }
+  return file.entries
+    .map((entry, index) => findEntryFault(entry, index, file))
+    .find(Boolean);
+}
+
+function quoteTitle(title: string): string {
+  return `“${truncateText(normalizeSingleLine(title), LIMITS.titleLength)}”`;
+}
+
+/** Checks what the schema can't: the limits and entry structure that a restored file needs to sync. */
+export function findBackupFault(backup: Backup): string | undefined {
+  if (
+    backup.files.length > MAX_BACKUP_FILE_COUNT ||
+    backup.projects.length > MAX_BACKUP_PROJECT_COUNT
+  ) {
+    return 'It holds more files or projects than a backup can.';
+  }
+  if (hasRepeatedId(backup.projects)) {
+    return 'Two of its projects have the same id.';
+  }
+  for (const project of backup.projects) {
+    const text = validateFileText(project);
+    if (!text.ok) {
+      return `Project ${quoteTitle(project.title)}: ${text.reason === 'emptyText' ? 'Its title is empty.' : text.message}`;
+    }
+  }
+  for (const file of backup.files) {
+    const fault = findFileFault(file, backup);
+    if (fault) {
+      return `File ${quoteTitle(file.title)}: ${fault}`;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,156 @@
+import { canOpenFile } from '../../domain/access';
+import { LIMITS } from '../../domain/limits';
+import { truncateText } from '../../domain/text';
+import type { IdeaFile, NewEntry } from '../../domain/types';
+import { selectEntries, selectFiles } from '../../store/selectors';
+import type { AppState } from '../../store/state';
+import { getTechnique } from '../../techniques/registry';
+import type { Excerpt, FileContent } from '../../techniques/types';
+import { describeFile } from '../home/homeModel';
+import { splitLongText } from './splitLongText';
+
+const RESULTS_SUFFIX = ' (results)';
+
+/** Text that becomes one entry of the merged file. */
+export interface MergeCandidate {
+  key: string;
+  text: string;
+  context?: string;
+  /** Whether the technique counts it among the file's results. */
+  isResult: boolean;
+}
+
+export interface MergeSource {
+  file: IdeaFile;
+  description: string;
+  candidates: MergeCandidate[];
+}
+
+export type MergeItem = { key: string } & (
+  | {
+      type: 'file';
+      source: MergeSource;
+      selectedCount: number;
+      isExpanded: boolean;
+    }
+  | { type: 'candidate'; candidate: MergeCandidate; isSelected: boolean }
+);
+
+interface MergePrefill {
+  title?: string;
+  problem?: string;
+  projectId?: string;
+  entries: NewEntry[];
+}
+
+function getExcerptIdentity({ entryId, text }: Excerpt): string {
+  return entryId ?? text;
+}
+
+/** Reads only `listExcerpts`, so text that a technique hides is absent. */
+function listCandidates(content: FileContent): MergeCandidate[] {
+  const technique = getTechnique(content.file.technique);
+  const results = new Set(
+    technique.listResults(content).map(getExcerptIdentity),
+  );
+  return technique.listExcerpts(content).flatMap((excerpt, excerptIndex) =>
+    splitLongText(excerpt.text, LIMITS.entryLength).map(
+      (text, partIndex, parts) => ({
+        key: `${content.file.id}/${excerpt.entryId ?? excerptIndex}/${partIndex}`,
+        text,
+        context:
+          parts.length > 1
+            ? `Long paragraph, part ${partIndex + 1} of ${parts.length}`
+            : excerpt.context,
+        isResult: results.has(getExcerptIdentity(excerpt)),
+      }),
+    ),
+  );
+}
+
+/** The ids of all files: `leadingIds`, then the rest in Home's order. */
+export function listFileOrder(
+  state: AppState,
+  leadingIds: readonly string[],
+): string[] {
+  return [
+    ...new Set([...leadingIds, ...selectFiles(state).map(({ id }) => id)]),
+  ];
+}
+
+/** The files that the user can read, in `fileOrder`. A file that arrived later comes last. */
+export function listMergeSources(
+  state: AppState,
+  fileOrder: readonly string[],
+): MergeSource[] {
+  return listFileOrder(state, fileOrder).flatMap(fileId => {
+    const file = state.files[fileId];
+    if (!file || !canOpenFile(file)) {
+      return [];
+    }
+    const content = { file, entries: selectEntries(state, fileId) };
+    return {
+      file,
+      description: describeFile(content),
+      candidates: listCandidates(content),
+    };
+  });
+}
+
+export function listResultKeys(sources: readonly MergeSource[]): string[] {
+  return sources.flatMap(({ candidates }) =>
+    candidates.filter(({ isResult }) => isResult).map(({ key }) => key),
+  );
+}
+
+export function listMergeItems(
+  sources: readonly MergeSource[],
+  selectedKeys: ReadonlySet<string>,
+  expandedFileIds: ReadonlySet<string>,
+): MergeItem[] {
+  return sources.flatMap(source => {
+    const isExpanded = expandedFileIds.has(source.file.id);
+    const selectedCount = source.candidates.filter(({ key }) =>
+      selectedKeys.has(key),
+    ).length;
+    return [
+      { type: 'file', key: source.file.id, source, selectedCount, isExpanded },
+      ...(isExpanded ? source.candidates : []).map((candidate): MergeItem => ({
+        type: 'candidate',
+        key: candidate.key,
+        candidate,
+        isSelected: selectedKeys.has(candidate.key),
+      })),
+    ];
+  });
+}
+
+/** The merged file. It joins a project only if that project holds every source. */
+export function buildMergePrefill(
+  sources: readonly MergeSource[],
+  selectedKeys: ReadonlySet<string>,
+  projects: AppState['projects'],
+): MergePrefill {
+  const selections = sources.flatMap(({ file, candidates }) =>
+    candidates
+      .filter(({ key }) => selectedKeys.has(key))
+      .map(({ text }) => ({ file, text })),
+  );
+  const entries = selections.map(({ file, text }) => ({
+    text,
+    sourceFileTitle: file.title,
+  }));
+  const projectIds = [...new Set(selections.map(({ file }) => file.projectId))];
+  const project =
+    projectIds.length === 1 ? projects[projectIds[0] ?? ''] : undefined;
+  if (!project) {
+    return { entries };
+  }
+  const maxLength = LIMITS.titleLength - RESULTS_SUFFIX.length;
+  return {
+    entries,
+    title: truncateText(project.title, maxLength) + RESULTS_SUFFIX,
+    problem: project.problem,
+    projectId: project.id,
+  };
+}
