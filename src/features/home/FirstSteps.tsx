@@ -1,6 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, EmptyState, SectionHeader } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  SectionHeader,
+} from '../../components/ui';
 import type { TechniqueId } from '../../domain/types';
 import { getTechnique } from '../../techniques/registry';
 import { sizes } from '../../theme';
@@ -45,7 +51,12 @@ export function NoOwnFiles({
   );
 }
 
-export function FirstSteps(): ReactElement {
+export function FirstSteps({
+  isSignedIn,
+}: {
+  isSignedIn: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
   const openNewFileSheet = useNewFileSheet();
   return (
     <>
@@ -57,11 +68,20 @@ export function FirstSteps(): ReactElement {
           onPress={() => openNewFileSheet(technique.id)}
         />
       ))}
+      {!isSignedIn && (
+        <Button
+          label="Restore a backup"
+          variant="plain"
+          style={styles.restore}
+          onPress={() => navigation.navigate('Backup')}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   compact: { paddingVertical: 4, paddingHorizontal: sizes.pageMargin },
+  restore: { alignSelf: 'center', marginTop: 8 },
   spacious: { minHeight: 230 },
 });

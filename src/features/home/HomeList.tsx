@@ -98,7 +98,7 @@ export function HomeList({ state }: { state: AppState }): ReactElement {
           />
         );
       case 'firstSteps':
-        return <FirstSteps />;
+        return <FirstSteps isSignedIn={state.session !== null} />;
       case 'combine':
         return (
           <View style={styles.combine}>

@@ -28,6 +28,8 @@ import { getFieldError } from './fieldError';
 import { GuestOffer } from './GuestOffer';
 import { useGuestCopy } from './useGuestCopy';
 
+const MAX_CHIP_COUNT = 6;
+
 interface NewFileSheetProps {
   technique: Technique;
   prefill: FilePrefill;
@@ -119,9 +121,12 @@ export function NewFileSheet({
                 Starts with
               </AppText>
               <ChipGroup>
-                {entries.map(({ text }, index) => (
+                {entries.slice(0, MAX_CHIP_COUNT).map(({ text }, index) => (
                   <Chip key={index} label={text} accent={technique.accent} />
                 ))}
+                {entries.length > MAX_CHIP_COUNT && (
+                  <Chip label={`+${entries.length - MAX_CHIP_COUNT}`} />
+                )}
               </ChipGroup>
             </View>
           )}

@@ -9,9 +9,10 @@ const SELECTION_ROUTE_NAMES: readonly string[] = [
   'TechniquePicker',
   'HelpIndex',
   'HelpTopic',
+  'Combine',
 ] satisfies (keyof RootStackParams)[];
 
-/** Opens the editor in place of the screens on which its technique was chosen, so Back skips them. */
+/** Opens the editor in place of the screens that set its file up, so Back skips them. */
 export function createOpenEditorAction(
   state: NavigationState,
   fileId: string,
