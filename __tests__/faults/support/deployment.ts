@@ -1,0 +1,55 @@
+import { startBackend } from '../../../scripts/support/backend';
+import { findFreePort } from '../../../scripts/support/ports';
+import { toTestServer } from '../../contract/support/servers';
+import { closeAllSockets } from '../../contract/support/sockets';
+import { startPostgres, startRedis } from './privateServices';
+import { startSmtpProxy } from './smtpProxy';
+
+/** Importing this module stops whatever each test started, in reverse order. */
+
+// A client's backoff and its ping interval run on real timers here.
+jest.setTimeout(180_000);
+
+const cleanups: (() => Promise<unknown>)[] = [];
+
+export function addCleanup(cleanup: () => Promise<unknown>): void {
+  cleanups.unshift(cleanup);
+}
+
+afterEach(async () => {
+  closeAllSockets();
+  for (const cleanup of cleanups.splice(0)) {
+    await cleanup();
+  }
+});
+
+interface DeploymentOptions {
+  workerCount?: number;
+  environment?: Record<string, string>;
+}
+
+/** Django with its own PostgreSQL, Redis and SMTP server. */
+export async function startDeployment({
+  workerCount = 1,
+  environment,
+}: DeploymentOptions = {}) {
+  const postgres = await startPostgres();
+  addCleanup(postgres.remove);
+  const redis = await startRedis();
+  addCleanup(redis.remove);
+  const smtpPort = await findFreePort();
+  const smtp = await startSmtpProxy(smtpPort);
+  addCleanup(smtp.stop);
+
+  const backend = await startBackend({
+    databaseName: 'sparkfold_faults',
+    databaseServerUrl: postgres.url,
+    smtpPort,
+    environment: { REDIS_URL: redis.url, EMAIL_URL: smtp.url, ...environment },
+    serverArguments: ['--workers', String(workerCount)],
+  });
+  // Not `backend.stop()`, which needs PostgreSQL: a test may leave that stopped.
+  addCleanup(backend.mailbox.stop);
+  addCleanup(() => backend.stopServer());
+  return { backend, postgres, redis, smtp, server: toTestServer(backend) };
+}
