@@ -4,7 +4,7 @@ import { discardValue, type Result } from '../../domain/result';
 import type { AppStore } from '../../store/createAppStore';
 import { selectOwnFiles, selectProjects } from '../../store/selectors';
 import type { AppState } from '../../store/state';
-import { formatList } from '../account/formatList';
+import { formatConjunction } from '../account/formatConjunction';
 import { describeFile } from '../home/homeModel';
 import type { Backup, BackupFile } from './backupSchema';
 
@@ -13,7 +13,7 @@ export function describeContents(
   fileCount: number,
   projectCount: number,
 ): string {
-  return formatList([
+  return formatConjunction([
     ...(fileCount > 0 ? [formatCount(fileCount, 'file')] : []),
     ...(projectCount > 0 ? [formatCount(projectCount, 'project')] : []),
   ]);
