@@ -126,7 +126,6 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   codeColumn: { flexGrow: 1, flexBasis: 0, minWidth: 184, gap: 2 },
-  // The largest size at which WWWWWW fits `codeColumn` on one line.
   code: { fontSize: 28, lineHeight: 36, letterSpacing: 3 },
   sheet: { alignItems: 'center', gap: 12 },
 });

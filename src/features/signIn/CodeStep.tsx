@@ -8,6 +8,7 @@ import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useServices } from '../../hooks/useServices';
 import type { SignInOutcome } from '../../store/actions/account';
 import { useActions } from '../../store/hooks';
+import { formatCountdown } from '../rounds/roundModel';
 import { CodeField } from './CodeField';
 import { CODE_LENGTH, parseSignInCode } from './codeInput';
 import { FormPage } from './FormPage';
@@ -76,7 +77,6 @@ function ResendButton({ email, onSent }: ResendButtonProps): ReactElement {
   const reportRefusal = useRefusalToast();
   const [sentAt, setSentAt] = useState(() => clock.getTime());
   const remainingMs = sentAt + RESEND_DELAY_MS - useCurrentTime(1_000);
-  const seconds = String(Math.ceil(remainingMs / 1_000)).padStart(2, '0');
 
   const [resendCode, isSending] = useExclusiveAction(async () => {
     if (reportRefusal(await actions.requestSignInCode(email))) {
@@ -89,7 +89,9 @@ function ResendButton({ email, onSent }: ResendButtonProps): ReactElement {
   return (
     <Button
       label={
-        remainingMs > 0 ? `Send a new code in 0:${seconds}` : 'Send a new code'
+        remainingMs > 0
+          ? `Send a new code in ${formatCountdown(remainingMs)}`
+          : 'Send a new code'
       }
       variant="plain"
       disabled={remainingMs > 0}
