@@ -99,7 +99,7 @@ test('each new stage stays in view above the keyboard', async ({
     await expect(getButton(page, text)).toBeInViewport({ ratio: 1 });
   }
 
-  await expect(page.getByPlaceholder('Add a stage')).toBeFocused();
+  await expect(page.getByPlaceholder('Describe the stage')).toBeFocused();
 });
 
 test('a question starter begins the question and takes the caret', async ({

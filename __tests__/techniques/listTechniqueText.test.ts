@@ -5,7 +5,7 @@ import { formatDocument } from '../../src/techniques/shared/markdown';
 import { sixHats } from '../../src/techniques/sixHats';
 import { transformation } from '../../src/techniques/transformation';
 import type { FileContent, Technique } from '../../src/techniques/types';
-import { createFileContent, formatExcerpts } from './listTechniqueSupport';
+import { createFileContent, formatExcerpts } from './fileContent';
 
 function formatBody(technique: Technique, content: FileContent) {
   return formatDocument(content.file, technique.formatMarkdown(content))

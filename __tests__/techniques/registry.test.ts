@@ -1,7 +1,7 @@
 import { TECHNIQUE_RULES } from '../../src/domain/techniqueRules';
 import { getTechnique, TECHNIQUES } from '../../src/techniques/registry';
 import { themes } from '../../src/theme';
-import { createFileContent } from './listTechniqueSupport';
+import { createFileContent } from './fileContent';
 
 function computeLuminance(hexColor: string) {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map(start => {

@@ -13,6 +13,7 @@ const EMPTY_STATE_TEXTS = {
 
 for (const [technique, emptyStateText] of Object.entries(EMPTY_STATE_TEXTS)) {
   const file = SAMPLE_FILES[technique as keyof typeof EMPTY_STATE_TEXTS];
+  const firstEntry = file.entries![0] as { text: string };
 
   test(`${technique}, empty`, async ({ phone, page }) => {
     await phone.seed({ files: [{ ...file, entries: [] }] });
@@ -28,10 +29,12 @@ for (const [technique, emptyStateText] of Object.entries(EMPTY_STATE_TEXTS)) {
 
     await expect(page.getByText(emptyStateText)).toBeHidden();
     await captureScreen(phone, `${technique}-filled`);
-    await captureScreen(phone, `${technique}-large-text`, {
-      size: 'small',
-      textScale: 2,
-    });
+    await phone.setScreenSize('small');
+    await phone.setTextScale(2);
+    await page
+      .getByRole('button', { name: firstEntry.text, exact: true })
+      .evaluate(element => element.scrollIntoView());
+    await captureScreen(phone, `${technique}-large-text`);
   });
 
   test(`${technique}, read-only`, async ({ phone, page, openPhone, users }) => {

@@ -27,7 +27,7 @@ export function PromptCard({
   return (
     <Card role="group" aria-label="Prompt" accent={accent} style={styles.card}>
       <Glyph icon={CardsIcon} weight="duotone" color={color} />
-      <AppText weight="medium" maxFontSizeMultiplier={1.4} style={styles.text}>
+      <AppText weight="medium" maxFontSizeMultiplier={1.2} style={styles.text}>
         {prompt}
       </AppText>
       <IconButton

@@ -51,6 +51,7 @@ function Answer({ questionId }: { questionId: string }): ReactElement {
         emptyText="No answer yet"
         appearance={{ tone: 'textSecondary' }}
         style={styles.answerText}
+        captionStyle={styles.answerCaption}
       />
     </View>
   );
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   answerText: { paddingVertical: 8 },
+  answerCaption: { marginTop: -6, marginBottom: 8, pointerEvents: 'none' },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

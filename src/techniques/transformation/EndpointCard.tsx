@@ -52,6 +52,7 @@ export function EndpointCard({
           emptyText="Not set yet"
           appearance={{ weight: 'medium' }}
           style={styles.text}
+          captionStyle={styles.caption}
         />
       </View>
     </Card>
@@ -66,4 +67,5 @@ const styles = StyleSheet.create({
   // The text's touch area extends under the label.
   label: { marginBottom: -11 },
   text: { paddingVertical: 12 },
+  caption: { marginTop: -10, marginBottom: 10, pointerEvents: 'none' },
 });

@@ -27,12 +27,13 @@ export function TransformationBody(): ReactElement {
   const stageIds = useEntries(entries =>
     listStages(entries).map(({ id }) => id),
   );
+  const lastStageId = stageIds[stageIds.length - 1];
   const canAddStage = useEntries(hasStartAndEnd);
   const { targetId, selectTarget, clearTarget, inputRef, listRef } =
     useComposerTarget({
       targetIds: canAddStage ? [STAGE] : [],
       getDraftKey: () => STAGE,
-      getRowKey: () => stageIds[stageIds.length - 1],
+      getRowKey: () => lastStageId,
     });
 
   return (
@@ -42,6 +43,10 @@ export function TransformationBody(): ReactElement {
         rowKeys={stageIds}
         renderRow={renderStage}
         onMove={moveEntry}
+        // The end card is the list's footer, directly below the last stage.
+        getRowKey={({ id, section }) =>
+          section === 'end' ? (lastStageId ?? id) : id
+        }
         toolbar={
           <>
             <EndpointCard section="start" />
@@ -75,7 +80,7 @@ export function TransformationBody(): ReactElement {
       {targetId && (
         <EntryComposer
           ref={inputRef}
-          label="Add a stage"
+          label="Describe the stage"
           draftKey={STAGE}
           target={{ section: STAGE }}
           header={

@@ -1,68 +1,62 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
-  getButton,
+  chooseFromEntryMenu,
   openFile,
+  pressButton,
   renderEditor,
   submitText,
-} from '../listTechniqueSupport';
+} from '../../support/editorSteps';
+import { getButton, typeText } from '../listSteps';
 
 const FILE = SAMPLE_FILES.attributes;
 
-async function deleteLid(app: Awaited<ReturnType<typeof renderEditor>>) {
-  await app.userEvent.longPress(getButton('Lid'));
-  await app.userEvent.press(getButton('Delete'));
-}
-
 test('the composer adds a part by default', async () => {
-  const app = await renderEditor({ ...FILE, entries: [] });
+  await renderEditor({ ...FILE, entries: [] });
 
-  await submitText(app, 'Add a part or step', 'Rim');
+  submitText('Add a part or step', 'Rim');
 
   expect(getButton('Add an improvement to Rim')).toBeOnTheScreen();
 });
 
 test('an improvement goes under the chosen part', async () => {
-  const app = await renderEditor(FILE);
+  await renderEditor(FILE);
 
-  await app.userEvent.press(getButton('Add an improvement to Deposit'));
-  await submitText(app, 'Add an improvement', 'Less');
+  await pressButton('Add an improvement to Deposit');
+  submitText('Add an improvement', 'Less');
 
   const card = within(screen.getByLabelText('Deposit'));
   expect(card.getByText('Less')).toBeOnTheScreen();
 });
 
 test('deleting the chosen part returns the composer to parts', async () => {
-  const app = await renderEditor(FILE);
-  await app.userEvent.press(getButton('Add an improvement to Lid'));
+  await renderEditor(FILE);
+  await pressButton('Add an improvement to Lid');
 
-  await deleteLid(app);
+  await chooseFromEntryMenu('Lid', 'Delete');
 
-  expect(screen.getByPlaceholderText('Add a part or step')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add a part or step')).toBeOnTheScreen();
 });
 
 test('Undo restores a deleted part with its improvements', async () => {
-  const app = await renderEditor(FILE);
-  await deleteLid(app);
+  await renderEditor(FILE);
+  await chooseFromEntryMenu('Lid', 'Delete');
   expect(screen.queryByText('Hinge it to the cup')).toBeNull();
 
-  await app.userEvent.press(getButton('Undo'));
+  await pressButton('Undo');
 
   expect(screen.getByText('Hinge it to the cup')).toBeOnTheScreen();
 });
 
 test('an unsent improvement is in the composer after a restart', async () => {
   const app = await renderEditor(FILE);
-  await app.userEvent.press(getButton('Add an improvement to Sleeve'));
-  await app.userEvent.paste(
-    screen.getByPlaceholderText('Add an improvement'),
-    'Cork',
-  );
+  await pressButton('Add an improvement to Sleeve');
+  typeText('Add an improvement', 'Cork');
 
   await app.restart();
-  await openFile(app, FILE.title);
+  await openFile(FILE.title);
 
-  expect(screen.getByPlaceholderText('Add an improvement')).toHaveDisplayValue(
+  expect(screen.getByLabelText('Add an improvement')).toHaveDisplayValue(
     'Cork',
   );
 });

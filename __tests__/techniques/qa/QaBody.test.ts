@@ -1,12 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { applyStarter } from '../../../src/techniques/qa/questions';
-import {
-  getButton,
-  openFile,
-  renderEditor,
-  submitText,
-} from '../listTechniqueSupport';
+import { openFile, renderEditor } from '../../support/editorSteps';
+import { fillSlot, getButton, typeText } from '../listSteps';
 
 const FILE = {
   ...SAMPLE_FILES.qa,
@@ -32,50 +28,46 @@ test.each([
 });
 
 test('a question can be resolved', async () => {
-  const app = await renderEditor(FILE);
+  await renderEditor(FILE);
 
-  await app.userEvent.press(getResolvedCheckbox());
+  fireEvent.press(getResolvedCheckbox());
 
   expect(getResolvedCheckbox()).toBeChecked();
   expect(screen.getByText('1 of 1 resolved')).toBeOnTheScreen();
 });
 
 test('the Open filter hides only resolved questions', async () => {
-  const app = await renderEditor(SAMPLE_FILES.qa);
+  await renderEditor(SAMPLE_FILES.qa);
 
-  await app.userEvent.press(getOpenFilter());
+  fireEvent.press(getOpenFilter());
 
   expect(screen.queryByText('Where do people wait longest?')).toBeNull();
   expect(screen.getAllByRole('checkbox')).toHaveLength(2);
 });
 
 test('the Open filter says so when every question is resolved', async () => {
-  const app = await renderEditor(FILE);
-  await app.userEvent.press(getResolvedCheckbox());
+  await renderEditor(FILE);
+  fireEvent.press(getResolvedCheckbox());
 
-  await app.userEvent.press(getOpenFilter());
+  fireEvent.press(getOpenFilter());
 
   expect(screen.getByText('Every question is resolved')).toBeOnTheScreen();
 });
 
 test('an answer is saved when its field loses focus', async () => {
-  const app = await renderEditor(FILE);
+  await renderEditor(FILE);
 
-  await submitText(app, 'Write an answer', 'All');
+  fillSlot('Answer', 'All');
 
   expect(getButton('All')).toBeOnTheScreen();
 });
 
 test('an answer that is being typed survives a restart', async () => {
   const app = await renderEditor(FILE);
-  await app.userEvent.type(
-    screen.getByPlaceholderText('Write an answer'),
-    'Most',
-    { skipBlur: true },
-  );
+  typeText('Answer', 'Most');
 
   await app.restart();
-  await openFile(app, FILE.title);
+  await openFile(FILE.title);
 
   expect(getButton('Most')).toBeOnTheScreen();
 });

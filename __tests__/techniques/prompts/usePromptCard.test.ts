@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { HATS } from '../../../src/techniques/sixHats/hats';
-import { getButton, renderEditor } from '../listTechniqueSupport';
+import { pressButton, renderEditor } from '../../support/editorSteps';
+import { getButton } from '../listSteps';
 
 const WHITE_PROMPTS = HATS[0]!.prompts;
 
@@ -10,9 +11,8 @@ function listVisiblePrompts() {
 }
 
 async function renderWhiteComposer() {
-  const app = await renderEditor({ ...SAMPLE_FILES.sixHats, entries: [] });
-  await app.userEvent.press(getButton('Add a note to White'));
-  return app;
+  await renderEditor({ ...SAMPLE_FILES.sixHats, entries: [] });
+  await pressButton('Add a note to White');
 }
 
 test('no prompt shows until one is requested', async () => {
@@ -22,13 +22,13 @@ test('no prompt shows until one is requested', async () => {
 });
 
 test('a hat’s prompts show one at a time, without repeats', async () => {
-  const app = await renderWhiteComposer();
+  await renderWhiteComposer();
   const shownPrompts: string[] = [];
 
-  await app.userEvent.press(getButton('Show a prompt'));
+  await pressButton('Show a prompt');
   for (let index = 0; index < WHITE_PROMPTS.length; index++) {
     shownPrompts.push(...listVisiblePrompts());
-    await app.userEvent.press(getButton('Another prompt'));
+    await pressButton('Another prompt');
   }
 
   expect(shownPrompts.sort()).toEqual([...WHITE_PROMPTS].sort());
@@ -37,10 +37,10 @@ test('a hat’s prompts show one at a time, without repeats', async () => {
 test.each(['Hide the prompt', 'Next: Red'])(
   '"%s" removes the card',
   async buttonName => {
-    const app = await renderWhiteComposer();
-    await app.userEvent.press(getButton('Show a prompt'));
+    await renderWhiteComposer();
+    await pressButton('Show a prompt');
 
-    await app.userEvent.press(getButton(buttonName));
+    await pressButton(buttonName);
 
     expect(listVisiblePrompts()).toEqual([]);
     expect(getButton('Show a prompt')).toBeOnTheScreen();

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
-import { getButton, renderEditor, submitText } from '../listTechniqueSupport';
+import {
+  chooseFromEntryMenu,
+  pressButton,
+  renderEditor,
+  submitText,
+} from '../../support/editorSteps';
+import { fillSlot, getButton } from '../listSteps';
 
 const FILE = SAMPLE_FILES.transformation;
 
@@ -11,31 +17,33 @@ test('an end without a start does not enable "Add a stage"', async () => {
 });
 
 test('setting the start and the end enables "Add a stage"', async () => {
-  const app = await renderEditor({ ...FILE, entries: [] });
+  await renderEditor({ ...FILE, entries: [] });
 
-  await submitText(app, 'Where are things now?', 'Yard');
-  await submitText(app, 'Where do you want to end up?', 'Lawn');
+  fillSlot('Start', 'Yard');
+  fillSlot('End', 'Lawn');
 
   expect(getButton('Add a stage')).toBeEnabled();
   expect(screen.queryByText('Set start and end first')).toBeNull();
 });
 
 test('a new stage follows the others', async () => {
-  const app = await renderEditor(FILE);
+  await renderEditor(FILE);
 
-  await app.userEvent.press(getButton('Add a stage'));
-  await submitText(app, 'Add a stage', 'Sow');
+  await pressButton('Add a stage');
+  submitText('Describe the stage', 'Sow');
 
   expect(screen.getByLabelText('Sow')).toHaveTextContent('4Sow');
 });
 
 test('deleting the end closes the composer and keeps the stages', async () => {
-  const app = await renderEditor(FILE);
-  await app.userEvent.press(getButton('Add a stage'));
+  await renderEditor(FILE);
+  await pressButton('Add a stage');
 
-  await app.userEvent.longPress(getButton(/^Twelve seats/));
-  await app.userEvent.press(getButton('Delete'));
+  await chooseFromEntryMenu(
+    'Twelve seats in the shade, with herbs for the kitchen',
+    'Delete',
+  );
 
-  expect(screen.queryByPlaceholderText('Add a stage')).toBeNull();
+  expect(screen.queryByLabelText('Describe the stage')).toBeNull();
   expect(getButton('Move the bins behind a screen')).toBeOnTheScreen();
 });
