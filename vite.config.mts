@@ -45,9 +45,6 @@ const workletsPlugin: Plugin = {
   },
 };
 
-// react-native-qrcode-svg publishes JSX in `.js` files.
-const MODULE_TYPES = { '.js': 'jsx' } as const;
-
 export default defineConfig(({ command }) => ({
   root: resolvePath('dev/preview'),
   cacheDir: resolvePath('.cache/vite'),
@@ -62,7 +59,6 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: {
       plugins: [workletsPlugin],
       resolve: { extensions: EXTENSIONS },
-      moduleTypes: MODULE_TYPES,
     },
   },
   server: { fs: { allow: [resolvePath('.')] } },
@@ -72,7 +68,6 @@ export default defineConfig(({ command }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
-      moduleTypes: MODULE_TYPES,
       checks: { bundlerTimings: false },
     },
   },

@@ -6,7 +6,6 @@ import {
   type StandInDevice,
 } from '../../standIns/standInDevice';
 
-const SAVE_INTERVAL_MS = 1000;
 const CHUNK_BYTE_COUNT = 0x8000;
 
 /** One character a byte, which takes a quarter less of the quota than base64. */
@@ -22,9 +21,14 @@ function encodeBytes(bytes: Uint8Array): string {
 
 function readBytes(key: string): Uint8Array | undefined {
   const text = localStorage.getItem(key);
-  return text === null
-    ? undefined
-    : Uint8Array.from(text, character => character.charCodeAt(0));
+  if (text === null) {
+    return undefined;
+  }
+  const bytes = new Uint8Array(text.length);
+  for (let index = 0; index < text.length; index++) {
+    bytes[index] = text.charCodeAt(index);
+  }
+  return bytes;
 }
 
 function saveState(key: string, state: DeviceState): void {
@@ -48,8 +52,9 @@ interface PersistentDevice extends StandInDevice {
 }
 
 /**
- * A stand-in device that survives a reload. It saves to localStorage because a
- * synchronous write completes during unload, and an IndexedDB one may not.
+ * A stand-in device that survives a reload. It saves when the page is hidden, and
+ * to localStorage: a synchronous write completes during unload, and an IndexedDB
+ * one may not.
  */
 export function createPersistentDevice({
   storageKey,
@@ -90,7 +95,6 @@ export function createPersistentDevice({
   }
 
   const stopSavingState = device.subscribe(state => saveState(stateKey, state));
-  window.setInterval(saveDatabase, SAVE_INTERVAL_MS);
   window.addEventListener('pagehide', () => setForeground(false));
   document.addEventListener('visibilitychange', () =>
     setForeground(!document.hidden),
