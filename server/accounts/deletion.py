@@ -1,6 +1,7 @@
 """Account deletion. Each step commits alone and can be repeated after an interruption."""
 
-from uuid import UUID
+from datetime import datetime
+from uuid import UUID, uuid4
 
 from django.db import transaction
 
@@ -26,9 +27,10 @@ def request_deletion(user: User) -> User:
         SignInCode.objects.filter(email=user.email).delete()
         user = lock_user(user)
         for session_key in user.sessions.values_list("key", flat=True):
-            close_sockets(user_id=user.id, session_key=session_key)
+            close_sockets(session_key)
         user.sessions.update(user=None)
-        user.email = f"deleted@{user.id}.invalid"
+        # Random, because an invitation can occupy any address that can be predicted.
+        user.email = f"deleted@{uuid4()}.invalid"
         user.display_name = ""
         user.deletion_requested_at = get_current_time()
         user.save(update_fields=["email", "display_name", "deletion_requested_at"])
@@ -57,3 +59,14 @@ def erase_user_from_file(user: User, file_id: UUID) -> None:
             user.votes.filter(round__file_id=file_id).delete()
             erase_entries_by_author(access.file, user.id)
             record_change(access)
+
+
+def delete_unused_invitees(*, created_before: datetime) -> int:
+    """Delete the invited addresses that never signed in and are no longer a guest of any file."""
+    invitees = User.objects.filter(last_login=None, guest_rows=None, created_at__lt=created_before)
+    with transaction.atomic():
+        # A row that is locked belongs to a sign-in or an invitation in flight.
+        unlocked_invitees = invitees.select_for_update(of=["self"], skip_locked=True)
+        locked_ids = list(unlocked_invitees.values_list("id", flat=True))
+        address_count, _ = invitees.filter(id__in=locked_ids).delete()
+    return address_count

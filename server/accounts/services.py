@@ -90,9 +90,9 @@ def create_session(email: str) -> tuple[str, User]:
     return token, user
 
 
-def sign_out(*, user: User, session_key: str) -> None:
+def sign_out(*, session_key: str) -> None:
     Session.objects.filter(key=session_key).delete()
-    close_sockets(user_id=user.id, session_key=session_key)
+    close_sockets(session_key)
 
 
 def set_display_name(*, user: User, display_name: str) -> User:

@@ -5,7 +5,9 @@ from core.errors import ApiError, ErrorCode
 
 
 def get_or_create_user(email: str) -> User:
-    user, _ = User.objects.get_or_create(email=email, defaults={"password": make_password(None)})
+    """Lock the user's row against a concurrent deletion. Call this before locking any file."""
+    users = User.objects.select_for_update(no_key=True)
+    user, _ = users.get_or_create(email=email, defaults={"password": make_password(None)})
     return user
 
 

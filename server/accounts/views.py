@@ -47,7 +47,7 @@ class SignInView(PublicApiView):
 class SignOutView(ApiView):
     @describe_operation("signOut")
     def post(self, request: Request) -> Response:
-        services.sign_out(user=get_user(request), session_key=str(request.auth))
+        services.sign_out(session_key=str(request.auth))
         return Response(status=204)
 
 

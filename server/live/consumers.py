@@ -10,12 +10,13 @@ import orjson
 from channels.db import DatabaseSyncToAsync
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import InterfaceError, OperationalError
+from redis import RedisError
 
 from accounts.authentication import get_session_user, hash_token
 from core.errors import ApiError
 from core.serializers import JsonObject
 from files.access import get_readable_file
-from live.events import encode_event, get_file_group, get_user_group, publish
+from live.events import encode_event, get_file_group, get_session_group, publish
 
 logger = logging.getLogger(__name__)
 
@@ -60,6 +61,15 @@ class FileConsumer(AsyncWebsocketConsumer):
     groups: list[str]
     is_open = False
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            # Channels subscribes before any handler runs, and unsubscribes after the last one.
+            logger.warning("A socket's subscription failed: %s", type(error).__name__)
+            with suppress(OSError, RuntimeError):
+                await send({"type": "websocket.close", "code": CloseCode.SERVICE_UNAVAILABLE})
+
     async def dispatch(self, message: dict[str, Any]) -> None:
         # The base class enters the worker's single sync thread before each handler, to close
         # database connections. These handlers use none.
@@ -77,12 +87,12 @@ class FileConsumer(AsyncWebsocketConsumer):
         self.session_key = hash_token(token.strip())
         self.file_id = self.scope["url_route"]["kwargs"]["file_id"]
 
-        # Subscribing first guarantees that each revision after `ready` produces an event.
+        # Subscribing first guarantees an event for each change or sign-out after the check.
         await self.subscribe(get_file_group(self.file_id))
+        await self.subscribe(get_session_group(self.session_key))
         authorization = await self.authorize()
         if authorization is None:
             return
-        await self.subscribe(get_user_group(authorization.user_id))
         self.user_id = str(authorization.user_id)
         self.ready_revision = authorization.revision
         self.message_times: deque[float] = deque(maxlen=MAX_MESSAGES_PER_WINDOW)
@@ -133,8 +143,7 @@ class FileConsumer(AsyncWebsocketConsumer):
             await self.publish_presence(is_online=True)
 
     async def close_session(self, message: dict[str, Any]) -> None:
-        if message["session_key"] == self.session_key:
-            await self.end(CloseCode.SESSION_ENDED)
+        await self.end(CloseCode.SESSION_ENDED)
 
     async def authorize(self) -> Authorization | None:
         """Check the session and file access. On failure, close the socket and return None."""

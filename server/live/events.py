@@ -24,8 +24,9 @@ def get_file_group(file_id: UUID) -> str:
     return f"file.{file_id}"
 
 
-def get_user_group(user_id: UUID) -> str:
-    return f"user.{user_id}"
+def get_session_group(session_key: str) -> str:
+    # Group names appear in the log, so they hold only a prefix of the token's digest.
+    return f"session.{session_key[:32]}"
 
 
 def encode_event(event: JsonObject) -> str:
@@ -65,9 +66,8 @@ def record_change(
     publish_on_commit(get_file_group(file.id), message)
 
 
-def close_sockets(*, user_id: UUID, session_key: str) -> None:
-    message = {"type": "close.session", "session_key": session_key}
-    publish_on_commit(get_user_group(user_id), message)
+def close_sockets(session_key: str) -> None:
+    publish_on_commit(get_session_group(session_key), {"type": "close.session"})
 
 
 def publish_on_commit(group: str, message: dict[str, Any]) -> None:

@@ -22,14 +22,15 @@ from sharing.join_codes import assign_join_code, replace_existing_join_code
 def invite_guest(*, user: User, file_id: UUID, email: str, role: str) -> JsonObject:
     """Add a guest and mail the invitation. For an existing guest, only set the role."""
     with transaction.atomic():
+        invitee = get_or_create_user(email)
         access = lock_file(file_id, user.id, Permission.OWNER)
-        if email == user.email:
+        if invitee == user:
             raise InvalidFieldsError({"email": ["Must differ from the owner's address."]})
-        guest = access.file.guests.select_related("user").filter(user__email=email).first()
+        guest = access.file.guests.select_related("user").filter(user=invitee).first()
         if guest is not None:
             return change_role(access, guest, role)
         validate_role(access.file, role)
-        guest = add_guest(access, get_or_create_user(email), role)
+        guest = add_guest(access, invitee, role)
         # Counted last, so that a refused invitation costs no quota. Exceeding it rolls back.
         consume_quota(invitations_per_user=user.id)
     send_invitation(user, guest, access.file)

@@ -54,6 +54,12 @@ def test_deletion_reaches_files_that_the_user_has_left(owner, editor, file):
     assert owner.list_texts(file) == []
 
 
+def test_invited_address_cannot_block_a_deletion(owner, editor, file):
+    owner.post(f"{file}/guests", email=f"deleted@{editor.id}.invalid", role="viewer").require_body()
+
+    assert editor.delete("/account").status == 204
+
+
 @pytest.fixture
 def answered_question(owner, editor, create_shared_file):
     file = create_shared_file("qa")

@@ -5,6 +5,7 @@ import socket
 from uuid import uuid4
 
 import pytest
+from websockets.exceptions import InvalidStatus
 
 from tests.support.client import ApiClient, create_client
 from tests.support.concurrency import wait_until
@@ -58,18 +59,26 @@ class TestTwoProcesses:
         assert editor.post("/auth/code", email="new@example.com").status == 429
 
 
-def test_write_succeeds_while_redis_is_unreachable(tmp_path):
-    # A bound socket that does not listen refuses connections, and keeps its port reserved.
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        redis_url = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}"
-        with start_server_process(tmp_path / "server.log", REDIS_URL=redis_url) as process:
-            owner = create_client("owner", process.base_url)
-            file = owner.create_file()
+class TestUnreachableRedis:
+    @pytest.fixture
+    def owner(self, tmp_path):
+        # A bound socket that does not listen refuses connections, and keeps its port reserved.
+        with socket.socket() as reserved_socket:
+            reserved_socket.bind(("127.0.0.1", 0))
+            redis_url = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}"
+            with start_server_process(tmp_path / "server.log", REDIS_URL=redis_url) as process:
+                yield create_client("owner", process.base_url)
 
-            owner.create_entry(file, "Idea")
+    def test_write_succeeds(self, owner):
+        file = owner.create_file()
 
-            assert owner.list_texts(file) == ["Idea"]
+        owner.create_entry(file, "Idea")
+
+        assert owner.list_texts(file) == ["Idea"]
+
+    def test_handshake_is_refused_without_a_server_error(self, owner, open_socket):
+        with pytest.raises(InvalidStatus, match="HTTP 403"):
+            open_socket(owner, owner.create_file())
 
 
 def test_log_has_no_code_token_or_user_text(tmp_path, smtp_server, open_socket):

@@ -1,9 +1,15 @@
 from collections import Counter
 from functools import partial
 
+import pytest
+from django.db import connection, transaction
+
+from accounts.deletion import delete_unused_invitees
 from accounts.models import SignInCode, User
+from accounts.services import create_session
+from core.timestamps import get_current_time
 from files.models import Entry, File, Guest
-from tests.support.client import build_timestamp, create_client, create_id
+from tests.support.client import PAST_TIME, build_timestamp, create_client, create_id
 from tests.support.concurrency import run_concurrently
 
 
@@ -111,3 +117,29 @@ def test_account_deletion_leaves_no_concurrent_write(editor, file):
     assert not User.objects.filter(id=editor.id).exists()
     assert not Entry.objects.filter(is_deleted=False).exists()
     assert File.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_purge_keeps_an_address_that_is_signing_in():
+    User.objects.create(email="invited@example.com", created_at=PAST_TIME)
+
+    def purge_invitees():
+        delete_unused_invitees(created_before=get_current_time())
+        connection.close()
+
+    with transaction.atomic():
+        create_session("invited@example.com")
+        run_concurrently([purge_invitees])
+
+    assert User.objects.get().sessions.count() == 1
+
+
+def test_invitation_survives_the_deletion_of_its_recipient(owner, outsider):
+    invitations = [
+        partial(
+            owner.post, f"{owner.create_file()}/guests", email=outsider.user.email, role="viewer"
+        )
+        for _ in range(6)
+    ]
+
+    assert count_outcomes([partial(outsider.delete, "/account"), *invitations]) == {"ok": 7}

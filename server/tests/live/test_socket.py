@@ -6,6 +6,7 @@ from websockets.exceptions import InvalidStatus
 
 from accounts.models import Session
 from files.models import Guest
+from live import consumers
 from tests.support.access import CALLERS, READ_OUTCOMES, create_caller
 from tests.support.client import create_client, create_id
 from tests.support.socket_client import connect_socket
@@ -157,6 +158,20 @@ class TestLosingAccess:
 
         assert socket.receive_until_closed() == ([], 4401)
         assert other_socket.receive()["type"] == "entry.upsert"
+
+    def test_sign_out_during_the_handshake_closes_the_socket(
+        self, owner, file, open_socket, monkeypatch
+    ):
+        authorize_socket = consumers.authorize_socket
+
+        def authorize_then_sign_out(*args):
+            authorization = authorize_socket(*args)
+            owner.post("/auth/logout").require_body()
+            return authorization
+
+        monkeypatch.setattr(consumers, "authorize_socket", authorize_then_sign_out)
+
+        assert open_socket(owner, file).receive_until_closed() == ([], 4401)
 
     def test_lost_removal_event_leaks_no_content(self, owner, editor, file, open_socket):
         socket = open_socket(editor, file)

@@ -3,7 +3,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand
 
-from accounts.deletion import finish_deletion
+from accounts.deletion import delete_unused_invitees, finish_deletion
 from accounts.models import SignInCode, User
 from core.timestamps import get_current_time
 
@@ -22,9 +22,7 @@ class Command(BaseCommand):
         for user in pending_users:
             finish_deletion(user)
 
-        address_count, _ = User.objects.filter(
-            last_login=None, guest_rows=None, created_at__lt=now - timedelta(days=1)
-        ).delete()
+        address_count = delete_unused_invitees(created_before=now - timedelta(days=1))
 
         self.stdout.write(
             f"Expired codes: {code_count}. Finished account deletions: {len(pending_users)}. "

@@ -11,4 +11,4 @@
 <a class="primary" href="sparkfold://join/{{ code }}">Open in Sparkfold</a>
 {% endblock %}
 
-{% block note %}New to Sparkfold? Get the app on your phone, choose “Join a file” and enter the code.{% endblock %}
+{% block note %}New to Sparkfold? Get the app on your phone, tap “Join” and enter the code.{% endblock %}
