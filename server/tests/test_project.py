@@ -1,5 +1,6 @@
 """Checks of the configuration and the generated files."""
 
+import json
 import re
 import subprocess
 import sys
@@ -63,3 +64,17 @@ def test_openapi_file_matches_the_views(tmp_path):
     call_command("spectacular", "--validate", "--fail-on-warn", "--file", generated_path)
 
     assert generated_path.read_text() == (settings.BASE_DIR / "openapi.yaml").read_text()
+
+
+def test_technique_rules_are_printed_as_json(capsys):
+    call_command("print_technique_rules")
+
+    assert json.loads(capsys.readouterr().out)["corpse"] == {
+        "canCollaborate": True,
+        "maxEntryLength": 200,
+        "hasTurns": True,
+        "sharedRoundKinds": ["timer"],
+        "sections": [None],
+        "parentSections": {},
+        "relatedSections": {},
+    }
