@@ -63,6 +63,10 @@ const zones = [
     target: `./src/${layer}`,
     from: forbiddenLayers.map(name => `./src/${name}`),
   })),
+  {
+    target: ['./src/components', './src/hooks', './src/techniques'],
+    from: './src/features',
+  },
   { target: './src', from: ['./dev', './e2e', './scripts', './__tests__'] },
   {
     target: ['./src/*.tsx', './src/!(services)/**'],

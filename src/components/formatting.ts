@@ -29,3 +29,16 @@ export function formatRelativeTime(time: number, currentTime: number): string {
   }
   return format(time, 'd MMM yyyy');
 }
+
+/** "2:14". Rounds up, so that 0:00 shows only once the time is up. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** "A", "A and B", "A, B and C". Hermes has no `Intl.ListFormat`. */
+export function formatConjunction(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)]
+    .filter(part => part !== '')
+    .join(' and ');
+}

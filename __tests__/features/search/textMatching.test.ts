@@ -1,7 +1,7 @@
+import { foldText } from '../../../src/domain/foldText';
 import fc from 'fast-check';
 import {
   createSnippet,
-  foldText,
   matchesTerms,
   parseQuery,
   splitByMatches,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
   openFile,
@@ -125,4 +125,19 @@ test('Undo restores a link note that was still being typed', async () => {
   expect(screen.getByLabelText(EMPTY_LINK_LABEL)).toHaveDisplayValue(
     'Seeds by',
   );
+});
+
+test('a word that replaces a removed sixth word ends its Undo', async () => {
+  await renderEditor(
+    createFile(['acorn', 'bell', 'comet', 'drum', 'easel', 'fern']),
+  );
+  await pressButton('Remove fern');
+
+  await typeWords('gate');
+
+  await waitFor(
+    () => expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull(),
+    { timeout: 2_000 },
+  );
+  expect(screen.getByText('6 of 6')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export function OverlayProvider({
 }): ReactElement {
   const [sheet, setSheet, closeSheet] = useOverlaySlot<SheetOptions>();
   const [dialog, setDialog, closeDialog] = useOverlaySlot<DialogOptions>();
-  const [toast, showToast, closeToast] = useOverlaySlot<ToastOptions>();
+  const [toast, showToast, hideToast] = useOverlaySlot<ToastOptions>();
   const hasUnsavedInputRef = useRef(false);
 
   const overlay = useMemo((): Overlay => {
@@ -51,13 +51,14 @@ export function OverlayProvider({
       openSheet,
       closeSheet,
       showToast,
+      hideToast,
       openMenu: options =>
         openSheet({ label: options.label, content: <Menu {...options} /> }),
       setHasUnsavedInput: hasUnsavedInput => {
         hasUnsavedInputRef.current = hasUnsavedInput;
       },
     };
-  }, [setSheet, closeSheet, setDialog, showToast]);
+  }, [setSheet, closeSheet, setDialog, showToast, hideToast]);
 
   const isSheetOpen = sheet?.isClosing === false;
   const isDialogOpen = dialog?.isClosing === false;
@@ -77,7 +78,7 @@ export function OverlayProvider({
           key={toast.id}
           toast={toast}
           placement={isSheetOpen ? 'top' : 'bottom'}
-          onClose={closeToast}
+          onClose={hideToast}
         />
       )}
     </OverlayContext>

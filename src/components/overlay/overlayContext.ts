@@ -49,6 +49,7 @@ export interface Overlay {
   dismissSheet(): void;
   openDialog(options: DialogOptions): void;
   showToast(options: ToastOptions): void;
+  hideToast(): void;
   /** Prefer `useDiscardConfirmation`. */
   setHasUnsavedInput(hasUnsavedInput: boolean): void;
 }

@@ -8,7 +8,12 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'onLongPress' | 'disabled' | 'role' | 'aria-checked'
+  | 'onPress'
+  | 'onLongPress'
+  | 'disabled'
+  | 'role'
+  | 'aria-checked'
+  | 'aria-expanded'
 > {
   title: string;
   subtitle?: string;

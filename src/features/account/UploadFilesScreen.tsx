@@ -2,15 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../components/formatting';
 import { useOverlay } from '../../components/overlay';
-import {
-  Button,
-  CheckMark,
-  IconTile,
-  ListRow,
-  Screen,
-  ScreenFooter,
-  TopBar,
-} from '../../components/ui';
+import { Button, Screen, ScreenFooter, TopBar } from '../../components/ui';
 import { LIMITS } from '../../domain/limits';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
@@ -19,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/hooks';
 import { getTechnique } from '../../techniques/registry';
 import { sizes } from '../../theme';
+import { FileCheckRow } from '../combine/FileCheckRow';
 import { FormPage } from '../signIn/FormPage';
 import { useUploadSelection } from './useUploadSelection';
 
@@ -69,20 +62,17 @@ export function UploadFilesScreen({
       >
         <View style={styles.fullWidth}>
           {files.map(file => {
-            const { name, icon, accent } = getTechnique(file.technique);
+            const { name } = getTechnique(file.technique);
             const isSelected = selectedIds.includes(file.id);
             const hasRoom = isSelected || selectedIds.length < capacity;
             return (
-              <ListRow
+              <FileCheckRow
                 key={file.id}
-                role="checkbox"
-                aria-checked={isSelected}
-                title={file.title}
+                file={file}
                 subtitle={hasRoom ? name : `${name} · No room left`}
+                isChecked={isSelected}
                 disabled={!hasRoom}
-                leading={<IconTile icon={icon} accent={accent} />}
-                trailing={<CheckMark shape="square" isChecked={isSelected} />}
-                onPress={() => toggleFile(file.id)}
+                onToggle={() => toggleFile(file.id)}
               />
             );
           })}

@@ -1,6 +1,6 @@
 import { formatCount } from '../../components/formatting';
 import type { Actions } from '../../store/createAppStore';
-import { formatConjunction } from './formatConjunction';
+import { formatConjunction } from '../../components/formatting';
 
 export type UnsyncedSummary = ReturnType<Actions['getUnsyncedSummary']>;
 

@@ -19,7 +19,7 @@ import { FileCheckRow } from '../combine/FileCheckRow';
 import { useSelection } from '../combine/useSelection';
 import { FileCounter } from '../home/FileCounter';
 import { describeFile } from '../home/homeModel';
-import { useFocusedState } from '../home/useFocusedState';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import { FormPage } from '../signIn/FormPage';
 import { SyncWarning } from './SyncWarning';
 import { countGuests, useMakeRoom } from './useMakeRoom';

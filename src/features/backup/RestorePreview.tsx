@@ -21,7 +21,7 @@ import { useAppStore } from '../../store/hooks';
 import { selectFreeFileCount } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
-import { useFocusedState } from '../home/useFocusedState';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import { FormPage } from '../signIn/FormPage';
 import type { Backup, BackupFile } from './backupSchema';
 import {

@@ -4,7 +4,7 @@ import { discardValue, type Result } from '../../domain/result';
 import type { AppStore } from '../../store/createAppStore';
 import { selectOwnFiles, selectProjects } from '../../store/selectors';
 import type { AppState } from '../../store/state';
-import { formatConjunction } from '../account/formatConjunction';
+import { formatConjunction } from '../../components/formatting';
 import { describeFile } from '../home/homeModel';
 import type { Backup, BackupFile } from './backupSchema';
 

@@ -4,7 +4,7 @@ import { Screen, SegmentedControl, TopBar } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectSharedFiles } from '../../store/selectors';
 import { sizes } from '../../theme';
-import { useFocusedState } from '../home/useFocusedState';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import { GroupPanel } from './GroupPanel';
 import { MergePanel } from './MergePanel';
 import { useMergeSelection } from './useMergeSelection';

@@ -6,12 +6,12 @@ import { PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { isBlank } from '../../domain/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions } from '../../store/hooks';
-import { useFileSlotCheck } from '../picker/useFileSlotCheck';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { SearchField } from '../search/SearchField';
 import { SearchResults } from '../search/SearchResults';
 import { HomeHeader } from './HomeHeader';
 import { HomeList } from './HomeList';
-import { useFocusedState } from './useFocusedState';
+import { useFocusedState } from '../../hooks/useFocusedState';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const state = useFocusedState();

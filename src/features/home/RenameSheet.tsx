@@ -15,7 +15,7 @@ import type { IdeaFile } from '../../domain/types';
 import { validateTitle } from '../../domain/validation';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { getFieldError } from '../picker/fieldError';
+import { getFieldError } from '../../components/fieldError';
 
 export function RenameSheet({ file }: { file: IdeaFile }): ReactElement {
   const actions = useActions();

@@ -24,7 +24,7 @@ import type { Technique } from '../../techniques/types';
 import { sizes } from '../../theme';
 import type { FilePrefill } from './continuation';
 import { createOpenEditorAction } from './editorNavigation';
-import { getFieldError } from './fieldError';
+import { getFieldError } from '../../components/fieldError';
 import { GuestOffer } from './GuestOffer';
 import { useGuestCopy } from './useGuestCopy';
 

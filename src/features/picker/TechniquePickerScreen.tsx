@@ -6,7 +6,7 @@ import { useAppStore } from '../../store/hooks';
 import { findContinuationSource } from './continuation';
 import { ContinuationSummary } from './ContinuationSummary';
 import { TechniqueList } from './TechniqueList';
-import { useFileSlotCheck } from './useFileSlotCheck';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { useNewFileSheet } from './useNewFileSheet';
 
 export function TechniquePickerScreen({

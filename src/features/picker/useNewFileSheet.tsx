@@ -10,7 +10,7 @@ import {
   type FilePrefill,
 } from './continuation';
 import { NewFileSheet } from './NewFileSheet';
-import { useFileSlotCheck } from './useFileSlotCheck';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 
 /** An explicit value overrides the one that `continuation` supplies. */
 interface NewFileOptions extends Pick<

@@ -20,7 +20,7 @@ import { useCloseWhen } from '../../hooks/useCloseWhen';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectEntries, selectProjectFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
-import { useFocusedState } from '../home/useFocusedState';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import { ProjectFileCard } from './ProjectFileCard';
 import { summarizeResults } from './projectModel';
 import { useProjectActions } from './useProjectActions';

@@ -17,7 +17,7 @@ import type { ProjectFields } from '../../domain/types';
 import { validateProblem, validateTitle } from '../../domain/validation';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useSingleSuccess } from '../../hooks/useSingleSuccess';
-import { getFieldError } from '../picker/fieldError';
+import { getFieldError } from '../../components/fieldError';
 
 interface ProjectSheetProps {
   heading: string;

@@ -13,7 +13,7 @@ import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useAppStore } from '../../store/hooks';
 import { selectOwnFiles } from '../../store/selectors';
-import { useFileSlotCheck } from '../picker/useFileSlotCheck';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { ProjectFilesSheet } from './ProjectFilesSheet';
 import { ProjectSheet } from './ProjectSheet';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatCountdown } from '../../components/formatting';
 import { AppText, ProgressBar } from '../../components/ui';
 import type { Round } from '../../domain/types';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -7,7 +8,6 @@ import { useAppState } from '../../store/hooks';
 import { selectRoundEndTime } from '../../store/selectors';
 import { useEditor } from '../../techniques/shared/editorContext';
 import { useAccent, type TextVariant } from '../../theme';
-import { formatCountdown } from './roundModel';
 
 // Only the components in this file follow the clock, so a tick renders nothing else.
 

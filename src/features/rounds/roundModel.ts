@@ -14,12 +14,6 @@ export const ROUND_NAMES: Record<RoundKind, string> = {
   vote: 'Vote',
 };
 
-/** "2:14". Rounds up, so that 0:00 shows only once the time is up. */
-export function formatCountdown(remainingMs: number): string {
-  const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** Counting ideas suits the techniques that are open lists: those that have silent rounds. */
 export function canCountIdeas(techniqueId: TechniqueId): boolean {
   return TECHNIQUE_RULES[techniqueId].sharedRoundKinds.includes('silent');

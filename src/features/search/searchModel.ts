@@ -1,10 +1,11 @@
+import { foldText } from '../../domain/foldText';
 import { canOpenFile } from '../../domain/access';
 import type { Entry, IdeaFile } from '../../domain/types';
 import { selectEntries, selectFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
 import { getTechnique } from '../../techniques/registry';
 import type { Excerpt } from '../../techniques/types';
-import { foldText, matchesTerms } from './textMatching';
+import { matchesTerms } from './textMatching';
 
 const COLLAPSED_EXCERPT_COUNT = 4;
 

@@ -5,7 +5,7 @@ import type { GuestRole, Member } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { formatConjunction } from '../account/formatConjunction';
+import { formatConjunction } from '../../components/formatting';
 import type { SharedFile } from './useSharedFile';
 
 export interface Collaboration {

@@ -8,7 +8,7 @@ import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useServices } from '../../hooks/useServices';
 import type { SignInOutcome } from '../../store/actions/account';
 import { useActions } from '../../store/hooks';
-import { formatCountdown } from '../rounds/roundModel';
+import { formatCountdown } from '../../components/formatting';
 import { CodeField } from './CodeField';
 import { CODE_LENGTH, parseSignInCode } from './codeInput';
 import { FormPage } from './FormPage';

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 import { EmptyState, NumberBadge } from '../../components/ui';
 import { usePromptCard } from '../prompts/usePromptCard';
-import { ComposerHeader } from '../sectioned/ComposerHeader';
-import { useComposerTarget } from '../sectioned/useComposerTarget';
+import { ComposerHeader } from '../shared/ComposerHeader';
+import { useComposerTarget } from '../shared/useComposerTarget';
 import { useEditor, useEntries } from '../shared/editorContext';
 import { EditorList } from '../shared/EditorList';
 import { EntryComposer } from '../shared/EntryComposer';

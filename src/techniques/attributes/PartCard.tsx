@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Glyph, Separator } from '../../components/ui';
 import { ArrowUpRightIcon } from '../../components/ui/icons';
 import { useAccent } from '../../theme';
-import { AddEntryButton } from '../sectioned/AddEntryButton';
-import { CaptionedEntry } from '../sectioned/CaptionedEntry';
-import { filterByParent } from '../sectioned/entryQueries';
-import { NumberedEntry, SYMBOL_COLUMN_WIDTH } from '../sectioned/NumberedEntry';
+import { AddEntryButton } from '../shared/AddEntryButton';
+import { CaptionedEntry } from '../shared/CaptionedEntry';
+import { filterByParent } from '../shared/entryQueries';
+import { NumberedEntry, SYMBOL_COLUMN_WIDTH } from '../shared/NumberedEntry';
 import { useEditor, useEntries, useEntry } from '../shared/editorContext';
 import { getImprovementDraftKey } from './parts';
 

@@ -4,7 +4,7 @@ import {
   filterByParent,
   listChildExcerpts,
   listNestedExcerpts,
-} from '../sectioned/entryQueries';
+} from '../shared/entryQueries';
 import { createExcerpts } from '../shared/excerpts';
 import { formatEntryText, formatHeading, formatList } from '../shared/markdown';
 import type { Technique } from '../types';

@@ -15,11 +15,8 @@ import {
 } from '../randomWords/WordChoiceSheet';
 import { filterNewWords } from '../randomWords/wordEntries';
 import { useEditor, useEntries } from '../shared/editorContext';
-import {
-  listSectionEntries,
-  MAX_WORD_COUNT,
-  WORD_LIMIT_MESSAGE,
-} from './forcedModel';
+import { filterBySection } from '../shared/entryQueries';
+import { MAX_WORD_COUNT, WORD_LIMIT_MESSAGE } from './forcedModel';
 import { useAddWords } from './useAddWords';
 
 interface WordsSectionProps {
@@ -28,7 +25,7 @@ interface WordsSectionProps {
 
 export function WordsSection({ onTypeWord }: WordsSectionProps): ReactElement {
   const { canEdit } = useEditor();
-  const words = useEntries(entries => listSectionEntries(entries, 'word'));
+  const words = useEntries(entries => filterBySection(entries, 'word'));
   const isFull = words.length >= MAX_WORD_COUNT;
   return (
     <>

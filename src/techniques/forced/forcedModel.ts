@@ -1,6 +1,7 @@
 import { getLinkedIds } from '../../domain/entries';
 import type { Entry, NewEntry } from '../../domain/types';
 import { describeDuplicateWord, findWord } from '../randomWords/wordEntries';
+import { filterBySection } from '../shared/entryQueries';
 
 export const MIN_WORD_COUNT = 2;
 export const MAX_WORD_COUNT = 6;
@@ -15,17 +16,10 @@ export interface WordPair {
   links: Entry[];
 }
 
-export function listSectionEntries(
-  entries: readonly Entry[],
-  section: 'word' | 'link' | 'solution',
-): Entry[] {
-  return entries.filter(entry => entry.section === section);
-}
-
 /** Every pair of words, in the order of the words. */
 export function listPairs(entries: readonly Entry[]): WordPair[] {
-  const words = listSectionEntries(entries, 'word');
-  const links = listSectionEntries(entries, 'link');
+  const words = filterBySection(entries, 'word');
+  const links = filterBySection(entries, 'link');
   return words.flatMap((first, index) =>
     words.slice(index + 1).map(second => ({
       first,

@@ -6,16 +6,12 @@ import { createExcerpts } from '../shared/excerpts';
 import { formatEntryText, formatHeading, formatList } from '../shared/markdown';
 import type { Excerpt, FileContent, Technique } from '../types';
 import { ForcedBody } from './ForcedBody';
-import {
-  createWordEntry,
-  listPairs,
-  listSectionEntries,
-  MAX_WORD_COUNT,
-} from './forcedModel';
+import { filterBySection } from '../shared/entryQueries';
+import { createWordEntry, listPairs, MAX_WORD_COUNT } from './forcedModel';
 import { help } from './help';
 
 function listWordExcerpts(entries: readonly Entry[]): Excerpt[] {
-  return createExcerpts(listSectionEntries(entries, 'word'));
+  return createExcerpts(filterBySection(entries, 'word'));
 }
 
 function listLinkExcerpts(entries: readonly Entry[]): Excerpt[] {
@@ -25,15 +21,12 @@ function listLinkExcerpts(entries: readonly Entry[]): Excerpt[] {
 }
 
 function listSolutionExcerpts(entries: readonly Entry[]): Excerpt[] {
-  return createExcerpts(
-    listSectionEntries(entries, 'solution'),
-    () => 'Solution',
-  );
+  return createExcerpts(filterBySection(entries, 'solution'), () => 'Solution');
 }
 
 function describeSize({ entries }: FileContent): string {
-  const words = formatCount(listSectionEntries(entries, 'word').length, 'word');
-  const linkCount = listSectionEntries(entries, 'link').length;
+  const words = formatCount(filterBySection(entries, 'word').length, 'word');
+  const linkCount = filterBySection(entries, 'link').length;
   return linkCount > 0 ? `${words}, ${formatCount(linkCount, 'link')}` : words;
 }
 
@@ -45,9 +38,9 @@ function formatMarkdown({ entries }: FileContent): string[] {
     ),
   );
   const blocksByHeading = {
-    Words: formatList(listSectionEntries(entries, 'word').map(formatEntryText)),
+    Words: formatList(filterBySection(entries, 'word').map(formatEntryText)),
     Links: formatList(links),
-    Solution: listSectionEntries(entries, 'solution')
+    Solution: filterBySection(entries, 'solution')
       .map(formatEntryText)
       .join('\n\n'),
   };

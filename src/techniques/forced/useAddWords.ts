@@ -1,12 +1,10 @@
+import { useOverlay } from '../../components/overlay';
 import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../store/hooks';
 import { selectEntries } from '../../store/selectors';
 import { useEditor } from '../shared/editorContext';
-import {
-  createWordEntry,
-  getWordError,
-  listSectionEntries,
-} from './forcedModel';
+import { filterBySection } from '../shared/entryQueries';
+import { createWordEntry, getWordError } from './forcedModel';
 
 interface RefusedWords {
   /** The first refused text and all that follow it. */
@@ -20,15 +18,18 @@ export function useAddWords(): (
 ) => RefusedWords | null {
   const { fileId } = useEditor();
   const { store, actions } = useAppStore();
+  const { hideToast } = useOverlay();
   const { haptics } = useServices();
 
   function addWord(text: string): string | null {
     const entries = selectEntries(store.getState(), fileId);
-    const error = getWordError(listSectionEntries(entries, 'word'), text);
+    const error = getWordError(filterBySection(entries, 'word'), text);
     if (error) {
       return error;
     }
     const result = actions.addEntry(fileId, createWordEntry(text));
+    // Undoing an earlier removal could now make a seventh word, or a duplicate.
+    hideToast();
     return result.ok ? null : result.message;
   }
 

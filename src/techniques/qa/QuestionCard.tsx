@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, CheckMark, Touchable } from '../../components/ui';
 import type { Entry } from '../../domain/types';
 import { radii, sizes, useTheme } from '../../theme';
-import { CaptionedEntry } from '../sectioned/CaptionedEntry';
+import { CaptionedEntry } from '../shared/CaptionedEntry';
 import { useEditor, useEntries, useEntry } from '../shared/editorContext';
 import { EntrySlot } from '../shared/EntrySlot';
 import { useEntryActions } from '../shared/useEntryActions';

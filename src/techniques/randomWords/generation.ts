@@ -1,5 +1,5 @@
 import wordList from '../../assets/wordList.json';
-import { foldText } from '../../features/search/textMatching';
+import { foldText } from '../../domain/foldText';
 
 /** Returns a number from 0 up to, but excluding, 1. */
 type RandomSource = () => number;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOverlay } from '../../components/overlay';
 import type { Entry } from '../../domain/types';
-import { useFileSlotCheck } from '../../features/picker/useFileSlotCheck';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { useAppStore } from '../../store/hooks';
 import { selectEntries } from '../../store/selectors';
 import { MAX_WORD_COUNT, MIN_WORD_COUNT } from '../forced/forcedModel';

@@ -6,8 +6,8 @@ import { ArrowRightIcon } from '../../components/ui/icons';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
 import { useEditor, useEntries, useEntry } from '../shared/editorContext';
-import { CaptionedEntry } from './CaptionedEntry';
-import { filterBySection } from './entryQueries';
+import { CaptionedEntry } from '../shared/CaptionedEntry';
+import { filterBySection } from '../shared/entryQueries';
 import type { Section } from './types';
 
 interface NoteRowProps {

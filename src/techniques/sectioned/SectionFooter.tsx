@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../components/ui';
 import { useEditor, useEntries } from '../shared/editorContext';
-import { AddEntryButton } from './AddEntryButton';
+import { AddEntryButton } from '../shared/AddEntryButton';
 import { getDraftKey } from './rowKeys';
 import type { Section } from './types';
 

@@ -4,7 +4,7 @@ import { formatCount } from '../../components/formatting';
 import { AppText, Touchable } from '../../components/ui';
 import { radii, sizes } from '../../theme';
 import { useEditor, useEntries } from '../shared/editorContext';
-import { filterBySection } from './entryQueries';
+import { filterBySection } from '../shared/entryQueries';
 import type { Section } from './types';
 
 interface SectionStripProps {

@@ -5,7 +5,7 @@ import { usePromptCard } from '../prompts/usePromptCard';
 import { useEntries } from '../shared/editorContext';
 import { EditorList } from '../shared/EditorList';
 import { EntryComposer } from '../shared/EntryComposer';
-import { ComposerHeader } from './ComposerHeader';
+import { ComposerHeader } from '../shared/ComposerHeader';
 import { NoteRow } from './NoteRow';
 import {
   getDraftKey,
@@ -17,7 +17,7 @@ import { SectionFooter } from './SectionFooter';
 import { SectionHeading } from './SectionHeading';
 import { SectionStrip } from './SectionStrip';
 import type { Section } from './types';
-import { useComposerTarget } from './useComposerTarget';
+import { useComposerTarget } from '../shared/useComposerTarget';
 
 interface SectionedBodyProps {
   sections: readonly Section[];

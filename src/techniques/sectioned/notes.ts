@@ -2,7 +2,7 @@ import type { Entry } from '../../domain/types';
 import { createExcerpts } from '../shared/excerpts';
 import { formatEntryText, formatHeading, formatList } from '../shared/markdown';
 import type { Excerpt } from '../types';
-import { filterBySection } from './entryQueries';
+import { filterBySection } from '../shared/entryQueries';
 import type { Section } from './types';
 
 export function listNoteExcerpts(

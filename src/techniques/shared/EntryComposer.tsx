@@ -39,7 +39,7 @@ export function EntryComposer({
   const checkResult = useRefusalToast();
   const focusProps = useComposerFocusProps();
   const draft = useDraft(draftKey);
-  const [error, setError] = useState<string | null>(null);
+  const [tooLong, setTooLong] = useState<{ text: string; message: string }>();
 
   function submitDraft(): void {
     const lines = splitPastedList(draft.readLatestText());
@@ -54,7 +54,7 @@ export function EntryComposer({
       viewStore.setState({ scrollTarget: { entryId: lastEntryId } });
     }
     if (refusal?.reason === 'textTooLong') {
-      setError(refusal.message);
+      setTooLong({ text: draft.readLatestText(), message: refusal.message });
     } else if (refusal) {
       checkResult(refusal);
     }
@@ -70,11 +70,8 @@ export function EntryComposer({
         {...composerProps}
         {...focusProps}
         value={draft.text}
-        error={error}
-        onChangeText={text => {
-          setError(null);
-          draft.setText(text);
-        }}
+        error={tooLong?.text === draft.text ? tooLong.message : null}
+        onChangeText={draft.setText}
         onSubmit={submitDraft}
       />
     </ScreenFooter>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccent } from '../../theme';
-import { SYMBOL_COLUMN_WIDTH } from '../sectioned/NumberedEntry';
+import { SYMBOL_COLUMN_WIDTH } from '../shared/NumberedEntry';
 import { useEditor } from '../shared/editorContext';
 
 /** The line from one card's symbol down to the next card's. */

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Card } from '../../components/ui';
-import { NumberedEntry } from '../sectioned/NumberedEntry';
+import { NumberedEntry } from '../shared/NumberedEntry';
 import { useEntry } from '../shared/editorContext';
 import { Connector } from './Connector';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AppText, NumberBadge } from '../../components/ui';
 import { createStyleHook, radii, sizes } from '../../theme';
-import { AddEntryButton } from '../sectioned/AddEntryButton';
-import { ComposerHeader } from '../sectioned/ComposerHeader';
-import { useComposerTarget } from '../sectioned/useComposerTarget';
+import { AddEntryButton } from '../shared/AddEntryButton';
+import { ComposerHeader } from '../shared/ComposerHeader';
+import { useComposerTarget } from '../shared/useComposerTarget';
 import { useEditor, useEntries } from '../shared/editorContext';
 import { EditorList } from '../shared/EditorList';
 import { EntryComposer } from '../shared/EntryComposer';

@@ -1,7 +1,7 @@
 import { formatCount } from '../../components/formatting';
 import { PathIcon } from '../../components/ui/icons';
 import type { Entry } from '../../domain/types';
-import { filterBySection } from '../sectioned/entryQueries';
+import { filterBySection } from '../shared/entryQueries';
 import { createExcerpts } from '../shared/excerpts';
 import { formatEntryText, formatList } from '../shared/markdown';
 import type { Excerpt, FileContent, Technique } from '../types';

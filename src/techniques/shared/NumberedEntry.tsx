@@ -6,7 +6,7 @@ import {
   type TextAppearance,
 } from '../../components/ui';
 import type { Entry } from '../../domain/types';
-import { useEditor } from '../shared/editorContext';
+import { useEditor } from './editorContext';
 import { CaptionedEntry } from './CaptionedEntry';
 
 interface NumberedEntryProps {

@@ -1,4 +1,4 @@
-import type { Result } from '../../domain/result';
+import type { Result } from '../domain/result';
 
 /** Excess length is reported while typing. An empty field is reported only after a submit. */
 export function getFieldError(

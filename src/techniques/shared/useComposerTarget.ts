@@ -10,7 +10,7 @@ import type { DraggableListHandle } from '../../components/ui';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useAppStore } from '../../store/hooks';
 import { selectDraft } from '../../store/selectors';
-import { useEditor, useIsComposing } from '../shared/editorContext';
+import { useEditor, useIsComposing } from './editorContext';
 
 interface ComposerTargetOptions {
   /** The sections or parts that can take a new entry. */
@@ -35,7 +35,7 @@ export function useComposerTarget({
   getDraftKey,
   getRowKey,
 }: ComposerTargetOptions): ComposerTarget {
-  const { fileId, viewStore } = useEditor();
+  const { fileId } = useEditor();
   const { store } = useAppStore();
   const isComposing = useIsComposing();
   const inputRef = useRef<TextInput>(null);
@@ -68,13 +68,6 @@ export function useComposerTarget({
       scrollToTarget();
     }
   }, [isComposing, scrollToTarget]);
-
-  // An input that unmounts while it has focus reports no blur.
-  useEffect(() => {
-    if (!inputRef.current) {
-      viewStore.setState({ isComposerFocused: false });
-    }
-  });
 
   return {
     targetId,

@@ -1,5 +1,5 @@
 import type { Entry } from '../../domain/types';
-import { createExcerpts } from '../shared/excerpts';
+import { createExcerpts } from './excerpts';
 import type { Excerpt } from '../types';
 
 export function filterBySection(

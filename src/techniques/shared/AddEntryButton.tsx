@@ -4,7 +4,7 @@ import { AppText, Glyph, Touchable } from '../../components/ui';
 import { PencilSimpleIcon, PlusIcon } from '../../components/ui/icons';
 import { useAppState } from '../../store/hooks';
 import { selectDraft } from '../../store/selectors';
-import { useEditor } from '../shared/editorContext';
+import { useEditor } from './editorContext';
 
 interface AddEntryButtonProps {
   label: string;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useAppStore } from '../../store/hooks';
-import type { AppState } from '../../store/state';
+import { useAppStore } from '../store/hooks';
+import type { AppState } from '../store/state';
 
 /** Subscribes only while the screen has focus, so an edit in a covering editor costs it nothing. */
 export function useFocusedState(): AppState {

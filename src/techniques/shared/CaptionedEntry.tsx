@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EntryCaption } from '../shared/EntryCaption';
-import { EntryText } from '../shared/EntryText';
+import { EntryCaption } from './EntryCaption';
+import { EntryText } from './EntryText';
 
 type CaptionedEntryProps = Omit<ComponentProps<typeof EntryText>, 'style'>;
 
