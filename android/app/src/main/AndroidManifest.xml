@@ -10,6 +10,7 @@
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
     <!-- React Native's Gradle plugin sets usesCleartextTraffic: true in debug, false in release. -->
+    <!-- The interface is English only. supportsRtl would mirror it in a right-to-left locale. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -17,9 +18,10 @@
         android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
