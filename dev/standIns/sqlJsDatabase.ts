@@ -22,9 +22,15 @@ export function createSqlJsDatabase(
     const statement = connection.prepare(sql);
     try {
       statement.bind(convertParametersAsAndroid(sql, parameters));
+      // getAsObject() would decode the column names again for every row.
+      const columnNames = statement.getColumnNames();
       const rows: Row[] = [];
       while (statement.step()) {
-        rows.push(statement.getAsObject() as Row);
+        const row: Record<string, unknown> = {};
+        statement.get().forEach((value, index) => {
+          row[columnNames[index]!] = value;
+        });
+        rows.push(row as Row);
       }
       return rows;
     } finally {
