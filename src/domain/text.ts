@@ -6,6 +6,12 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 // An ASCII marker needs white space after it, so "3.5 inch" and "-5 °C" stay whole.
 const LIST_MARKER =
   /^(?:[•◦▪‣●○■·]\s*|(?:[-*+–—]|\(?\d{1,3}[.)])(?:\s+|$))(?:\[[ xX]\]\s+)?/;
+// toLocaleString() builds a formatter on every call, which is slow on Hermes.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
 
 export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);

@@ -3,6 +3,7 @@ import { createRefusal, createSuccess, type Result } from './result';
 import { TECHNIQUE_RULES } from './techniqueRules';
 import {
   countCodePoints,
+  formatNumber,
   isBlank,
   normalizeSingleLine,
   normalizeText,
@@ -23,12 +24,8 @@ function validateLength(
   }
   return createRefusal(
     'textTooLong',
-    `${subject} can have ${formatCount(maxLength)} characters. This has ${formatCount(excessCount)} too many.`,
+    `${subject} can have ${formatNumber(maxLength)} characters. This has ${formatNumber(excessCount)} too many.`,
   );
-}
-
-function formatCount(count: number): string {
-  return count.toLocaleString('en-GB');
 }
 
 export function validateTitle(input: string): Result<string> {
