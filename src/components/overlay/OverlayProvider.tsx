@@ -71,7 +71,15 @@ export function OverlayProvider({
       >
         {children}
       </View>
-      {sheet && <Sheet sheet={sheet} onDismiss={overlay.dismissSheet} />}
+      {sheet && (
+        <View
+          collapsable={false}
+          aria-hidden={isDialogOpen}
+          style={StyleSheet.absoluteFill}
+        >
+          <Sheet sheet={sheet} onDismiss={overlay.dismissSheet} />
+        </View>
+      )}
       {dialog && <Dialog dialog={dialog} onClose={closeDialog} />}
       {toast && (
         <Toast

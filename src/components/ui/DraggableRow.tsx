@@ -81,6 +81,8 @@ export const DraggableRow = memo(function DraggableRowView({
 const styles = StyleSheet.create({
   lifted: {
     transform: [{ scale: 1.02 }],
+    // The shadow is drawn only from Android 12 on.
+    opacity: 0.92,
     filter: 'drop-shadow(0 6px 10px rgba(0,0,0,0.2))',
   },
 });

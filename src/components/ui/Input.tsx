@@ -66,8 +66,8 @@ export function Input({
       }}
       style={[
         styles.input,
-        inputProps.multiline && styles.multiline,
         textStyle,
+        inputProps.multiline ? styles.multiline : styles.singleLine,
         getDirectionStyle(inputProps.value),
         style,
       ]}
@@ -77,5 +77,7 @@ export function Input({
 
 const styles = StyleSheet.create({
   input: { paddingVertical: 0, paddingHorizontal: 0 },
+  // iOS misaligns and clips single-line text that has a lineHeight.
+  singleLine: { lineHeight: undefined },
   multiline: { textAlignVertical: 'top' },
 });
