@@ -17,6 +17,8 @@ interface ChipProps extends Pick<
   accent?: Accent;
   /** Makes the chip a checkbox. */
   isChecked?: boolean;
+  /** Outlines the chip in its text colour. */
+  isHighlighted?: boolean;
 }
 
 export function Chip({
@@ -26,6 +28,7 @@ export function Chip({
   leading,
   accent,
   isChecked,
+  isHighlighted,
   ...touchableProps
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -39,6 +42,7 @@ export function Chip({
     styles.chip,
     isChecked && styles.checked,
     accentColors && [styles.borderless, { backgroundColor: accentColors.fill }],
+    isHighlighted && { borderColor: color },
     touchableProps.disabled && styles.disabled,
   ];
   const content = (
