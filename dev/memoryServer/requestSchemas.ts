@@ -6,16 +6,14 @@ import type {
   RoundWrite,
 } from '../../src/api/types';
 import { LIMITS } from '../../src/domain/limits';
-import { TECHNIQUE_RULES } from '../../src/domain/techniqueRules';
+import { TECHNIQUE_IDS } from '../../src/domain/techniqueRules';
 import { countCodePoints, isBlank, sanitizeText } from '../../src/domain/text';
-import type { TechniqueId } from '../../src/domain/types';
 import { normalizeCode, validateEmail } from '../../src/domain/validation';
 import { formatTime } from './context';
 import { RequestError } from './errors';
 
 const MAX_SCORE = 5;
 const MAX_BATCH_SIZE = 100;
-const MAX_ROUND_SECONDS = 24 * 60 * 60;
 
 function createTextSchema(maxLength: number, base = z.string()): z.ZodString {
   return base
@@ -60,7 +58,7 @@ export const ballotSchema = z.object({
 export const fileSchema: z.ZodType<FileWrite> = z
   .object({
     title,
-    technique: z.enum(Object.keys(TECHNIQUE_RULES) as TechniqueId[]),
+    technique: z.enum(TECHNIQUE_IDS),
     problem,
     body: createTextSchema(LIMITS.bodyLength),
     baseContentRevision: z.int().min(0),
@@ -104,7 +102,7 @@ export const projectSchema: z.ZodType<ProjectWrite> = z
 
 export const roundSchema: z.ZodType<RoundWrite> = z.object({
   kind: z.enum(['timer', 'silent', 'vote']),
-  durationSeconds: z.int().min(1).max(MAX_ROUND_SECONDS),
+  durationSeconds: z.int().min(1).max(LIMITS.roundSeconds),
   ideaGoal: z.int().min(1).max(LIMITS.entryCount).nullish(),
 });
 

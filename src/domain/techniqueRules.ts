@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { SERVER_TECHNIQUE_RULES } from './techniqueRules.generated';
 import type { RoundKind, TechniqueId } from './types';
 
 interface TechniqueRules {
@@ -8,38 +8,29 @@ interface TechniqueRules {
   hasTurns: boolean;
   /** The kinds of round in a collaborative file. Any other file has only a timer. */
   sharedRoundKinds: readonly RoundKind[];
+  /** The valid values of an entry's `section`. Empty if the file holds a body instead. */
+  sections: readonly (string | null)[];
+  /** By an entry's section, the section to which its `parentId` must refer. */
+  parentSections: Readonly<Record<string, string>>;
+  /** The same for `relatedId`. */
+  relatedSections: Readonly<Record<string, string>>;
 }
 
-const SOLO: TechniqueRules = {
-  canCollaborate: false,
-  maxEntryLength: LIMITS.entryLength,
-  hasTurns: false,
-  sharedRoundKinds: [],
-};
+export const TECHNIQUE_RULES: Record<TechniqueId, TechniqueRules> =
+  SERVER_TECHNIQUE_RULES;
 
-const COLLABORATIVE: TechniqueRules = {
-  ...SOLO,
-  canCollaborate: true,
-  sharedRoundKinds: ['timer', 'silent'],
-};
+export const TECHNIQUE_IDS = Object.keys(TECHNIQUE_RULES) as TechniqueId[];
 
-export const TECHNIQUE_RULES: Record<TechniqueId, TechniqueRules> = {
-  brainstorm: {
-    ...COLLABORATIVE,
-    sharedRoundKinds: ['timer', 'silent', 'vote'],
-  },
-  sixHats: COLLABORATIVE,
-  corpse: {
-    ...COLLABORATIVE,
-    maxEntryLength: LIMITS.segmentLength,
-    hasTurns: true,
-    sharedRoundKinds: ['timer'],
-  },
-  text: SOLO,
-  randomWords: SOLO,
-  forced: SOLO,
-  attributes: SOLO,
-  qa: COLLABORATIVE,
-  transformation: SOLO,
-  scamper: COLLABORATIVE,
-};
+export const LINK_FIELDS = ['parentId', 'relatedId'] as const;
+
+/** The section to which each link of an entry in `section` must refer. Undefined where the link must be null. */
+export function getLinkedSections(
+  technique: TechniqueId,
+  section: string | null,
+): Record<(typeof LINK_FIELDS)[number], string | undefined> {
+  const { parentSections, relatedSections } = TECHNIQUE_RULES[technique];
+  return {
+    parentId: parentSections[section ?? ''],
+    relatedId: relatedSections[section ?? ''],
+  };
+}

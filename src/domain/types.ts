@@ -1,16 +1,8 @@
+import type { SERVER_TECHNIQUE_RULES } from './techniqueRules.generated';
+
 /** Every time in this module is in milliseconds since the epoch. */
 
-export type TechniqueId =
-  | 'brainstorm'
-  | 'sixHats'
-  | 'corpse'
-  | 'text'
-  | 'randomWords'
-  | 'forced'
-  | 'attributes'
-  | 'qa'
-  | 'transformation'
-  | 'scamper';
+export type TechniqueId = keyof typeof SERVER_TECHNIQUE_RULES;
 
 export type GuestRole = 'editor' | 'viewer';
 export type Role = 'owner' | GuestRole;

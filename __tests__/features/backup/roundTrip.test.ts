@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import type { EntrySource, FileSource } from '../../../src/domain/copies';
+import {
+  getLinkedSections,
+  TECHNIQUE_RULES,
+} from '../../../src/domain/techniqueRules';
 import { isBlank, normalizeSingleLine } from '../../../src/domain/text';
 import type { TechniqueId } from '../../../src/domain/types';
 import { parseBackup } from '../../../src/features/backup/readBackup';
 import { restoreFiles } from '../../../src/features/backup/restoreModel';
-import {
-  LINKED_SECTIONS,
-  SECTIONS_BY_TECHNIQUE,
-} from '../../../src/features/backup/sectionRules';
 import { serializeBackup } from '../../../src/features/backup/writeBackup';
 import { selectOwnFiles, selectProjects } from '../../../src/store/selectors';
 import { TECHNIQUES } from '../../../src/techniques/registry';
@@ -29,7 +29,7 @@ const textArbitrary = fc
   .filter(text => !isBlank(normalizeSingleLine(text)));
 
 function createFileArbitrary(technique: TechniqueId): fc.Arbitrary<FileSource> {
-  const sections = SECTIONS_BY_TECHNIQUE[technique];
+  const { sections } = TECHNIQUE_RULES[technique];
   const hasEntries = sections.length > 0;
   const entryArbitrary = fc.record({
     text: textArbitrary,
@@ -49,6 +49,7 @@ function createFileArbitrary(technique: TechniqueId): fc.Arbitrary<FileSource> {
       .array(entryArbitrary, { maxLength: hasEntries ? 8 : 0 })
       .map(drafts =>
         linkEntries(
+          technique,
           drafts.map(({ sectionIndex, ...fields }, index) => ({
             ...fields,
             id: `entry-${index}`,
@@ -60,10 +61,13 @@ function createFileArbitrary(technique: TechniqueId): fc.Arbitrary<FileSource> {
 }
 
 /** Gives each entry the links that its section requires, and drops it if their targets are missing. */
-function linkEntries(entries: EntrySource[]): EntrySource[] {
+function linkEntries(
+  technique: TechniqueId,
+  entries: EntrySource[],
+): EntrySource[] {
   return entries.flatMap(entry => {
-    const links = LINKED_SECTIONS[entry.section ?? ''];
-    if (!links) {
+    const links = getLinkedSections(technique, entry.section ?? null);
+    if (!links.parentId) {
       return entry;
     }
     const [parent, related] = entries.filter(

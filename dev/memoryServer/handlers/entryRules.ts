@@ -1,35 +1,14 @@
 import type { EntryWrite } from '../../../src/api/types';
-import { TECHNIQUE_RULES } from '../../../src/domain/techniqueRules';
+import {
+  getLinkedSections,
+  LINK_FIELDS,
+  TECHNIQUE_RULES,
+} from '../../../src/domain/techniqueRules';
 import { countCodePoints } from '../../../src/domain/text';
 import { isEntryVisible } from '../access';
 import type { CallerContext } from '../context';
 import { createFieldError, RequestError } from '../errors';
 import type { FileRow } from '../state';
-
-const LINK_FIELDS = ['parentId', 'relatedId'] as const;
-
-const SECTIONS_BY_TECHNIQUE: Record<FileRow['technique'], (string | null)[]> = {
-  brainstorm: [null],
-  corpse: [null],
-  randomWords: [null],
-  sixHats: ['white', 'red', 'yellow', 'black', 'green', 'blue'],
-  scamper: ['S', 'C', 'A', 'M', 'P', 'E', 'R'],
-  forced: ['word', 'link', 'solution'],
-  attributes: ['part', 'improvement'],
-  qa: ['question', 'answer'],
-  transformation: ['start', 'end', 'stage'],
-  text: [],
-};
-
-/** For an entry's section, the section to which each of its links must refer. */
-const LINKED_SECTIONS: Record<
-  string,
-  { parentId: string; relatedId?: string }
-> = {
-  link: { parentId: 'word', relatedId: 'word' },
-  improvement: { parentId: 'part' },
-  answer: { parentId: 'question' },
-};
 
 export function validateTextLength(
   file: FileRow,
@@ -50,7 +29,7 @@ export function validateSectionAndLinks(
   write: EntryWrite,
 ): void {
   const section = write.section ?? null;
-  if (!SECTIONS_BY_TECHNIQUE[file.technique].includes(section)) {
+  if (!TECHNIQUE_RULES[file.technique].sections.includes(section)) {
     throw createFieldError(
       'section',
       `Technique ${file.technique} has no section ${section}.`,
@@ -58,7 +37,7 @@ export function validateSectionAndLinks(
   }
   for (const field of LINK_FIELDS) {
     const linkedId = write[field];
-    const expectedSection = LINKED_SECTIONS[section ?? '']?.[field];
+    const expectedSection = getLinkedSections(file.technique, section)[field];
     if (expectedSection) {
       validateLink(caller, file, field, linkedId ?? '', expectedSection);
     } else if (linkedId) {

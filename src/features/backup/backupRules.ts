@@ -1,4 +1,9 @@
 import { LIMITS } from '../../domain/limits';
+import {
+  getLinkedSections,
+  LINK_FIELDS,
+  TECHNIQUE_RULES,
+} from '../../domain/techniqueRules';
 import { normalizeSingleLine, truncateText } from '../../domain/text';
 import { validateFileText, validateTitle } from '../../domain/validation';
 import { validateFileSource } from '../../store/actions/files';
@@ -10,23 +15,21 @@ import {
   type BackupEntry,
   type BackupFile,
 } from './backupSchema';
-import { LINKED_SECTIONS, SECTIONS_BY_TECHNIQUE } from './sectionRules';
 
 /** Each `find…Fault` function returns a sentence for the user, or undefined if all is well. */
-
-const LINK_FIELDS = ['parentId', 'relatedId'] as const;
 
 function hasRepeatedId(rows: readonly { id: string }[]): boolean {
   return new Set(rows.map(({ id }) => id)).size < rows.length;
 }
 
 function hasValidLinks(entry: BackupEntry, file: BackupFile): boolean {
+  const linkedSections = getLinkedSections(file.technique, entry.section);
   const isSelfPair =
     entry.relatedId !== null && entry.relatedId === entry.parentId;
   return (
     !isSelfPair &&
     LINK_FIELDS.every(field => {
-      const expectedSection = LINKED_SECTIONS[entry.section ?? '']?.[field];
+      const expectedSection = linkedSections[field];
       return expectedSection === undefined
         ? entry[field] === null
         : file.entries.some(
@@ -51,7 +54,7 @@ function findEntryFault(
   file: BackupFile,
 ): string | undefined {
   const subject = `Entry ${index + 1}`;
-  if (!SECTIONS_BY_TECHNIQUE[file.technique].includes(entry.section)) {
+  if (!TECHNIQUE_RULES[file.technique].sections.includes(entry.section)) {
     return `${subject} isn’t in a section of ${getTechnique(file.technique).name}.`;
   }
   if (!hasValidLinks(entry, file)) {
@@ -72,7 +75,7 @@ function findFileFault(file: BackupFile, backup: Backup): string | undefined {
       ? 'Its title or one of its entries is empty.'
       : source.message;
   }
-  if (file.body !== '' && SECTIONS_BY_TECHNIQUE[file.technique].length > 0) {
+  if (file.body !== '' && TECHNIQUE_RULES[file.technique].sections.length > 0) {
     return 'It has free text, which its technique can’t show.';
   }
   if (

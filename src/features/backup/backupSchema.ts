@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
-import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
-import type { TechniqueId } from '../../domain/types';
+import { TECHNIQUE_IDS } from '../../domain/techniqueRules';
 
 export const BACKUP_FORMAT = 'sparkfold-backup';
 export const BACKUP_VERSION = 1;
@@ -39,7 +38,7 @@ const entrySchema = z.object({
 });
 
 const fileSchema = z.object({
-  technique: z.enum(Object.keys(TECHNIQUE_RULES) as TechniqueId[]),
+  technique: z.enum(TECHNIQUE_IDS),
   title: z.string(),
   problem: z.string(),
   body: z.string(),
