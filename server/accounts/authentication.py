@@ -14,13 +14,10 @@ def hash_token(token: str) -> str:
 
 def get_session_user(session_key: str) -> User:
     """Return the user of a valid session. HTTP and the socket share this check."""
-    try:
-        session = Session.objects.select_related("user").get(key=session_key)
-    except Session.DoesNotExist:
-        raise ApiError(ErrorCode.NOT_AUTHENTICATED) from None
-    if session.user is None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    return session.user
+    for user in User.objects.filter(sessions=session_key):
+        return user
+    is_orphaned = Session.objects.filter(key=session_key).exists()
+    raise ApiError(ErrorCode.ACCOUNT_DELETED if is_orphaned else ErrorCode.NOT_AUTHENTICATED)
 
 
 class BearerAuthentication(TokenAuthentication):

@@ -1,14 +1,14 @@
 import logging
 import os
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
-from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 # This loads the app registry, which the imports below need.
-django_application = get_asgi_application()
+django.setup(set_prefix=False)
 
-from core.asgi_middleware import RequestLimitMiddleware, ServerTimeMiddleware  # noqa: E402
+from core.http_handler import HttpHandler  # noqa: E402
 from core.logging import redact_access_record  # noqa: E402
 from live.routing import websocket_urlpatterns  # noqa: E402
 
@@ -16,7 +16,7 @@ logging.getLogger("uvicorn.access").addFilter(redact_access_record)
 
 application = ProtocolTypeRouter(
     {
-        "http": ServerTimeMiddleware(RequestLimitMiddleware(django_application)),
+        "http": HttpHandler(),
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )

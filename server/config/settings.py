@@ -48,12 +48,13 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 2 * 1024 * 1024
 MAX_CONCURRENT_REQUESTS = env.int("MAX_CONCURRENT_REQUESTS", default=8)
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["CONN_MAX_AGE"] = 0
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 2,
+DATABASES["default"].setdefault("OPTIONS", {}).update(
     # The extra connections serve socket handshakes, pings and the routes that send mail.
-    "max_size": MAX_CONCURRENT_REQUESTS + 4,
-    "timeout": 5,
-}
+    pool={"min_size": 2, "max_size": MAX_CONCURRENT_REQUESTS + 4, "timeout": 5},
+    # PostgreSQL then parses and plans a repeated query once for each connection.
+    server_side_binding=True,
+    prepare_threshold=5,
+)
 
 # Channel layer and rate limits
 

@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from rest_framework import serializers
+from rest_framework.validators import ProhibitSurrogateCharactersValidator
 
 from core.timestamps import format_timestamp, truncate_timestamp
 
@@ -14,6 +15,15 @@ MAX_EMAIL_LENGTH = 254
 
 
 class StringField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        # This validator loops over each character in Python, and the JSON parser has the same rule.
+        self.validators = [
+            validator
+            for validator in self.validators
+            if not isinstance(validator, ProhibitSurrogateCharactersValidator)
+        ]
+
     def to_internal_value(self, data: Any) -> str:
         if not isinstance(data, str):
             self.fail("invalid")

@@ -1,5 +1,6 @@
-from collections.abc import Iterator
-from functools import cache
+from collections.abc import Callable, Iterator
+from functools import cache, cached_property
+from operator import attrgetter
 from typing import Any
 
 from rest_framework import serializers
@@ -41,6 +42,25 @@ def flatten_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[st
             yield from flatten_errors(nested_detail, (*path, str(key)))
     else:
         yield ".".join(path), [str(message) for message in detail]
+
+
+class ObjectSerializer(Serializer):
+    # For the rows of long lists, whose every field is a plain attribute of an object. Serializer
+    # also checks for mappings, callables and absent values, per field and per row.
+    # A docstring here would become the OpenAPI description of each subclass.
+
+    @cached_property
+    def field_readers(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
+        return [
+            (name, attrgetter(str(field.source)), field.to_representation)
+            for name, field in self.fields.items()
+        ]
+
+    def to_representation(self, instance: object) -> JsonObject:
+        return {
+            name: None if (value := get_value(instance)) is None else format_value(value)
+            for name, get_value, format_value in self.field_readers
+        }
 
 
 class ApiErrorSerializer(Serializer):

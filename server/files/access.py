@@ -1,16 +1,21 @@
 """The access rule that HTTP routes and the socket share. Every file lookup goes through it."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
 from uuid import UUID
 
 from core.errors import ApiError, ErrorCode
-from files.models import File, Role
+from files.models import File, Guest, Role
 
 LOOKUP_ERRORS = [ErrorCode.NOT_FOUND, ErrorCode.FILE_DELETED, ErrorCode.NO_ACCESS]
 READ_ERRORS = [*LOOKUP_ERRORS, ErrorCode.COLLABORATION_OFF]
 WRITE_ERRORS = [*READ_ERRORS, ErrorCode.READ_ONLY]
 OWNER_ERRORS = [*LOOKUP_ERRORS, ErrorCode.NOT_OWNER]
+
+# Every write runs these, and building a queryset costs more CPU than running it.
+LOCKED_FILES = File.objects.select_for_update(no_key=True)
+GUEST_ROLE_ROWS = Guest.objects.values_list("user_id", "role")
 
 
 class Permission(Enum):
@@ -51,31 +56,28 @@ class FileAccess:
 
 def load_access(file: File) -> FileAccess:
     # A join in the locking query would return the guests as they were before the lock was granted.
-    guest_roles = dict(file.guests.values_list("user_id", "role"))
+    guest_roles = dict(GUEST_ROLE_ROWS.filter(file_id=file.id))
     return FileAccess(file, {file.owner_id: Role.OWNER, **guest_roles})
 
 
 def lock_files(**filters: object) -> list[FileAccess]:
     """Lock the matching files until the transaction ends, in id order to prevent deadlocks."""
-    files = File.objects.select_for_update(no_key=True).filter(**filters).order_by("id")
-    return [load_access(file) for file in files]
+    return [load_access(file) for file in LOCKED_FILES.filter(**filters).order_by("id")]
 
 
 def lock_file(file_id: UUID, user_id: UUID, permission: Permission) -> FileAccess:
     """Lock a file until the transaction ends, and check the user's permission."""
-    return authorize_lookup(lock_files(id=file_id), user_id, permission)
+    return authorize_lookup(LOCKED_FILES.filter(id=file_id), user_id, permission)
 
 
 def get_readable_file(file_id: UUID, user_id: UUID) -> FileAccess:
     """Check read permission without waiting for the file's lock."""
-    matches = [load_access(file) for file in File.objects.filter(id=file_id)]
-    return authorize_lookup(matches, user_id, Permission.READ)
+    return authorize_lookup(File.objects.filter(id=file_id), user_id, Permission.READ)
 
 
-def authorize_lookup(
-    matches: list[FileAccess], user_id: UUID, permission: Permission
-) -> FileAccess:
-    if not matches:
-        raise ApiError(ErrorCode.NOT_FOUND)
-    matches[0].require_permission(user_id, permission)
-    return matches[0]
+def authorize_lookup(matches: Iterable[File], user_id: UUID, permission: Permission) -> FileAccess:
+    for file in matches:
+        access = load_access(file)
+        access.require_permission(user_id, permission)
+        return access
+    raise ApiError(ErrorCode.NOT_FOUND)

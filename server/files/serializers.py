@@ -2,7 +2,7 @@ from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_fiel
 from rest_framework import serializers
 
 from core import fields
-from core.serializers import ApiErrorSerializer, Serializer
+from core.serializers import ApiErrorSerializer, ObjectSerializer, Serializer
 from files import limits
 from files.models import Role
 from files.techniques import TECHNIQUES
@@ -12,7 +12,7 @@ from rounds.serializers import RoundSerializer
 MAX_ORDER = 2**53 - 1
 
 
-class FileSerializer(Serializer):
+class FileSerializer(ObjectSerializer):
     id = fields.UuidField(source="file.id")
     ownerId = fields.UuidField(source="file.owner_id")
     ownerName = fields.StringField(source="owner_name")
@@ -59,7 +59,7 @@ class MemberSerializer(Serializer):
     email = fields.EmailField(required=False, help_text="Present only for the file's owner.")
 
 
-class EntrySerializer(Serializer):
+class EntrySerializer(ObjectSerializer):
     id = fields.UuidField(source="uuid")
     fileId = fields.UuidField(source="file_id")
     authorId = fields.UuidField(
@@ -132,13 +132,15 @@ class EntryBatchItemSerializer(EntryIdSerializer, EntryRequestSerializer):
 class BatchItemField(serializers.DictField):
     """Validates only `id`: any other invalid field fails its own item and not the batch."""
 
+    id_field = fields.UuidField()
+
     def to_internal_value(self, data: object) -> dict[str, object]:
         if not isinstance(data, dict):
             raise serializers.ValidationError("Expected a JSON object.")
-        return {**data, **deserialize_entry_id(data)}
-
-
-deserialize_entry_id = EntryIdSerializer().run_validation
+        try:
+            return {**data, "id": self.id_field.run_validation(data.get("id"))}
+        except serializers.ValidationError as error:
+            raise serializers.ValidationError({"id": error.detail}) from None
 
 
 class EntryBatchRequestSerializer(Serializer):

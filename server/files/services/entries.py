@@ -19,6 +19,9 @@ from rounds.selectors import get_running_round, is_entry_visible
 
 MUTABLE_FIELDS = {"text", "score", "selected", "resolved", "order", "source_file_title"}
 LINK_FIELDS = ("parent_uuid", "related_uuid")
+ENTRY_SUMMARY_ROWS = Entry.objects.values_list(
+    "uuid", "order", "author_id", "is_deleted", named=True
+)
 
 
 class EntryWrite(NamedTuple):
@@ -65,15 +68,28 @@ class EntryBatch:
         linked_ids = {
             write.values[name] for write in writes for name in LINK_FIELDS if write.values.get(name)
         }
-        stored_entries = self.file.entries.filter(uuid__in=written_ids | linked_ids)
-        self.entries = {entry.uuid: entry for entry in stored_entries}
-        if written_ids <= self.entries.keys():
-            return
-        live_entries = self.file.entries.filter(is_deleted=False).order_by("order", "uuid")
-        rows = list(live_entries.values_list("order", "author_id"))
-        self.entry_count = len(rows)
-        if rows:
-            self.max_order, self.last_author_id = rows[-1]
+        required_ids = written_ids | linked_ids
+        # Updates need only their entries, and most creations need only the totals.
+        if all(write.values.get("base_updated_at") for write in writes):
+            self.load_entries(required_ids)
+            if not written_ids <= self.entries.keys():
+                self.load_totals()
+        elif stored_ids := required_ids & self.load_totals():
+            self.load_entries(stored_ids)
+
+    def load_entries(self, entry_ids: set[UUID]) -> None:
+        entries = Entry.objects.filter(file_id=self.file.id, uuid__in=entry_ids)
+        self.entries = {entry.uuid: entry for entry in entries}
+
+    def load_totals(self) -> set[UUID]:
+        """Load the count, and the last entry's order and author. Return every stored id."""
+        rows = list(ENTRY_SUMMARY_ROWS.filter(file_id=self.file.id))
+        live_rows = [row for row in rows if not row.is_deleted]
+        self.entry_count = len(live_rows)
+        if live_rows:
+            last_row = max(live_rows, key=lambda row: (row.order, row.uuid))
+            self.max_order, self.last_author_id = last_row.order, last_row.author_id
+        return {row.uuid for row in rows}
 
     def apply(self, write: EntryWrite) -> JsonObject | ApiError:
         try:
@@ -125,10 +141,10 @@ class EntryBatch:
             raise ApiError(ErrorCode.CONSECUTIVE_SEGMENT)
 
         entry = Entry(
-            file=self.file,
+            file_id=self.file.id,
             uuid=write.entry_id,
             author_id=self.user_id,
-            round=self.running_round,
+            round_id=self.running_round.id if self.running_round else None,
             section=section,
             parent_uuid=values.get("parent_uuid"),
             related_uuid=values.get("related_uuid"),

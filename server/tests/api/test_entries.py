@@ -178,3 +178,11 @@ class TestBatch:
         response = owner.put_batch(file, [{"text": "Idea"}, {"id": "7"}])
 
         assert response.invalid_fields == ["entries.1.id"]
+
+
+def test_entry_limit_applies_to_an_unknown_id_with_a_base(owner, file):
+    owner.put_batch(file, [{"text": "Idea"}] * 100)
+
+    response = owner.put_entry(file, text="Idea", baseUpdatedAt=build_timestamp())
+
+    assert response.outcome == "entry_limit"

@@ -6,7 +6,7 @@ from urllib.parse import urlsplit
 
 import pytest
 
-from core.asgi_middleware import MAX_CONCURRENT_MAIL_REQUESTS
+from core.http_handler import MAX_CONCURRENT_MAIL_REQUESTS
 from core.timestamps import get_current_time
 from tests.support.client import TIMEOUT_SECONDS
 
@@ -21,6 +21,17 @@ def test_every_response_has_the_server_time(anonymous, path):
 
     server_time = datetime.fromisoformat(response.headers["Server-Time"])
     assert start_time <= server_time <= get_current_time()
+
+
+def test_response_forbids_caching(owner, file):
+    assert owner.get(file).headers["Cache-Control"] == "no-store"
+
+
+def test_undecodable_query_string_is_refused(base_url):
+    with socket.create_connection(("127.0.0.1", urlsplit(base_url).port)) as connection:
+        connection.sendall(b"GET /health?\xff HTTP/1.1\r\nHost: a\r\n\r\n")
+
+        assert connection.recv(1024).startswith(b"HTTP/1.1 400")
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])

@@ -11,7 +11,7 @@ from tests.support.access import CALLERS, READ_OUTCOMES, create_caller
 from tests.support.client import create_client, create_id
 from tests.support.socket_client import connect_socket
 
-ENTRY_CREATION_QUERY_COUNT = 7
+ENTRY_CREATION_QUERY_COUNT = 6
 
 
 def get_handshake_status(client, file):
