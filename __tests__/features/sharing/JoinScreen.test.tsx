@@ -35,6 +35,15 @@ test('a link opens the file for a signed-in user', async () => {
   expect(await screen.findByLabelText('Add an idea')).toBeOnTheScreen();
 });
 
+test('a link without a code leaves the current screen open', async () => {
+  const app = await renderApp();
+  await pressButton('Account');
+
+  await app.openLink('sparkfold://');
+
+  expect(await findButton('Back up and restore')).toBeOnTheScreen();
+});
+
 test('Paste joins with a web link from the clipboard', async () => {
   const { app, joinCode } = await renderWithRemoteFile(editor);
   await app.setDeviceState({

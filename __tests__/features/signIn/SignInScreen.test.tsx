@@ -30,6 +30,31 @@ describe('signing in', () => {
     expect(screen.getByText('Owner')).toBeOnTheScreen();
   });
 
+  test('Paste signs in with the code in a copied sentence', async () => {
+    const app = await renderApp();
+    await openSignIn();
+    await requestCode(owner.email);
+    await app.setDeviceState({
+      clipboardText: `Your code is ${app.server.getSignInCode(owner.email)}.`,
+    });
+
+    await pressButton('Paste');
+
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  test('Paste says so when the clipboard holds no code', async () => {
+    await renderApp({ deviceState: { clipboardText: 'Room 101' } });
+    await openSignIn();
+    await requestCode(owner.email);
+
+    await pressButton('Paste');
+
+    expect(
+      await screen.findByText('Copy the code from the e-mail first.'),
+    ).toBeOnTheScreen();
+  });
+
   test('an incomplete address is refused without a request', async () => {
     const app = await renderApp();
     await openSignIn();

@@ -94,7 +94,9 @@ test('an edit that repeats another word is refused', async () => {
 
   submitText('Word', 'Lantern');
 
-  expect(screen.getByText('You already have “Lantern”.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You already have “Lantern”.'),
+  ).toBeOnTheScreen();
 });
 
 test('a viewer sees the kept words, and can neither generate nor remove', async () => {

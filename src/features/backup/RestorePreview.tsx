@@ -15,14 +15,15 @@ import {
 } from '../../components/ui';
 import { StackIcon } from '../../components/ui/icons';
 import { LIMITS } from '../../domain/limits';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useSingleSuccess } from '../../hooks/useSingleSuccess';
+import { useBackButton } from '../../navigation/useBackButton';
 import { useAppStore } from '../../store/hooks';
 import { selectFreeFileCount } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
-import { useFocusedState } from '../../hooks/useFocusedState';
-import { FormPage } from '../signIn/FormPage';
+import { FormPage } from '../forms/FormPage';
 import type { Backup, BackupFile } from './backupSchema';
 import {
   describeBackupFile,
@@ -52,6 +53,7 @@ export function RestorePreview({
   const { showToast } = useOverlay();
   const reportRefusal = useRefusalToast();
   const state = useFocusedState();
+  useBackButton(onCancel);
   const sizeLabels = useMemo(
     () => backup.files.map(describeBackupFile),
     [backup],

@@ -61,7 +61,7 @@ export function GroupPanel({
   return (
     <>
       <ScrollBody>
-        <ModeCaption text="Keeps the files for one larger problem together." />
+        <ModeCaption text="Choose the files that belong to one larger problem." />
         {ownFiles.map(file => (
           <FileCheckRow
             key={file.id}

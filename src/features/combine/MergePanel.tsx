@@ -81,7 +81,7 @@ export function MergePanel({
         initialNumToRender={INITIAL_ITEM_COUNT}
         windowSize={WINDOW_SIZE}
         ListHeaderComponent={
-          <ModeCaption text="Copies the entries you choose into a new Brainstorming file." />
+          <ModeCaption text="Copy the entries you choose into a new Brainstorming file." />
         }
       />
       <ScreenFooter>

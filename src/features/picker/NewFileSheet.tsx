@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDiscardConfirmation, useOverlay } from '../../components/overlay';
+import { useDiscardConfirmation } from '../../components/overlay';
 import {
   AppText,
   Banner,
@@ -15,16 +15,12 @@ import {
   TextField,
 } from '../../components/ui';
 import { InfoIcon } from '../../components/ui/icons';
-import { LIMITS } from '../../domain/limits';
-import { validateProblem, validateTitle } from '../../domain/validation';
-import { useRefusalToast } from '../../hooks/useRefusalToast';
-import { useSingleSuccess } from '../../hooks/useSingleSuccess';
 import { useActions } from '../../store/hooks';
 import type { Technique } from '../../techniques/types';
 import { sizes } from '../../theme';
+import { useTitleForm } from '../forms/useTitleForm';
 import type { FilePrefill } from './continuation';
 import { createOpenEditorAction } from './editorNavigation';
-import { getFieldError } from '../../components/fieldError';
 import { GuestOffer } from './GuestOffer';
 import { useGuestCopy } from './useGuestCopy';
 
@@ -39,49 +35,28 @@ export function NewFileSheet({
   technique,
   prefill,
 }: NewFileSheetProps): ReactElement {
-  const {
-    title: initialTitle = '',
-    problem: initialProblem = '',
-    entries = [],
-    projectId,
-    guestSource,
-    warning,
-  } = prefill;
+  const { entries = [], projectId, guestSource, warning } = prefill;
   const actions = useActions();
   const navigation = useNavigation();
-  const { closeSheet } = useOverlay();
-  const reportRefusal = useRefusalToast();
   const copyGuests = useGuestCopy();
-  const [title, setTitle] = useState(initialTitle);
-  const [problem, setProblem] = useState(initialProblem);
   const [shouldCopyGuests, setShouldCopyGuests] = useState(false);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const titleResult = validateTitle(title);
-  const problemResult = validateProblem(problem);
-  useDiscardConfirmation(title !== initialTitle || problem !== initialProblem);
 
-  const createFile = useSingleSuccess(() => {
-    setIsSubmitted(true);
-    if (!titleResult.ok || !problemResult.ok) {
-      return false;
-    }
+  const form = useTitleForm(prefill, values => {
     const result = actions.createFile({
+      ...values,
       technique: technique.id,
-      title,
-      problem,
       projectId,
       entries,
     });
-    if (!reportRefusal(result)) {
-      return false;
+    if (result.ok) {
+      navigation.dispatch(state => createOpenEditorAction(state, result.value));
+      if (guestSource && shouldCopyGuests) {
+        copyGuests(guestSource.id, result.value);
+      }
     }
-    closeSheet();
-    navigation.dispatch(state => createOpenEditorAction(state, result.value));
-    if (guestSource && shouldCopyGuests) {
-      copyGuests(guestSource.id, result.value);
-    }
-    return true;
+    return result;
   });
+  useDiscardConfirmation(form.isDirty);
 
   return (
     <>
@@ -95,26 +70,8 @@ export function NewFileSheet({
           {warning && (
             <Banner severity="warning" icon={InfoIcon} message={warning} />
           )}
-          <TextField
-            label="Title"
-            value={title}
-            onChangeText={setTitle}
-            characterLimit={LIMITS.titleLength}
-            error={getFieldError(titleResult, isSubmitted)}
-            autoFocus={initialTitle === ''}
-            returnKeyType="go"
-            submitBehavior="submit"
-            onSubmitEditing={createFile}
-          />
-          <TextField
-            label="Problem (optional)"
-            placeholder="How might we…?"
-            value={problem}
-            onChangeText={setProblem}
-            characterLimit={LIMITS.problemLength}
-            error={getFieldError(problemResult, isSubmitted)}
-            multiline
-          />
+          <TextField {...form.titleFieldProps} />
+          <TextField {...form.problemFieldProps} />
           {entries.length > 0 && (
             <View style={styles.entries}>
               <AppText variant="caption" weight="semibold" tone="textTertiary">
@@ -141,7 +98,7 @@ export function NewFileSheet({
         )}
       </ScrollBody>
       <ScreenFooter>
-        <Button label="Create file" onPress={createFile} />
+        <Button label="Create file" onPress={form.submit} />
       </ScreenFooter>
     </>
   );

@@ -48,7 +48,7 @@ export function ProjectFilesSheet({
     <>
       <SheetTitle
         title="Files in this project"
-        message="A file that you take out stays on Home."
+        message="Taking a file out doesn’t delete it."
       />
       <ScrollBody>
         {files.map(file => (

@@ -1,23 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  SheetTitle,
-  useDiscardConfirmation,
-  useOverlay,
-} from '../../components/overlay';
-import {
-  Button,
-  ScreenFooter,
-  ScrollBody,
-  TextField,
-} from '../../components/ui';
-import { LIMITS } from '../../domain/limits';
+import type { ReactElement } from 'react';
+import { TextField } from '../../components/ui';
 import type { Result } from '../../domain/result';
 import type { ProjectFields } from '../../domain/types';
-import { validateProblem, validateTitle } from '../../domain/validation';
-import { useRefusalToast } from '../../hooks/useRefusalToast';
-import { useSingleSuccess } from '../../hooks/useSingleSuccess';
-import { getFieldError } from '../../components/fieldError';
+import { FormSheet } from '../forms/FormSheet';
+import { useTitleForm } from '../forms/useTitleForm';
 
 interface ProjectSheetProps {
   heading: string;
@@ -29,62 +15,22 @@ interface ProjectSheetProps {
 export function ProjectSheet({
   heading,
   submitLabel,
-  initialFields = { title: '', problem: '' },
+  initialFields,
   onSubmit,
 }: ProjectSheetProps): ReactElement {
-  const { closeSheet } = useOverlay();
-  const reportRefusal = useRefusalToast();
-  const [title, setTitle] = useState(initialFields.title);
-  const [problem, setProblem] = useState(initialFields.problem);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const titleResult = validateTitle(title);
-  const problemResult = validateProblem(problem);
-  useDiscardConfirmation(
-    title !== initialFields.title || problem !== initialFields.problem,
-  );
-
-  const submitFields = useSingleSuccess(() => {
-    setIsSubmitted(true);
-    const isSaved =
-      titleResult.ok &&
-      problemResult.ok &&
-      reportRefusal(onSubmit({ title, problem }));
-    if (isSaved) {
-      closeSheet();
-    }
-    return isSaved;
-  });
-
+  const form = useTitleForm(initialFields ?? {}, onSubmit);
   return (
-    <>
-      <SheetTitle title={heading} />
-      <ScrollBody hasMargin contentContainerStyle={styles.fields}>
-        <TextField
-          label="Title"
-          value={title}
-          onChangeText={setTitle}
-          characterLimit={LIMITS.titleLength}
-          error={getFieldError(titleResult, isSubmitted)}
-          autoFocus={initialFields.title === ''}
-          returnKeyType="done"
-          submitBehavior="submit"
-          onSubmitEditing={submitFields}
-        />
-        <TextField
-          label="The larger problem (optional)"
-          placeholder="How might we…?"
-          value={problem}
-          onChangeText={setProblem}
-          characterLimit={LIMITS.problemLength}
-          error={getFieldError(problemResult, isSubmitted)}
-          multiline
-        />
-      </ScrollBody>
-      <ScreenFooter>
-        <Button label={submitLabel} onPress={submitFields} />
-      </ScreenFooter>
-    </>
+    <FormSheet
+      title={heading}
+      submitLabel={submitLabel}
+      isDirty={form.isDirty}
+      onSubmit={form.submit}
+    >
+      <TextField {...form.titleFieldProps} />
+      <TextField
+        {...form.problemFieldProps}
+        label="The larger problem (optional)"
+      />
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: 16 } });

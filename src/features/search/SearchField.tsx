@@ -1,11 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
-import { BackHandler, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Glyph, IconButton, Input } from '../../components/ui';
 import { MagnifyingGlassIcon, XIcon } from '../../components/ui/icons';
+import { useBackButton } from '../../navigation/useBackButton';
 import { createStyleHook, radii, sizes } from '../../theme';
-
-const LABEL = 'Search files and ideas';
 
 interface SearchFieldProps {
   query: string;
@@ -18,36 +16,19 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const hasQuery = query !== '';
-
-  // Android's back button would otherwise leave the app from the results.
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasQuery) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onChange('');
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [hasQuery, onChange]),
-  );
+  useBackButton(() => onChange(''), hasQuery);
 
   return (
     <View style={styles.field}>
       <Glyph icon={MagnifyingGlassIcon} tone="textTertiary" />
       <Input
         role="searchbox"
-        label={LABEL}
-        placeholder={LABEL}
+        label="Search files and ideas"
+        placeholder="Search your ideas"
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.4}
         returnKeyType="search"
         style={styles.input}
       />

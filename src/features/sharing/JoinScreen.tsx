@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useOverlay } from '../../components/overlay';
 import { Button, Screen, TopBar } from '../../components/ui';
-import { ClipboardTextIcon } from '../../components/ui/icons';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/hooks';
 import { CodeField } from '../signIn/CodeField';
-import { FormPage } from '../signIn/FormPage';
+import { FormPage } from '../forms/FormPage';
+import { PasteButton } from '../signIn/PasteButton';
 import { selectActiveUser } from '../signIn/session';
 import { findJoinCode, parseJoinCode } from './joinCodes';
 import { useJoinForm } from './useJoinForm';
@@ -19,19 +17,8 @@ const KEYBOARD_TYPE = Platform.select({
 } as const);
 
 export function JoinScreen(props: ScreenProps<'Join'>): ReactElement {
-  const { clipboard } = useServices();
-  const { showToast } = useOverlay();
   const isSignedIn = useAppState(state => selectActiveUser(state) !== null);
   const form = useJoinForm(props);
-
-  async function pasteCode(): Promise<void> {
-    const code = findJoinCode(await clipboard.readText());
-    if (code) {
-      form.enterCode(code);
-    } else {
-      showToast({ message: 'Copy a join code or link first.' });
-    }
-  }
 
   return (
     <Screen>
@@ -56,11 +43,10 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactElement {
           isBusy={form.isSubmitting}
           onPress={form.submit}
         />
-        <Button
-          label="Paste"
-          icon={ClipboardTextIcon}
-          variant="plain"
-          onPress={pasteCode}
+        <PasteButton
+          findCode={findJoinCode}
+          missingCodeMessage="Copy a join code or link first."
+          onPaste={form.submit}
         />
       </FormPage>
     </Screen>

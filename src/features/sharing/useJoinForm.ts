@@ -6,12 +6,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { CODE_LENGTH } from '../signIn/codeInput';
 import { selectActiveUser } from '../signIn/session';
-import { useFormField, type FormField } from '../signIn/useFormField';
-
-interface JoinForm extends FormField {
-  /** Fills in a whole code and submits it. */
-  enterCode: (code: string) => void;
-}
+import { useFormField, type FormField } from '../forms/useFormField';
 
 /**
  * A submitted code is stored as `pendingJoinCode`, so that it survives sign-in
@@ -20,7 +15,7 @@ interface JoinForm extends FormField {
 export function useJoinForm({
   navigation,
   route,
-}: ScreenProps<'Join'>): JoinForm {
+}: ScreenProps<'Join'>): FormField {
   const { store, actions } = useAppStore();
   const submittedParamsRef = useRef<typeof route.params>(undefined);
   const isAwaitingSignInRef = useRef(false);
@@ -51,19 +46,14 @@ export function useJoinForm({
     return SUCCESS;
   });
 
-  function enterCode(code: string): void {
-    field.setValue(code);
-    field.submit(code);
-  }
-
   const resumeJoin = useLatestCallback((params: typeof route.params) => {
     const state = store.getState();
     const { pendingJoinCode } = state.preferences;
     if (params?.code && params !== submittedParamsRef.current) {
       submittedParamsRef.current = params;
-      enterCode(params.code);
+      field.submit(params.code);
     } else if (pendingJoinCode && selectActiveUser(state)) {
-      enterCode(pendingJoinCode);
+      field.submit(pendingJoinCode);
     }
   });
   useFocusEffect(
@@ -78,5 +68,5 @@ export function useJoinForm({
     [actions, navigation],
   );
 
-  return { ...field, enterCode };
+  return field;
 }

@@ -8,7 +8,7 @@ import {
   describeUnsynced,
   type UnsyncedSummary,
 } from '../account/unsyncedWork';
-import { FormPage } from './FormPage';
+import { FormPage } from '../forms/FormPage';
 
 interface AccountSwitchStepProps {
   unsynced: UnsyncedSummary;

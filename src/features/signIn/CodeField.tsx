@@ -66,7 +66,8 @@ export function CodeField({
           value={code}
           color={INVISIBLE_COLOR}
           selectionColor={INVISIBLE_COLOR}
-          caretHidden
+          // `caretHidden` would also disable long-press paste on Android.
+          cursorColor={INVISIBLE_COLOR}
           autoCapitalize="characters"
           autoCorrect={false}
           submitBehavior="submit"

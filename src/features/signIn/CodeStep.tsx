@@ -10,9 +10,10 @@ import type { SignInOutcome } from '../../store/actions/account';
 import { useActions } from '../../store/hooks';
 import { formatCountdown } from '../../components/formatting';
 import { CodeField } from './CodeField';
-import { CODE_LENGTH, parseSignInCode } from './codeInput';
-import { FormPage } from './FormPage';
-import { useFormField } from './useFormField';
+import { CODE_LENGTH, findSignInCode, parseSignInCode } from './codeInput';
+import { FormPage } from '../forms/FormPage';
+import { useFormField } from '../forms/useFormField';
+import { PasteButton } from './PasteButton';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -59,6 +60,11 @@ export function CodeStep({ email, onVerified }: CodeStepProps): ReactElement {
         label="Sign in"
         isBusy={field.isSubmitting}
         onPress={field.submit}
+      />
+      <PasteButton
+        findCode={findSignInCode}
+        missingCodeMessage="Copy the code from the e-mail first."
+        onPaste={field.submit}
       />
       <ResendButton email={email} onSent={() => field.setValue('')} />
     </FormPage>

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { TextField } from '../../components/ui';
 import { LIMITS } from '../../domain/limits';
 import { useActions } from '../../store/hooks';
-import { useFormField, type FormField } from './useFormField';
+import { useFormField, type FormField } from '../forms/useFormField';
 
 export const NAME_EXPLANATION =
-  'People you share files with see it beside what you write.';
+  'Your name appears beside what you write in shared files.';
 
 export function useNameField(
   initialName: string,

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen, TopBar } from '../../components/ui';
 import type { User } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
+import { useBackButton } from '../../navigation/useBackButton';
 import { useAppStore } from '../../store/hooks';
 import { selectLocalFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
@@ -61,6 +62,7 @@ export function SignInScreen({
       navigation.goBack();
     }
   }
+  useBackButton(dismissStep);
 
   return (
     <Screen>

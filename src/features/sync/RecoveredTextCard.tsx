@@ -40,7 +40,7 @@ export function RecoveredTextCard({
         message:
           fileId === recovered.fileId
             ? 'Added back to its file.'
-            : 'Its file couldn’t take it, so it is in a new one.',
+            : 'We couldn’t add it to its file, so it’s in a new one.',
         action: {
           label: 'Open',
           onPress: () => navigation.navigate('Editor', { fileId }),

@@ -9,7 +9,7 @@ export const RECOVERY_EXPLANATIONS: Record<RecoveryCause, string> = {
   refused: 'The server didn’t accept it.',
   collaborationOff: 'The owner switched collaboration off.',
   fileGone: 'The file is no longer available.',
-  signedOut: 'It was unsent when you signed out.',
+  signedOut: 'You signed out before it was saved.',
 };
 
 export interface NoticeMessage {
@@ -63,7 +63,7 @@ export function describeNotice(notice: Notice): NoticeMessage | null {
       );
     case 'keptAsLocalCopy':
       return {
-        message: `The server didn’t have your latest “${notice.fileTitle}”, so it is kept as a copy on this phone.`,
+        message: `The server didn’t have your latest “${notice.fileTitle}”, so we kept a copy on this phone.`,
       };
     case 'sessionExpired':
       return {

@@ -133,13 +133,15 @@ function WordSources({
   return (
     <ChipGroup>
       <Chip
-        label="Type a word"
+        label="Type"
+        aria-label="Type a word"
         icon={PlusIcon}
         disabled={isFull}
         onPress={onTypeWord}
       />
       <Chip
-        label="Draw a word"
+        label="Draw"
+        aria-label="Draw a word"
         icon={ShuffleIcon}
         disabled={isFull}
         onPress={drawWord}

@@ -1,16 +1,10 @@
-import { useState, type ReactElement } from 'react';
-import {
-  SheetTitle,
-  useDiscardConfirmation,
-  useOverlay,
-} from '../../components/overlay';
-import {
-  Button,
-  ScreenFooter,
-  ScrollBody,
-  TextField,
-} from '../../components/ui';
+import type { ReactElement } from 'react';
+import { useOverlay } from '../../components/overlay';
+import { TextField } from '../../components/ui';
+import { createRefusal } from '../../domain/result';
 import type { Entry } from '../../domain/types';
+import { FormSheet } from '../../features/forms/FormSheet';
+import { useFormField } from '../../features/forms/useFormField';
 import { useActions } from '../../store/hooks';
 import { describeDuplicateWord, findWord } from './wordEntries';
 
@@ -25,50 +19,39 @@ export function EditWordSheet({
 }: EditWordSheetProps): ReactElement {
   const actions = useActions();
   const { closeSheet } = useOverlay();
-  const [text, setText] = useState(word.text);
-  const [error, setError] = useState<string | null>(null);
-  useDiscardConfirmation(text !== word.text);
-
-  function saveWord(): void {
-    if (findWord(otherWords, text)) {
-      setError(describeDuplicateWord(text));
-      return;
-    }
-    const result = actions.updateEntry(
-      word.fileId,
-      word.id,
-      { text },
-      { text: word.text },
-    );
+  const field = useFormField(word.text, async text => {
+    const result = findWord(otherWords, text)
+      ? createRefusal('invalidInput', describeDuplicateWord(text))
+      : actions.updateEntry(
+          word.fileId,
+          word.id,
+          { text },
+          { text: word.text },
+        );
     if (result.ok) {
       closeSheet();
-    } else {
-      setError(result.message);
     }
-  }
+    return result;
+  });
 
   return (
-    <>
-      <SheetTitle title="Edit word" />
-      <ScrollBody hasMargin>
-        <TextField
-          label="Word"
-          isLabelHidden
-          value={text}
-          error={error}
-          onChangeText={nextText => {
-            setError(null);
-            setText(nextText);
-          }}
-          onSubmitEditing={saveWord}
-          autoFocus
-          autoCapitalize="none"
-          enterKeyHint="done"
-        />
-      </ScrollBody>
-      <ScreenFooter>
-        <Button label="Save" onPress={saveWord} />
-      </ScreenFooter>
-    </>
+    <FormSheet
+      title="Edit word"
+      isDirty={field.value !== word.text}
+      onSubmit={field.submit}
+    >
+      <TextField
+        label="Word"
+        isLabelHidden
+        value={field.value}
+        error={field.error}
+        onChangeText={field.setValue}
+        onSubmitEditing={() => field.submit()}
+        autoFocus
+        autoCapitalize="none"
+        enterKeyHint="done"
+        submitBehavior="submit"
+      />
+    </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ export interface FormField {
   error: string | null;
   isSubmitting: boolean;
   setValue: (value: string) => void;
-  /** Submits `value`, or else the field's current value. */
+  /** Submits `value`, which the field then shows, or else its current value. */
   submit: (value?: string) => Promise<void>;
 }
 
@@ -22,6 +22,7 @@ export function useFormField(
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [submit, isSubmitting] = useExclusiveAction(
     async (submittedValue: string = value) => {
+      setValue(submittedValue);
       setRefusal(null);
       const result = await action(submittedValue);
       setRefusal(result.ok ? null : result);
