@@ -1567,7 +1567,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
-          description: project_limit
+          description: project_limit, project_conflict
         '410':
           content:
             application/json:
@@ -1676,6 +1676,7 @@ components:
           - guest_limit
           - consecutive_segment
           - file_conflict
+          - project_conflict
           - round_conflict
           - file_deleted
           - entry_deleted
@@ -1686,7 +1687,7 @@ components:
           - mail_unavailable
           - service_unavailable
           type: string
-          x-spec-enum-id: 6fb0667396cde624
+          x-spec-enum-id: d40f373a5be449ec
         message:
           type: string
         fields:
@@ -2319,7 +2320,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Project'
+        deletedProjectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
       required:
+      - deletedProjectIds
       - projects
     ProjectRequest:
       type: object
@@ -2335,6 +2342,14 @@ components:
         createdAt:
           type: string
           format: date-time
+        baseTitle:
+          type: string
+          nullable: true
+          maxLength: 80
+        baseProblem:
+          type: string
+          nullable: true
+          maxLength: 1000
     ReadyEvent:
       type: object
       properties:
@@ -2496,6 +2511,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Entry'
+        deletedEntryIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         members:
           type: array
           items:
@@ -2506,6 +2526,7 @@ components:
           - $ref: '#/components/schemas/Round'
           nullable: true
       required:
+      - deletedEntryIds
       - entries
       - file
       - members

@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     GUEST_LIMIT = auto()
     CONSECUTIVE_SEGMENT = auto()
     FILE_CONFLICT = auto()
+    PROJECT_CONFLICT = auto()
     ROUND_CONFLICT = auto()
     FILE_DELETED = auto()
     ENTRY_DELETED = auto()
@@ -49,6 +50,7 @@ STATUS_AND_MESSAGE_BY_CODE = {
     ErrorCode.GUEST_LIMIT: (409, "This file has no free guest places"),
     ErrorCode.CONSECUTIVE_SEGMENT: (409, "The caller is the author of the last segment"),
     ErrorCode.FILE_CONFLICT: (409, "baseContentRevision differs from contentRevision"),
+    ErrorCode.PROJECT_CONFLICT: (409, "baseTitle or baseProblem differs from the stored value"),
     ErrorCode.ROUND_CONFLICT: (409, "Another round is running, or this round has ended"),
     ErrorCode.FILE_DELETED: (410, "The file was deleted"),
     ErrorCode.ENTRY_DELETED: (410, "The entry or its parent was deleted"),

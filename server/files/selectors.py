@@ -9,7 +9,7 @@ from accounts.models import User
 from core.serializers import JsonObject
 from core.timestamps import get_current_time
 from files.access import Permission, lock_file
-from files.models import File, Guest, Project, Role
+from files.models import File, Guest, Role
 from rounds.selectors import get_round_state, get_running_round, is_entry_visible
 
 
@@ -84,14 +84,19 @@ def get_snapshot(*, user: User, file_id: UUID) -> JsonObject:
         now = get_current_time()
         owner = user if file.owner_id == user.id else file.owner
         guests = list(file.guests.select_related("user").order_by("added_at", "id"))
-        entries = list(file.entries.filter(is_deleted=False).order_by("order", "uuid"))
+        entries = list(file.entries.order_by("order", "uuid"))
         round_state = file.latest_round and get_round_state(file.latest_round, user.id, now)
 
     role = access.roles[user.id]
     running_round = get_running_round(file, now)
     return {
         "file": MemberFile(file, role, owner),
-        "entries": [entry for entry in entries if is_entry_visible(entry, user.id, running_round)],
+        "entries": [
+            entry
+            for entry in entries
+            if not entry.is_deleted and is_entry_visible(entry, user.id, running_round)
+        ],
+        "deleted_entry_ids": sorted(entry.uuid for entry in entries if entry.is_deleted),
         "members": [
             build_member(owner, Role.OWNER, file.created_at, role),
             *(build_member(guest.user, guest.role, guest.added_at, role) for guest in guests),
@@ -100,5 +105,9 @@ def get_snapshot(*, user: User, file_id: UUID) -> JsonObject:
     }
 
 
-def list_projects(*, user: User) -> QuerySet[Project]:
-    return user.projects.filter(is_deleted=False).order_by("created_at", "id")
+def list_projects(*, user: User) -> JsonObject:
+    projects = list(user.projects.order_by("created_at", "id"))
+    return {
+        "projects": [project for project in projects if not project.is_deleted],
+        "deleted_project_ids": sorted(project.id for project in projects if project.is_deleted),
+    }

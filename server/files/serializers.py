@@ -83,6 +83,7 @@ class EntrySerializer(ObjectSerializer):
 class SnapshotSerializer(Serializer):
     file = FileSerializer()
     entries = EntrySerializer(many=True)
+    deletedEntryIds = serializers.ListField(source="deleted_entry_ids", child=fields.UuidField())
     members = MemberSerializer(many=True, help_text="The owner, then the guests by `addedAt`.")
     round = RoundSerializer(allow_null=True)
 
@@ -182,6 +183,9 @@ class ProjectSerializer(Serializer):
 
 class ProjectListSerializer(Serializer):
     projects = ProjectSerializer(many=True)
+    deletedProjectIds = serializers.ListField(
+        source="deleted_project_ids", child=fields.UuidField()
+    )
 
 
 class ProjectRequestSerializer(Serializer):
@@ -192,3 +196,17 @@ class ProjectRequestSerializer(Serializer):
         max_length=limits.MAX_PROBLEM_LENGTH, allow_blank=True, required=False
     )
     createdAt = fields.TimestampField(source="created_at", required=False)
+    baseTitle = fields.VerbatimField(
+        source="base_title",
+        max_length=limits.MAX_TITLE_LENGTH,
+        allow_blank=True,
+        allow_null=True,
+        required=False,
+    )
+    baseProblem = fields.VerbatimField(
+        source="base_problem",
+        max_length=limits.MAX_PROBLEM_LENGTH,
+        allow_blank=True,
+        allow_null=True,
+        required=False,
+    )

@@ -102,8 +102,8 @@ def parse_write(item: JsonObject) -> entries.EntryWrite | ApiError:
 class ProjectListView(ApiView):
     @describe_operation("listProjects", response=serializers.ProjectListSerializer)
     def get(self, request: Request) -> Response:
-        own_projects = selectors.list_projects(user=get_user(request))
-        return Response(serialize(serializers.ProjectListSerializer, {"projects": own_projects}))
+        project_list = selectors.list_projects(user=get_user(request))
+        return Response(serialize(serializers.ProjectListSerializer, project_list))
 
 
 class ProjectView(ApiView):
@@ -114,6 +114,7 @@ class ProjectView(ApiView):
         errors=[
             ErrorCode.NO_ACCESS,
             ErrorCode.PROJECT_LIMIT,
+            ErrorCode.PROJECT_CONFLICT,
             ErrorCode.PROJECT_DELETED,
         ],
     )

@@ -21,6 +21,9 @@ def upsert_project(*, user: User, project_id: UUID, values: dict[str, Any]) -> P
             return create_project(user, project_id, values)
         if project.is_deleted:
             raise ApiError(ErrorCode.PROJECT_DELETED)
+        stored_bases = {"base_title": project.title, "base_problem": project.problem}
+        if any(values.get(name, stored) != stored for name, stored in stored_bases.items()):
+            raise ApiError(ErrorCode.PROJECT_CONFLICT)
         project.title = values.get("title", project.title)
         project.problem = values.get("problem", project.problem)
         project.save(update_fields=["title", "problem"])
@@ -31,9 +34,14 @@ def create_project(owner: User, project_id: UUID, values: dict[str, Any]) -> Pro
     require_fields(values, "title")
     if owner.projects.filter(is_deleted=False).count() >= MAX_PROJECTS_PER_OWNER:
         raise ApiError(ErrorCode.PROJECT_LIMIT)
-    created_at = clamp_to_present(values.get("created_at"))
     project, is_created = Project.objects.get_or_create(
-        id=project_id, defaults={**values, "owner": owner, "created_at": created_at}
+        id=project_id,
+        defaults={
+            "owner": owner,
+            "title": values["title"],
+            "problem": values.get("problem", ""),
+            "created_at": clamp_to_present(values.get("created_at")),
+        },
     )
     # Another user created the same id concurrently.
     if not is_created:

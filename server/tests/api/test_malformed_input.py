@@ -58,6 +58,8 @@ CASES = [
     (("POST", "{file}/entry-batches", {}), "entries", [None, 7, "a", {}, [None], [{}], DEEP_LIST]),
     (PROJECT, "title", [*BAD_TEXTS, None, " "]),
     (PROJECT, "problem", [*BAD_TEXTS, None]),
+    (PROJECT, "baseTitle", BAD_TEXTS),
+    (PROJECT, "baseProblem", BAD_TEXTS),
     (INVITATION, "email", BAD_EMAILS),
     (INVITATION, "role", [*BAD_CHOICES, "owner"]),
     (("PATCH", "{file}/guests/{id}", {}), "role", [*BAD_CHOICES, "owner"]),

@@ -14,7 +14,8 @@ def normalize_snapshot(snapshot):
     """Key the entries by id, and drop `updatedAt` of the file, which no event carries."""
     file = {name: value for name, value in snapshot["file"].items() if name != "updatedAt"}
     entries = {entry["id"]: entry for entry in snapshot["entries"]}
-    return {**snapshot, "file": file, "entries": entries}
+    # No event names the tombstone of an entry that a silent round hid from this member.
+    return {**snapshot, "file": file, "entries": entries, "deletedEntryIds": None}
 
 
 def apply_event(state, event):
