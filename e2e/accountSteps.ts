@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { SAMPLE_FILES } from '../dev/seeds/sampleFiles';
-import type { SeedUser } from '../dev/seeds/seedTypes';
+import type { SeedFile, SeedUser } from '../dev/seeds/seedTypes';
 import { openFile } from './editorSteps';
 import type { Phone } from './support/phone';
 
@@ -53,4 +53,20 @@ export async function openAsGuest(
 ): Promise<void> {
   await phone.seed({ user, joinCodes: [joinCode] });
   await openFile(phone.page, SHARED_TITLE);
+}
+
+/** Shares `file` from `ownerPhone`, and opens it read-only on `phone`. */
+export async function openAsViewer(
+  phone: Phone,
+  ownerPhone: Phone,
+  users: Record<'owner' | 'viewer', SeedUser>,
+  file: SeedFile,
+): Promise<void> {
+  const [sharedFile] = await ownerPhone.seed({
+    user: users.owner,
+    files: [{ ...file, guestRole: 'viewer' }],
+  });
+  await phone.seed({ user: users.viewer, joinCodes: [sharedFile!.joinCode] });
+  await openFile(phone.page, file.title);
+  await expect(phone.page.getByText('You can read this file')).toBeVisible();
 }

@@ -40,7 +40,9 @@ test('continuing with the same guests puts the new file on their Home', async ({
   await page.getByRole('switch', { name: 'Bring the same guests' }).click();
   await page.getByRole('button', { name: 'Create file' }).click();
 
-  await expect(page.getByText('Your guests have this file too')).toBeVisible();
+  await expect(
+    page.getByText('Your guests will find this file on their Home screen.'),
+  ).toBeVisible();
   await guest.restart();
   await expect(
     guest.page.getByRole('button', { name: /^Signal Box From Owner/ }),

@@ -2,6 +2,7 @@ import {
   createNumberedBrainstorm,
   SAMPLE_FILES,
 } from '../../dev/seeds/sampleFiles';
+import { getSyncStatus, openAsViewer } from '../accountSteps';
 import {
   addIdeas,
   chooseFromFileMenu,
@@ -96,16 +97,18 @@ test('the recovery screen', async ({ phone, page }) => {
   await captureScreen(phone, 'recovery');
 });
 
-test('Brainstorming as a viewer', async ({ phone, page, openPhone, users }) => {
-  const owner = await openPhone();
-  const [file] = await owner.seed({
-    user: users.owner,
-    files: [{ ...sample, guestRole: 'viewer' }],
-  });
-  await phone.seed({ user: users.viewer, joinCodes: [file!.joinCode] });
-  await openFile(page, sample.title);
-  await expect(page.getByText('You can read this file')).toBeVisible();
+test('Brainstorming as a viewer', async ({ phone, openPhone, users }) => {
+  await openAsViewer(phone, await openPhone(), users, sample);
   await captureScreen(phone, 'brainstorm-read-only');
+});
+
+test('the editor while offline', async ({ phone, page, users }) => {
+  await phone.seed({ user: users.owner, files: [sample] });
+  await openFile(page, sample.title);
+  await phone.setOffline(true);
+  await addIdeas(page, ['The Long Table']);
+  await expect(getSyncStatus(page, 'Offline')).toBeVisible();
+  await captureScreen(phone, 'editor-offline');
 });
 
 test('the editor with a sync error', async ({ phone, page, users }) => {

@@ -1,4 +1,5 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openAsViewer } from '../accountSteps';
 import { openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -61,4 +62,9 @@ test('Exquisite Corpse with two writers', async ({
 
   await guest.page.getByRole('radio', { name: 'Segments' }).click();
   await captureScreen(guest, 'corpse-segments');
+});
+
+test('Exquisite Corpse, read-only', async ({ phone, openPhone, users }) => {
+  await openAsViewer(phone, await openPhone(), users, sample);
+  await captureScreen(phone, 'corpse-read-only');
 });

@@ -1,4 +1,5 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openAsViewer } from '../accountSteps';
 import { openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -34,14 +35,13 @@ test('Forced relationship with links', async ({ phone, page }) => {
   await captureScreen(phone, 'forced-kept-words');
 });
 
-test('Forced relationship, read-only', async ({ phone, openPhone, users }) => {
-  const [file] = await phone.seed({
-    user: users.owner,
-    files: [{ ...sample, guestRole: 'viewer' }],
-  });
-  const guest = await openPhone();
-  await guest.seed({ user: users.viewer, joinCodes: [file!.joinCode] });
-  await openFile(guest.page, sample.title);
-  await expect(guest.page.getByText('No link yet')).toBeVisible();
-  await captureScreen(guest, 'forced-read-only');
+test('Forced relationship, read-only', async ({
+  phone,
+  page,
+  openPhone,
+  users,
+}) => {
+  await openAsViewer(phone, await openPhone(), users, sample);
+  await expect(page.getByText('No link yet')).toBeVisible();
+  await captureScreen(phone, 'forced-read-only');
 });

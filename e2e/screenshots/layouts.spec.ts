@@ -1,5 +1,5 @@
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
-import type { SeedFile } from '../../dev/seeds/seedTypes';
+import type { SeedEntry } from '../../dev/seeds/seedTypes';
 import { createProject } from '../combineSteps';
 import { openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
@@ -13,15 +13,11 @@ const RIGHT_TO_LEFT_TEXTS = [
   'קפה ליד התחנה',
 ];
 
-type SeedEntries = NonNullable<SeedFile['entries']>;
-
-function replaceTexts(entries: SeedEntries): SeedEntries {
-  return entries.map((entry, index) => {
-    const text = RIGHT_TO_LEFT_TEXTS[index % RIGHT_TO_LEFT_TEXTS.length]!;
-    return typeof entry === 'string'
-      ? text
-      : { ...entry, text, children: replaceTexts(entry.children ?? []) };
-  });
+function replaceText(entry: string | SeedEntry, index: number): SeedEntry {
+  const text = RIGHT_TO_LEFT_TEXTS[index % RIGHT_TO_LEFT_TEXTS.length]!;
+  return typeof entry === 'string'
+    ? { text }
+    : { ...entry, text, children: entry.children?.map(replaceText) };
 }
 
 for (const technique of [
@@ -42,7 +38,7 @@ for (const technique of [
           ...sample,
           title: LONG_TITLE,
           problem: RIGHT_TO_LEFT_TEXTS[1],
-          entries: replaceTexts(sample.entries!),
+          entries: sample.entries!.map(replaceText),
         },
       ],
     });

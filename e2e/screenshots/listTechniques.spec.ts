@@ -1,4 +1,5 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openAsViewer } from '../accountSteps';
 import { openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -37,16 +38,9 @@ for (const [technique, emptyStateText] of Object.entries(EMPTY_STATE_TEXTS)) {
     await captureScreen(phone, `${technique}-large-text`);
   });
 
-  test(`${technique}, read-only`, async ({ phone, page, openPhone, users }) => {
-    const owner = await openPhone();
-    const [sharedFile] = await owner.seed({
-      user: users.owner,
-      files: [{ ...file, guestRole: 'viewer' }],
-    });
-    await phone.seed({ user: users.viewer, joinCodes: [sharedFile!.joinCode] });
-    await openFile(page, file.title);
+  test(`${technique}, read-only`, async ({ phone, openPhone, users }) => {
+    await openAsViewer(phone, await openPhone(), users, file);
 
-    await expect(page.getByText('You can read this file')).toBeVisible();
     await captureScreen(phone, `${technique}-read-only`);
   });
 }

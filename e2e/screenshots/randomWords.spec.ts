@@ -1,4 +1,5 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openAsViewer } from '../accountSteps';
 import { openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -42,4 +43,9 @@ test('Random words, choosing words to link', async ({ phone, page }) => {
   await page.getByRole('checkbox', { name: 'harbour' }).click();
   await expect(page.getByText('2 chosen')).toBeVisible();
   await captureScreen(phone, 'random-words-choice');
+});
+
+test('Random words, read-only', async ({ phone, openPhone, users }) => {
+  await openAsViewer(phone, await openPhone(), users, sample);
+  await captureScreen(phone, 'random-words-read-only');
 });

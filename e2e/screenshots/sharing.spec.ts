@@ -92,3 +92,12 @@ test('Join File with an unknown code', async ({ phone, page, users }) => {
   await expect(page.getByRole('alert')).toHaveText('Code not found');
   await captureScreen(phone, 'join-not-found');
 });
+
+test('Join File while the server is slow', async ({ phone, page, users }) => {
+  await phone.seed({ user: users.editor });
+  await page.route('**/api/join', () => {});
+  await getButton(page, 'Join').click();
+  await page.getByRole('textbox', { name: 'Join code' }).fill('K7MQ4X');
+  await expect(getButton(page, 'Join')).toBeDisabled();
+  await captureScreen(phone, 'join-loading');
+});

@@ -1,4 +1,5 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import { openAsViewer } from '../accountSteps';
 import { openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -29,13 +30,6 @@ test('Write text, typing past the limit', async ({ phone, page }) => {
 });
 
 test('Write text, read-only', async ({ phone, openPhone, users }) => {
-  const [file] = await phone.seed({
-    user: users.owner,
-    files: [{ ...sample, guestRole: 'viewer' }],
-  });
-  const guest = await openPhone();
-  await guest.seed({ user: users.viewer, joinCodes: [file!.joinCode] });
-  await openFile(guest.page, sample.title);
-  await expect(guest.page.getByText('You can read this file')).toBeVisible();
-  await captureScreen(guest, 'text-read-only');
+  await openAsViewer(phone, await openPhone(), users, sample);
+  await captureScreen(phone, 'text-read-only');
 });

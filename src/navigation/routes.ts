@@ -34,7 +34,8 @@ export type RootStackParams = {
   Account: undefined;
   UploadFiles: undefined;
   RecoveredText: undefined;
-  Backup: undefined;
+  /** `opensPicker` opens the document picker at once. */
+  Backup: { opensPicker: boolean } | undefined;
   MakeRoom: undefined;
   Privacy: undefined;
   Licenses: undefined;

@@ -31,6 +31,18 @@ describe('Restore', () => {
     ).toBeOnTheScreen();
   });
 
+  test('goes from the empty Home screen to the preview in one tap', async () => {
+    await renderApp({
+      deviceState: {
+        pickedDocument: { name: 'backup.json', text: FIXTURE_TEXT },
+      },
+    });
+
+    await pressButton('Restore a backup');
+
+    expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
+  });
+
   test('lets the user choose when the backup doesn’t fit', async () => {
     await renderRestore(FIXTURE_TEXT, [SAMPLE_FILES.text]);
     await screen.findByText(/room for 9 more files/);

@@ -55,7 +55,9 @@ it('opens the editor before the server answers', async () => {
   expect(screen.getByText('Substitute')).toBeOnTheScreen();
   releaseResponses();
   expect(
-    await screen.findByText('Your guests have this file too'),
+    await screen.findByText(
+      'Your guests will find this file on their Home screen.',
+    ),
   ).toBeOnTheScreen();
 });
 
@@ -69,6 +71,8 @@ it('offers Retry after an invitation fails', async () => {
   await pressButton('Retry');
 
   expect(
-    await screen.findByText('Your guests have this file too'),
+    await screen.findByText(
+      'Your guests will find this file on their Home screen.',
+    ),
   ).toBeOnTheScreen();
 });

@@ -4,7 +4,11 @@ import { renderApp } from '../../support/renderApp';
 
 async function renderSearch(query: string) {
   const app = await renderApp({
-    files: [SAMPLE_FILES.brainstorm, SAMPLE_FILES.sixHats],
+    files: [
+      SAMPLE_FILES.brainstorm,
+      SAMPLE_FILES.sixHats,
+      SAMPLE_FILES.randomWords,
+    ],
   });
   await app.userEvent.paste(
     screen.getByLabelText('Search files and ideas'),
@@ -30,6 +34,19 @@ it('opens the file of a result', async () => {
   expect(await screen.findByLabelText('Add an idea')).toBeVisible();
 });
 
+it('outlines the word chip of a result', async () => {
+  const { userEvent } = await renderSearch('orchard');
+
+  await userEvent.press(await screen.findByRole('button', { name: /orchard/ }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Remove orchard' }),
+  ).not.toHaveStyle({ borderColor: 'transparent' });
+  expect(screen.getByRole('button', { name: 'Remove lantern' })).toHaveStyle({
+    borderColor: 'transparent',
+  });
+});
+
 it('says when nothing matches', async () => {
   await renderSearch('zeppelin');
 
@@ -41,5 +58,5 @@ it('returns to the file list when cleared', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));
 
-  expect(screen.getByText('2 of 10 files')).toBeVisible();
+  expect(screen.getByText('3 of 10 files')).toBeVisible();
 });

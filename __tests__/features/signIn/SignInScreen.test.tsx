@@ -2,9 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { createMemoryServer } from '../../../dev/memoryServer';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
+import { parseBackup } from '../../../src/features/backup/readBackup';
+import { FIXTURE_TEXT } from '../backup/fixtureText';
 import { createRemotePhone } from '../../support/createRemotePhone';
 import { openFile, pressButton, submitText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { unwrap } from '../../sync/support/phone';
 import {
   enterText,
   findButton,
@@ -53,6 +56,17 @@ describe('signing in', () => {
     expect(
       await screen.findByText('Copy the code from the e-mail first.'),
     ).toBeOnTheScreen();
+  });
+
+  test('signing in from the empty Home screen shows the account’s files', async () => {
+    const server = createMemoryServer();
+    await createRemotePhone(server, { user: owner, files: TEN_SAMPLE_FILES });
+    const app = await renderApp({ server });
+
+    await pressButton('Sign in');
+    await signIn(app, owner.email);
+
+    expect(await screen.findByText('10 of 10 files')).toBeOnTheScreen();
   });
 
   test('an incomplete address is refused without a request', async () => {
@@ -158,6 +172,39 @@ describe('the upload prompt', () => {
     await signInWithLocalFiles(10);
 
     expect(await screen.findByText('Your account is full')).toBeOnTheScreen();
+  });
+
+  test('a full account leads to Make room, which marks the local files', async () => {
+    await signInWithLocalFiles(10);
+    await findButton('Make room');
+
+    await pressButton('Make room');
+
+    expect(await screen.findAllByText(/Only on this phone/)).toHaveLength(2);
+  });
+
+  test('doesn’t preselect restored files that the account already has', async () => {
+    const server = createMemoryServer();
+    const oldPhone = await createRemotePhone(server, { user: owner });
+    const backup = { name: 'backup.json', text: FIXTURE_TEXT };
+    const [firstFile] = unwrap(parseBackup(FIXTURE_TEXT)).files;
+    await oldPhone.run(actions =>
+      actions.importCopies({ files: [firstFile!], projects: [] }),
+    );
+    const app = await renderApp({
+      server,
+      deviceState: { pickedDocument: backup },
+    });
+    await pressButton('Restore a backup');
+    await pressButton('Restore 10 files and 1 project');
+
+    await openSignIn();
+    await signIn(app, owner.email);
+
+    await findButton('Upload 9 files');
+    expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
+      /Already in your account/,
+    );
   });
 });
 

@@ -17,11 +17,11 @@ import { useUploadSelection } from './useUploadSelection';
 
 function describeCapacity(capacity: number, fileCount: number): string {
   if (capacity === 0) {
-    return `Your account already holds ${LIMITS.fileCount} files. These stay on this phone, and you can upload them from Account once there is room.`;
+    return `It already holds ${LIMITS.fileCount} files, so the ones below stay on this phone. You can upload them once there is room.`;
   }
   return capacity < fileCount
     ? `Your account has room for ${formatCount(capacity, 'more file')}. Choose which to upload. The rest stay on this phone.`
-    : 'These are only on this phone. Upload them to have them on your other devices, and to share them.';
+    : 'Files in your account are on all your devices, and can be shared. Anything you leave out stays on this phone.';
 }
 
 export function UploadFilesScreen({
@@ -30,15 +30,16 @@ export function UploadFilesScreen({
   const actions = useActions();
   const { showToast } = useOverlay();
   const reportRefusal = useRefusalToast();
-  const { files, capacity, isCounting, selectedIds, toggleFile } =
+  const { files, duplicateIds, capacity, isCounting, selectedIds, toggleFile } =
     useUploadSelection();
-  useCloseWhen(useAppState(state => state.session === null));
+  const isSignedOut = useAppState(state => state.session === null);
+  useCloseWhen(isSignedOut || files.length === 0);
   const selectionLabel = formatCount(selectedIds.length, 'file');
 
   const uploadFiles = useSingleSuccess(() => {
     const isAccepted = reportRefusal(actions.uploadLocalFiles(selectedIds));
     if (isAccepted) {
-      showToast({ message: `${selectionLabel} added to your account.` });
+      showToast({ message: `${selectionLabel} added to your account` });
       navigation.goBack();
     }
     return isAccepted;
@@ -62,14 +63,19 @@ export function UploadFilesScreen({
       >
         <View style={styles.fullWidth}>
           {files.map(file => {
-            const { name } = getTechnique(file.technique);
             const isSelected = selectedIds.includes(file.id);
             const hasRoom = isSelected || selectedIds.length < capacity;
+            const details = [
+              getTechnique(file.technique).name,
+              duplicateIds.includes(file.id)
+                ? 'Already in your account'
+                : !hasRoom && 'No room left',
+            ];
             return (
               <FileCheckRow
                 key={file.id}
                 file={file}
-                subtitle={hasRoom ? name : `${name} · No room left`}
+                subtitle={details.filter(Boolean).join(' · ')}
                 isChecked={isSelected}
                 disabled={!hasRoom}
                 onToggle={() => toggleFile(file.id)}
@@ -79,12 +85,18 @@ export function UploadFilesScreen({
         </View>
       </FormPage>
       <ScreenFooter>
-        {capacity > 0 && (
+        {capacity > 0 ? (
           <Button
             label={getUploadLabel()}
             isBusy={isCounting}
             disabled={selectedIds.length === 0}
             onPress={uploadFiles}
+          />
+        ) : (
+          <Button
+            label="Make room"
+            variant="secondary"
+            onPress={() => navigation.navigate('MakeRoom')}
           />
         )}
         <Button

@@ -1,10 +1,18 @@
 import { useEffect, useState } from 'react';
 import type { IdeaFile } from '../../domain/types';
 import { useActions, useAppState } from '../../store/hooks';
-import { selectLocalFiles, selectUploadCapacity } from '../../store/selectors';
+import {
+  selectLocalFiles,
+  selectOwnFiles,
+  selectUploadCapacity,
+} from '../../store/selectors';
+import type { AppState } from '../../store/state';
+import { haveSameOrigin } from '../backup/restoreModel';
 
 interface UploadSelection {
   files: IdeaFile[];
+  /** The local files that the account already has a version of. */
+  duplicateIds: string[];
   capacity: number;
   /** True until the account's own files are counted, and `capacity` is final. */
   isCounting: boolean;
@@ -12,10 +20,20 @@ interface UploadSelection {
   toggleFile: (fileId: string) => void;
 }
 
-/** Starts with as many of the most recent local files as the account has room for. */
+function selectDuplicateIds(state: AppState): string[] {
+  const accountFiles = selectOwnFiles(state).filter(
+    file => file.ownerId !== null,
+  );
+  return selectLocalFiles(state)
+    .filter(file => accountFiles.some(other => haveSameOrigin(file, other)))
+    .map(file => file.id);
+}
+
+/** Starts with the most recent local files that the account lacks and has room for. */
 export function useUploadSelection(): UploadSelection {
   const actions = useActions();
   const files = useAppState(selectLocalFiles);
+  const duplicateIds = useAppState(selectDuplicateIds);
   const capacity = useAppState(selectUploadCapacity);
   const [isCounting, setIsCounting] = useState(true);
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
@@ -24,12 +42,13 @@ export function useUploadSelection(): UploadSelection {
     actions.syncNow().then(() => setIsCounting(false));
   }, [actions]);
 
-  const selectedIds = (chosenIds ?? files.map(({ id }) => id)).slice(
-    0,
-    capacity,
-  );
+  const missingIds = files
+    .map(file => file.id)
+    .filter(id => !duplicateIds.includes(id));
+  const selectedIds = (chosenIds ?? missingIds).slice(0, capacity);
   return {
     files,
+    duplicateIds,
     capacity,
     isCounting,
     selectedIds,

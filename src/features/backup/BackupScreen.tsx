@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
@@ -12,6 +12,7 @@ import { DownloadSimpleIcon, ExportIcon } from '../../components/ui/icons';
 import { createRefusal, type Result } from '../../domain/result';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/hooks';
 import { selectOwnFileCount, selectProjects } from '../../store/selectors';
 import { ActionCard } from './ActionCard';
@@ -27,7 +28,7 @@ const PICKER_FAILURE = createRefusal(
   'Your phone’s files couldn’t be opened. Try again.',
 );
 
-export function BackupScreen(): ReactElement {
+export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
   const { documentPicker } = useServices();
   const [saveBackup, isSaving] = useExclusiveAction(useShareBackup());
   const [pickedBackup, setPickedBackup] = useState<Result<Backup> | null>(null);
@@ -44,6 +45,13 @@ export function BackupScreen(): ReactElement {
       ),
     );
   });
+
+  const opensPicker = route.params?.opensPicker;
+  useEffect(() => {
+    if (opensPicker) {
+      pickBackup();
+    }
+  }, [opensPicker, pickBackup]);
 
   if (pickedBackup?.ok) {
     return (
@@ -64,7 +72,7 @@ export function BackupScreen(): ReactElement {
           icon={ExportIcon}
           title="Back up"
           subtitle={contents || 'No files of your own yet'}
-          message="Puts all your files and projects in one backup, to keep somewhere safe or send to a new phone."
+          message="Put all your files and projects in one backup, to keep somewhere safe or send to a new phone."
         >
           <Button
             label={contents ? 'Save a backup' : 'Nothing to back up'}

@@ -46,6 +46,7 @@ export function MakeRoomScreen(): ReactElement {
     const guestCount = countGuests(file);
     return [
       describeFile({ file, entries: selectEntries(state, file.id) }),
+      ...(state.session && file.ownerId === null ? ['Only on this phone'] : []),
       ...(guestCount > 0 ? [formatCount(guestCount, 'guest')] : []),
       canCopyFile(file)
         ? formatRelativeTime(file.updatedAt, clock.getTime())

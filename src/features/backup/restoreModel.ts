@@ -23,14 +23,22 @@ export function describeBackupFile(file: BackupFile): string {
   return describeFile(buildFileCopy(file, null, file.createdAt));
 }
 
-/** A restore keeps `createdAt`, so this recognises both the original and an earlier restore. */
-export function isOnPhone(state: AppState, file: BackupFile): boolean {
-  return selectOwnFiles(state).some(
-    ({ technique, title, createdAt }) =>
-      technique === file.technique &&
-      title === file.title &&
-      createdAt === file.createdAt,
+type FileIdentity = Pick<BackupFile, 'technique' | 'title' | 'createdAt'>;
+
+/** A restore keeps `createdAt`, so this matches a file with its original and with other restores. */
+export function haveSameOrigin(
+  first: FileIdentity,
+  second: FileIdentity,
+): boolean {
+  return (
+    first.technique === second.technique &&
+    first.title === second.title &&
+    first.createdAt === second.createdAt
   );
+}
+
+export function isOnPhone(state: AppState, file: BackupFile): boolean {
+  return selectOwnFiles(state).some(other => haveSameOrigin(file, other));
 }
 
 /** The phone's counterpart of a backup's project: the original, or an earlier restore of it. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
+  ButtonRow,
   EmptyState,
   SectionHeader,
 } from '../../components/ui';
@@ -69,12 +70,29 @@ export function FirstSteps({
         />
       ))}
       {!isSignedIn && (
-        <Button
-          label="Restore a backup"
-          variant="plain"
-          style={styles.restore}
-          onPress={() => navigation.navigate('Backup')}
-        />
+        <>
+          <SectionHeader title="Used Sparkfold before?" />
+          <View style={styles.returning}>
+            <ButtonRow>
+              <Button
+                label="Sign in"
+                variant="secondary"
+                size="small"
+                fillsRow
+                onPress={() => navigation.navigate('SignIn')}
+              />
+              <Button
+                label="Restore a backup"
+                variant="secondary"
+                size="small"
+                fillsRow
+                onPress={() =>
+                  navigation.navigate('Backup', { opensPicker: true })
+                }
+              />
+            </ButtonRow>
+          </View>
+        </>
       )}
     </>
   );
@@ -82,6 +100,6 @@ export function FirstSteps({
 
 const styles = StyleSheet.create({
   compact: { paddingVertical: 4, paddingHorizontal: sizes.pageMargin },
-  restore: { alignSelf: 'center', marginTop: 8 },
+  returning: { paddingHorizontal: sizes.pageMargin },
   spacious: { minHeight: 230 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatConjunction } from '../../components/formatting';
 import { getMemberIdentity } from '../../components/members';
 import { SwitchRow } from '../../components/ui';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
@@ -19,10 +20,11 @@ export function GuestOffer({
   onChange,
 }: GuestOfferProps): ReactElement {
   const isConnected = useAppState(state => state.isConnected);
-  const names = members
-    .filter(member => member.role !== 'owner')
-    .map(member => getMemberIdentity(members, member.userId).name)
-    .join(', ');
+  const names = formatConjunction(
+    members
+      .filter(member => member.role !== 'owner')
+      .map(member => getMemberIdentity(members, member.userId).name),
+  );
   const access =
     collaborative && TECHNIQUE_RULES[techniqueId].canCollaborate
       ? `${names} will keep the same access.`

@@ -11,7 +11,9 @@ export function useGuestCopy(): (
   return async function copyGuests(sourceFileId, targetFileId) {
     const result = await actions.copyGuests(sourceFileId, targetFileId);
     if (result.ok) {
-      showToast({ message: 'Your guests have this file too' });
+      showToast({
+        message: 'Your guests will find this file on their Home screen.',
+      });
       return;
     }
     showToast({

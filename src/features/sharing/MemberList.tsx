@@ -72,7 +72,7 @@ export function MemberList({
       />
       {guestCount === 0 ? (
         <AppText tone="textTertiary" style={styles.note}>
-          No guests yet. People who join show here.
+          No guests yet. People appear here as they join.
         </AppText>
       ) : (
         file.members.map((member, index) => {

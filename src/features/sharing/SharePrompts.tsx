@@ -1,26 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Button, EmptyState, ScrollBody } from '../../components/ui';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Button,
+  EmptyState,
+  ScreenFooter,
+  ScrollBody,
+} from '../../components/ui';
 import { CloudArrowUpIcon } from '../../components/ui/icons';
 import { LIMITS } from '../../domain/limits';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
 
+interface PromptProps {
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+function Prompt({ title, message, children }: PromptProps): ReactElement {
+  return (
+    <>
+      <ScrollBody>
+        <EmptyState title={title} message={message} />
+      </ScrollBody>
+      <ScreenFooter>{children}</ScreenFooter>
+    </>
+  );
+}
+
 export function SignInPrompt(): ReactElement {
   const navigation = useNavigation();
   return (
-    <ScrollBody>
-      <EmptyState
-        title="Sharing needs an account"
-        message={`Sign in with your e-mail address to bring up to ${LIMITS.guestCount} people into this file.`}
-      >
-        <Button
-          label="Sign in"
-          onPress={() => navigation.navigate('SignIn', { purpose: 'share' })}
-        />
-      </EmptyState>
-    </ScrollBody>
+    <Prompt
+      title="Sharing needs an account"
+      message={`Sign in with your e-mail address to bring up to ${LIMITS.guestCount} people into this file.`}
+    >
+      <Button
+        label="Sign in"
+        onPress={() => navigation.navigate('SignIn', { purpose: 'share' })}
+      />
+    </Prompt>
   );
 }
 
@@ -33,18 +53,16 @@ export function UploadPrompt({ fileId }: { fileId: string }): ReactElement {
     reportRefusal(actions.uploadLocalFiles([fileId]));
   });
   return (
-    <ScrollBody>
-      <EmptyState
-        title="This file is only on this phone"
-        message="Upload it to your account, and you can bring other people in."
-      >
-        <Button
-          label="Upload and share"
-          icon={CloudArrowUpIcon}
-          isBusy={isUploading}
-          onPress={uploadFile}
-        />
-      </EmptyState>
-    </ScrollBody>
+    <Prompt
+      title="This file is only on this phone"
+      message="Upload it to your account, and you can bring other people in."
+    >
+      <Button
+        label="Upload and share"
+        icon={CloudArrowUpIcon}
+        isBusy={isUploading}
+        onPress={uploadFile}
+      />
+    </Prompt>
   );
 }

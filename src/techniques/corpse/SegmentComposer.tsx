@@ -10,7 +10,7 @@ import {
   ScreenFooter,
 } from '../../components/ui';
 import { HourglassMediumIcon } from '../../components/ui/icons';
-import { LIMITS } from '../../domain/limits';
+import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import { isBlank } from '../../domain/text';
 import { validateEntryText } from '../../domain/validation';
 import { useAppState } from '../../store/hooks';
@@ -84,7 +84,10 @@ export function SegmentComposer({ label }: { label: string }): ReactElement {
           style={styles.input}
         />
         <View style={styles.frameFooter}>
-          <CharacterCount text={draft.text} limit={LIMITS.segmentLength} />
+          <CharacterCount
+            text={draft.text}
+            limit={TECHNIQUE_RULES.corpse.maxEntryLength}
+          />
           {isComposing && addButton}
         </View>
       </View>

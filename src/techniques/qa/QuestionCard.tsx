@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, CheckMark, Touchable } from '../../components/ui';
+import { getDirectionStyle } from '../../components/ui/textDirection';
 import type { Entry } from '../../domain/types';
 import { radii, sizes, useTheme } from '../../theme';
 import { CaptionedEntry } from '../shared/CaptionedEntry';
@@ -35,24 +36,28 @@ export const QuestionCard = memo(function QuestionCardView({
 function Answer({ questionId }: { questionId: string }): ReactElement {
   const { technique } = useEditor();
   const theme = useTheme();
-  const hasAnswer = useEntries(entries =>
-    entries.some(entry => entry.parentId === questionId),
+  const answerText = useEntries(
+    entries => entries.find(entry => entry.parentId === questionId)?.text,
   );
-  const backgroundColor = hasAnswer
-    ? theme.resolveAccent(technique.accent).color
-    : theme.colors.outline;
+  const isRightToLeft = getDirectionStyle(answerText ?? '') !== undefined;
+  const backgroundColor =
+    answerText !== undefined
+      ? theme.resolveAccent(technique.accent).color
+      : theme.colors.outline;
   return (
-    <View style={styles.answer}>
+    <View style={[styles.answer, isRightToLeft && styles.reversed]}>
       <View style={[styles.answerBar, { backgroundColor }]} />
-      <EntrySlot
-        address={{ section: 'answer', parentId: questionId }}
-        label="Answer"
-        placeholder="Write an answer"
-        emptyText="No answer yet"
-        appearance={{ tone: 'textSecondary' }}
-        style={styles.answerText}
-        captionStyle={styles.answerCaption}
-      />
+      <View style={styles.answerSlot}>
+        <EntrySlot
+          address={{ section: 'answer', parentId: questionId }}
+          label="Answer"
+          placeholder="Write an answer"
+          emptyText="No answer yet"
+          appearance={{ tone: 'textSecondary' }}
+          style={styles.answerText}
+          captionStyle={styles.answerCaption}
+        />
+      </View>
     </View>
   );
 }
@@ -86,15 +91,16 @@ function ResolvedToggle({ question }: { question: Entry }): ReactElement {
 const styles = StyleSheet.create({
   card: { marginBottom: 10, paddingVertical: 2 },
   question: { flexDirection: 'row', paddingStart: 14 },
-  answer: { marginTop: -8, marginBottom: -4, paddingStart: 28, paddingEnd: 14 },
-  answerBar: {
-    position: 'absolute',
-    top: 7,
-    bottom: 7,
-    start: 15,
-    width: 2.5,
-    borderRadius: radii.pill,
+  answer: {
+    flexDirection: 'row',
+    gap: 10,
+    marginTop: -8,
+    marginBottom: -4,
+    paddingHorizontal: 15,
   },
+  reversed: { flexDirection: 'row-reverse' },
+  answerBar: { width: 2.5, marginVertical: 7, borderRadius: radii.pill },
+  answerSlot: { flex: 1 },
   answerText: { paddingVertical: 8 },
   answerCaption: { marginTop: -6, marginBottom: 8, pointerEvents: 'none' },
   toggle: {

@@ -4,7 +4,7 @@ import { useOverlay } from '../../components/overlay';
 import { Chip, ChipGroup } from '../../components/ui';
 import { XIcon } from '../../components/ui/icons';
 import type { Entry } from '../../domain/types';
-import { useEditor } from '../shared/editorContext';
+import { useEditor, useEditorView } from '../shared/editorContext';
 import { useEntryActions } from '../shared/useEntryActions';
 import { useEntryMenu } from '../shared/useEntryMenu';
 import { EditWordSheet } from './EditWordSheet';
@@ -21,6 +21,7 @@ export function WordChips({ label, words }: WordChipsProps): ReactElement {
   const { deleteEntry } = useEntryActions();
   const { openSheet } = useOverlay();
   const openEntryMenu = useEntryMenu();
+  const highlightedId = useEditorView(state => state.highlightedEntryId);
 
   function openWordMenu(word: Entry): void {
     const otherWords = words.filter(({ id }) => id !== word.id);
@@ -42,6 +43,7 @@ export function WordChips({ label, words }: WordChipsProps): ReactElement {
             label={word.text}
             aria-label={canEdit ? `Remove ${word.text}` : word.text}
             accent={technique.accent}
+            isHighlighted={word.id === highlightedId}
             trailingIcon={canEdit ? XIcon : undefined}
             onPress={() => (canEdit ? deleteEntry(word) : openWordMenu(word))}
             onLongPress={() => openWordMenu(word)}
