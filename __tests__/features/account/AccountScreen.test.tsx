@@ -26,6 +26,50 @@ async function signOutWithUnsyncedIdea(choice: string) {
   await pressButton(choice);
 }
 
+describe('the sync status', () => {
+  async function addIdeaAndOpenAccount() {
+    await openFile(title);
+    await act(async () => submitText('Add an idea', 'Queued idea'));
+    await pressButton('Back');
+    await pressButton(/^Account/);
+  }
+
+  test('is Offline, with the count of queued changes', async () => {
+    const app = await renderSignedIn();
+    await app.setDeviceState({ isConnected: false });
+
+    await addIdeaAndOpenAccount();
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+    expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+  });
+
+  test('is Saving until the server answers', async () => {
+    const app = await renderSignedIn();
+    const releaseResponses = app.network.holdResponses();
+    await addIdeaAndOpenAccount();
+    await screen.findByText('Saving');
+
+    releaseResponses();
+
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  });
+
+  test('is Error after a failed write, and Saved after Retry', async () => {
+    const app = await renderSignedIn();
+    app.device.setFailing('databaseWrite', true);
+    await addIdeaAndOpenAccount();
+    await screen.findByText('Error');
+    app.device.setFailing('databaseWrite', false);
+
+    await app.userEvent.press(
+      screen.getAllByRole('button', { name: 'Retry' })[0]!,
+    );
+
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  });
+});
+
 test('the appearance survives a restart', async () => {
   const app = await renderApp();
   await pressButton('Account');

@@ -11,7 +11,7 @@ async function renderHelpTopic(name: string, files: SeedFile[] = []) {
   await pressButton(name);
 }
 
-it.each(TECHNIQUES)('explains $name offline', async ({ name, help }) => {
+test.each(TECHNIQUES)('explains $name offline', async ({ name, help }) => {
   await renderHelpTopic(name);
 
   const { description, duration, steps, tips, example } = help;
@@ -26,7 +26,7 @@ it.each(TECHNIQUES)('explains $name offline', async ({ name, help }) => {
   }
 });
 
-it('starts a file whose Back leads to Home', async () => {
+test('starts a file whose Back leads to Home', async () => {
   await renderHelpTopic('Brainstorming');
 
   await pressButton('Start with this technique');
@@ -37,7 +37,7 @@ it('starts a file whose Back leads to Home', async () => {
   expect(screen.getByText('1 of 10 files')).toBeVisible();
 });
 
-it('states the file limit instead of asking for a title', async () => {
+test('states the file limit instead of asking for a title', async () => {
   await renderHelpTopic('Brainstorming', TEN_SAMPLE_FILES);
 
   await pressButton('Start with this technique');

@@ -16,7 +16,7 @@ async function renderFileMenu() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the list', () => {
-  it('starts a file from a first step', async () => {
+  test('starts a file from a first step', async () => {
     await renderApp();
 
     await pressButton('Random words');
@@ -24,13 +24,13 @@ describe('the list', () => {
     expect(screen.getByText('New Random words file')).toBeVisible();
   });
 
-  it('shows the size and the updated time of a file', async () => {
+  test('shows the size and the updated time of a file', async () => {
     await renderApp({ files: [SAMPLE_FILES.brainstorm] });
 
     expect(screen.getByText('6 ideas · 2 min ago')).toBeVisible();
   });
 
-  it('does no work for an edit made in a covering editor', async () => {
+  test('does no work for an edit made in a covering editor', async () => {
     await renderApp({ files: [SAMPLE_FILES.brainstorm] });
     await pressButton('Café names');
     const listResults = jest.spyOn(brainstorm, 'listResults');
@@ -41,7 +41,7 @@ describe('the list', () => {
     expect(listResults).not.toHaveBeenCalled();
   });
 
-  it('shows an edit after going back', async () => {
+  test('shows an edit after going back', async () => {
     await renderApp({ files: [SAMPLE_FILES.brainstorm] });
     await pressButton('Café names');
     submitText('Add an idea', 'Last Stop');
@@ -53,7 +53,7 @@ describe('the list', () => {
 });
 
 describe('the card', () => {
-  it('shows the best results of the most recent file', async () => {
+  test('shows the best results of the most recent file', async () => {
     await renderApp({ files: [SAMPLE_FILES.sixHats, SAMPLE_FILES.brainstorm] });
 
     expect(getRecentFileCard()).toHaveTextContent(
@@ -61,7 +61,7 @@ describe('the card', () => {
     );
   });
 
-  it('shows only the last segment of an Exquisite Corpse', async () => {
+  test('shows only the last segment of an Exquisite Corpse', async () => {
     await renderApp({ files: [SAMPLE_FILES.corpse] });
 
     expect(getRecentFileCard()).toHaveTextContent(
@@ -71,7 +71,7 @@ describe('the card', () => {
 });
 
 describe('the file menu', () => {
-  it('renames a file', async () => {
+  test('renames a file', async () => {
     await renderFileMenu();
 
     await pressButton('Rename');
@@ -81,7 +81,7 @@ describe('the file menu', () => {
     expect(screen.getByRole('button', { name: 'Bakery names' })).toBeVisible();
   });
 
-  it('refuses a blank title', async () => {
+  test('refuses a blank title', async () => {
     await renderFileMenu();
 
     await pressButton('Rename');
@@ -91,7 +91,7 @@ describe('the file menu', () => {
     expect(screen.getByText('Give it a title.')).toBeVisible();
   });
 
-  it('duplicates a file', async () => {
+  test('duplicates a file', async () => {
     await renderFileMenu();
 
     await pressButton('Duplicate');
@@ -101,7 +101,7 @@ describe('the file menu', () => {
     ).toBeVisible();
   });
 
-  it('deletes a file', async () => {
+  test('deletes a file', async () => {
     await renderFileMenu();
 
     await pressButton('Delete');
@@ -109,7 +109,7 @@ describe('the file menu', () => {
     expect(screen.getByText('0 of 10 files')).toBeVisible();
   });
 
-  it('restores a deleted file on Undo', async () => {
+  test('restores a deleted file on Undo', async () => {
     await renderFileMenu();
     await pressButton('Delete');
 

@@ -23,14 +23,14 @@ function buildProjects(count: number) {
 }
 
 describe('selectRecentFile', () => {
-  it('prefers the file opened last to the one updated last', () => {
+  test('prefers the file opened last to the one updated last', () => {
     const state = buildState([{}, {}]);
     state.preferences.lastOpenedFileId = 'file-1';
 
     expect(selectRecentFile(state)?.id).toBe('file-1');
   });
 
-  it('skips a file that the user cannot open', () => {
+  test('skips a file that the user cannot open', () => {
     const state = buildState([{ role: 'editor', collaborative: false }, {}]);
     state.preferences.lastOpenedFileId = 'file-0';
 
@@ -39,7 +39,7 @@ describe('selectRecentFile', () => {
 });
 
 describe('selectSyncMark', () => {
-  it.each([
+  test.each([
     ['saved', 0, null],
     ['savedLocally', 0, 'savedLocally'],
     ['saving', 1, 'saving'],
@@ -59,19 +59,19 @@ describe('selectSyncMark', () => {
     },
   );
 
-  it('marks no local file while signed out', () => {
+  test('marks no local file while signed out', () => {
     expect(selectSyncMark(buildState([{}]), 'file-0')).toBeNull();
   });
 });
 
 describe('listHomeItems', () => {
-  it('leaves shared files out of the counter', () => {
+  test('leaves shared files out of the counter', () => {
     const items = listHomeItems(buildState([{}, { role: 'viewer' }]), false);
 
     expect(items[0]).toMatchObject({ type: 'ownFilesHeader', fileCount: 1 });
   });
 
-  it('lists shared files above the first steps', () => {
+  test('lists shared files above the first steps', () => {
     const items = listHomeItems(buildState([{ role: 'viewer' }]), false);
 
     expect(items.map(item => item.type).slice(-2)).toEqual([
@@ -80,7 +80,7 @@ describe('listHomeItems', () => {
     ]);
   });
 
-  it('has no empty state during the first download', () => {
+  test('has no empty state during the first download', () => {
     const downloadProgress = { completedCount: 0, totalCount: 3 };
 
     const items = listHomeItems(buildState([], { downloadProgress }), false);
@@ -88,7 +88,7 @@ describe('listHomeItems', () => {
     expect(items.map(item => item.type)).toEqual(['ownFilesHeader']);
   });
 
-  it.each([
+  test.each([
     [4, false, 4],
     [5, false, 3],
     [5, true, 5],

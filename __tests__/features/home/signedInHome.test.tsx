@@ -30,7 +30,7 @@ function openFileMenu() {
   fireEvent(screen.getByRole('button', { name: 'Café names' }), 'longPress');
 }
 
-it('names the owner of a shared file', async () => {
+test('names the owner of a shared file', async () => {
   await renderGuestHome();
 
   expect(screen.getByRole('button', { name: 'Café names' })).toHaveTextContent(
@@ -38,7 +38,7 @@ it('names the owner of a shared file', async () => {
   );
 });
 
-it('offers a guest neither Rename nor Delete', async () => {
+test('offers a guest neither Rename nor Delete', async () => {
   await renderGuestHome();
 
   openFileMenu();
@@ -47,7 +47,7 @@ it('offers a guest neither Rename nor Delete', async () => {
   expect(screen.queryByRole('button', { name: /Rename|Delete/ })).toBeNull();
 });
 
-it('removes a file that the guest leaves', async () => {
+test('removes a file that the guest leaves', async () => {
   await renderGuestHome();
   openFileMenu();
   await pressButton('Leave');
@@ -57,7 +57,7 @@ it('removes a file that the guest leaves', async () => {
   await waitFor(() => expect(screen.queryByText('Shared with me')).toBeNull());
 });
 
-it('syncs on pull-to-refresh', async () => {
+test('syncs on pull-to-refresh', async () => {
   const { owner, fileId } = await renderGuestHome();
   await owner.run(actions => actions.updateFile(fileId, { title: 'Bakery' }));
 
@@ -66,7 +66,7 @@ it('syncs on pull-to-refresh', async () => {
   expect(await screen.findByRole('button', { name: 'Bakery' })).toBeVisible();
 });
 
-it('syncs on regaining focus', async () => {
+test('syncs on regaining focus', async () => {
   const { owner, fileId } = await renderGuestHome();
   await pressButton('Help');
   await owner.run(actions => actions.updateFile(fileId, { title: 'Bakery' }));
@@ -76,7 +76,7 @@ it('syncs on regaining focus', async () => {
   expect(await screen.findByRole('button', { name: 'Bakery' })).toBeVisible();
 });
 
-it('explains why a file whose collaboration is off does not open', async () => {
+test('explains why a file whose collaboration is off does not open', async () => {
   const { owner, fileId } = await renderGuestHome();
   await owner.run(actions => actions.setCollaborative(fileId, false));
   await pullToRefresh();
@@ -87,7 +87,7 @@ it('explains why a file whose collaboration is off does not open', async () => {
   expect(screen.queryByRole('button', { name: 'File menu' })).toBeNull();
 });
 
-it('leads to Recovered text once there is some', async () => {
+test('leads to Recovered text once there is some', async () => {
   const { app, owner, fileId } = await renderGuestHome();
   await app.setDeviceState({ isConnected: false });
   await pressButton('Café names');

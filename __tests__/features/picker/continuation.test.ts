@@ -40,7 +40,7 @@ function buildPrefill(
   );
 }
 
-it('makes a short entry the title, under the same problem', () => {
+test('makes a short entry the title, under the same problem', () => {
   expect(buildPrefill({ texts: ['Signal Box'] })).toMatchObject({
     title: 'Signal Box',
     problem: 'A warm name',
@@ -48,7 +48,7 @@ it('makes a short entry the title, under the same problem', () => {
   });
 });
 
-it('keeps an entry that exceeds the title limit whole in the problem', () => {
+test('keeps an entry that exceeds the title limit whole in the problem', () => {
   const text = '😀'.repeat(81);
 
   expect(buildPrefill({ texts: [text] })).toMatchObject({
@@ -58,7 +58,7 @@ it('keeps an entry that exceeds the title limit whole in the problem', () => {
   });
 });
 
-it('warns when an entry exceeds the problem limit', () => {
+test('warns when an entry exceeds the problem limit', () => {
   const { warning } = buildPrefill({ texts: ['a'.repeat(1_001)] });
 
   expect(warning).toBe(
@@ -66,20 +66,20 @@ it('warns when an entry exceeds the problem limit', () => {
   );
 });
 
-it('lists several entries in the problem', () => {
+test('lists several entries in the problem', () => {
   expect(buildPrefill({ texts: ['Signal Box', 'Slow Train'] })).toMatchObject({
     title: 'Café names (Six Thinking Hats)',
     problem: '• Signal Box\n• Slow Train',
   });
 });
 
-it('counts the entries that fit the problem', () => {
+test('counts the entries that fit the problem', () => {
   const texts = ['a', 'b', 'c'].map(letter => letter.repeat(400));
 
   expect(buildPrefill({ texts }).warning).toMatch(/room for 2 of your 3/);
 });
 
-it('turns kept words into the words of a Forced relationship', () => {
+test('turns kept words into the words of a Forced relationship', () => {
   const texts = ['lantern', 'orchard'];
 
   const { entries } = buildPrefill(
@@ -90,23 +90,23 @@ it('turns kept words into the words of a Forced relationship', () => {
   expect(entries).toEqual(texts.map(text => ({ section: 'word', text })));
 });
 
-it('warns about words past the sixth', () => {
+test('warns about words past the sixth', () => {
   const texts = ['car', 'carpet', 'egg', 'fig', 'hat', 'ink', 'pet'];
 
   expect(buildPrefill({ texts }, 'forced').warning).toMatch(/6 of your 7/);
 });
 
-it('keeps the project', () => {
+test('keeps the project', () => {
   expect(buildPrefill({ projectId: 'project-0' }).projectId).toBe('project-0');
 });
 
-it('carries only the last segment of an Exquisite Corpse', () => {
+test('carries only the last segment of an Exquisite Corpse', () => {
   const source = findSource({ technique: 'corpse', texts: ['folded', 'last'] });
 
   expect(source?.excerpts.map(excerpt => excerpt.text)).toEqual(['last']);
 });
 
-it('warns that a hidden segment is left out', () => {
+test('warns that a hidden segment is left out', () => {
   const { warning } = buildPrefill({
     technique: 'corpse',
     texts: ['folded', 'last'],
@@ -115,11 +115,11 @@ it('warns that a hidden segment is left out', () => {
   expect(warning).toMatch(/keeps hidden/);
 });
 
-it('has no source in a file that the user cannot open', () => {
+test('has no source in a file that the user cannot open', () => {
   expect(findSource({ role: 'editor', collaborative: false })).toBeUndefined();
 });
 
-it.each([
+test.each([
   ['the owner of a file with guests', 'owner', [OWNER, EDITOR], true],
   ['the owner of a file without guests', 'owner', [OWNER], false],
   ['a guest', 'viewer', [OWNER, EDITOR], false],
@@ -129,7 +129,7 @@ it.each([
   expect(guestSource !== undefined).toBe(isOffered);
 });
 
-it('always produces a file that is within the limits', () => {
+test('always produces a file that is within the limits', () => {
   const anyText = fc
     .tuple(
       fc.constantFrom('a', 'é\n', '😀', 'two words '),

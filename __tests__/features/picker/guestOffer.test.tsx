@@ -27,7 +27,7 @@ async function renderGuestOffer(techniqueName: string) {
   return app;
 }
 
-it('says that guests can only read a solo technique', async () => {
+test('says that guests can only read a solo technique', async () => {
   await renderGuestOffer('Transformation');
 
   expect(screen.getByRole('switch')).toHaveTextContent(
@@ -35,7 +35,7 @@ it('says that guests can only read a solo technique', async () => {
   );
 });
 
-it('is disabled offline, with the reason', async () => {
+test('is disabled offline, with the reason', async () => {
   const app = await renderGuestOffer('SCAMPER');
 
   await app.setDeviceState({ isConnected: false });
@@ -45,7 +45,7 @@ it('is disabled offline, with the reason', async () => {
   ).toBeDisabled();
 });
 
-it('opens the editor before the server answers', async () => {
+test('opens the editor before the server answers', async () => {
   const { network } = await renderGuestOffer('SCAMPER');
   const releaseResponses = network.holdResponses();
   fireEvent.press(screen.getByRole('switch'));
@@ -61,7 +61,7 @@ it('opens the editor before the server answers', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers Retry after an invitation fails', async () => {
+test('offers Retry after an invitation fails', async () => {
   const { network } = await renderGuestOffer('SCAMPER');
   network.addFault({ kind: 'serverError' }, { path: /guests/ });
   fireEvent.press(screen.getByRole('switch'));

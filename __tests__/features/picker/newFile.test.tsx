@@ -17,7 +17,7 @@ async function renderContinuationPicker() {
 }
 
 describe('the picker', () => {
-  it('lists every technique with its summary and help', async () => {
+  test('lists every technique with its summary and help', async () => {
     await renderApp();
 
     await pressButton('New file');
@@ -30,7 +30,7 @@ describe('the picker', () => {
 });
 
 describe('the new-file sheet', () => {
-  it('opens an editor whose Back leads to Home', async () => {
+  test('opens an editor whose Back leads to Home', async () => {
     await renderNewFileSheet();
     fireEvent.changeText(screen.getByLabelText('Title'), '  Café names ');
 
@@ -40,7 +40,7 @@ describe('the new-file sheet', () => {
     expect(screen.getByRole('button', { name: 'Café names' })).toBeVisible();
   });
 
-  it('refuses a blank title', async () => {
+  test('refuses a blank title', async () => {
     await renderNewFileSheet();
     fireEvent.changeText(screen.getByLabelText('Title'), '   ');
 
@@ -49,7 +49,7 @@ describe('the new-file sheet', () => {
     expect(screen.getByText('Give it a title.')).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['Title', 81],
     ['Problem (optional)', 1_001],
   ])('keeps and reports a %s of %i characters', async (label, length) => {
@@ -61,7 +61,7 @@ describe('the new-file sheet', () => {
     expect(screen.getByLabelText(label)).toHaveDisplayValue('a'.repeat(length));
   });
 
-  it('creates one file on a double tap', async () => {
+  test('creates one file on a double tap', async () => {
     await renderNewFileSheet();
     fireEvent.changeText(screen.getByLabelText('Title'), 'Café names');
     const button = screen.getByRole('button', { name: 'Create file' });
@@ -77,7 +77,7 @@ describe('the new-file sheet', () => {
 });
 
 describe('a continuation', () => {
-  it('fills in the title and the problem', async () => {
+  test('fills in the title and the problem', async () => {
     await renderContinuationPicker();
 
     await pressButton('Six Thinking Hats');
@@ -88,7 +88,7 @@ describe('a continuation', () => {
     );
   });
 
-  it('survives a visit to Help', async () => {
+  test('survives a visit to Help', async () => {
     await renderContinuationPicker();
 
     await pressButton('Help for SCAMPER');
@@ -97,7 +97,7 @@ describe('a continuation', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Signal Box');
   });
 
-  it('opens an editor whose Back leads to the source file', async () => {
+  test('opens an editor whose Back leads to the source file', async () => {
     await renderContinuationPicker();
     await pressButton('Six Thinking Hats');
 
@@ -107,7 +107,7 @@ describe('a continuation', () => {
     expect(screen.getByLabelText('Add an idea')).toBeVisible();
   });
 
-  it('states the file limit before a technique is chosen', async () => {
+  test('states the file limit before a technique is chosen', async () => {
     await renderApp({ files: TEN_SAMPLE_FILES });
     await pressButton('Café names');
 

@@ -17,7 +17,7 @@ async function renderSearch(query: string) {
   return app;
 }
 
-it('shows an entry with its context', async () => {
+test('shows an entry with its context', async () => {
   await renderSearch('TOWPATH');
 
   expect(await screen.findByText('1 match in 1 file')).toBeVisible();
@@ -26,7 +26,7 @@ it('shows an entry with its context', async () => {
   );
 });
 
-it('opens the file of a result', async () => {
+test('opens the file of a result', async () => {
   const { userEvent } = await renderSearch('arches');
 
   await userEvent.press(await screen.findByRole('button', { name: /Arches/ }));
@@ -34,7 +34,7 @@ it('opens the file of a result', async () => {
   expect(await screen.findByLabelText('Add an idea')).toBeVisible();
 });
 
-it('outlines the word chip of a result', async () => {
+test('outlines the word chip of a result', async () => {
   const { userEvent } = await renderSearch('orchard');
 
   await userEvent.press(await screen.findByRole('button', { name: /orchard/ }));
@@ -47,13 +47,13 @@ it('outlines the word chip of a result', async () => {
   });
 });
 
-it('says when nothing matches', async () => {
+test('says when nothing matches', async () => {
   await renderSearch('zeppelin');
 
   expect(await screen.findByText('Nothing found')).toBeVisible();
 });
 
-it('returns to the file list when cleared', async () => {
+test('returns to the file list when cleared', async () => {
   const { userEvent } = await renderSearch('zeppelin');
 
   await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));

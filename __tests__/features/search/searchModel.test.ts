@@ -15,7 +15,7 @@ function listMatchingTexts(state: AppState, query: string) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('searches the problem and the entries', () => {
+test('searches the problem and the entries', () => {
   const state = buildState([
     { problem: 'A warm name', texts: ['Warm Window', 'Cold Brew'] },
   ]);
@@ -26,7 +26,7 @@ it('searches the problem and the entries', () => {
   ]);
 });
 
-it('ranks a title match above a more recent entry match', () => {
+test('ranks a title match above a more recent entry match', () => {
   const state = buildState([{ texts: ['Café'] }, { title: 'Café names' }, {}]);
 
   const matches = searchFiles(state, ['cafe']);
@@ -34,7 +34,7 @@ it('ranks a title match above a more recent entry match', () => {
   expect(matches.map(match => match.file.id)).toEqual(['file-1', 'file-0']);
 });
 
-it('skips a file that the user cannot open', () => {
+test('skips a file that the user cannot open', () => {
   const state = buildState([
     {
       role: 'editor',
@@ -47,7 +47,7 @@ it('skips a file that the user cannot open', () => {
   expect(searchFiles(state, ['secret'])).toEqual([]);
 });
 
-it('finds only the last segment of an Exquisite Corpse', () => {
+test('finds only the last segment of an Exquisite Corpse', () => {
   const state = buildState([
     { technique: 'corpse', texts: ['first heron', 'last heron'] },
   ]);
@@ -55,13 +55,13 @@ it('finds only the last segment of an Exquisite Corpse', () => {
   expect(listMatchingTexts(state, 'heron')).toEqual(['last heron']);
 });
 
-it('finds nothing for a query that is only an accent', () => {
+test('finds nothing for a query that is only an accent', () => {
   expect(listMatchingTexts(buildState([{ texts: ['é'] }]), '\u0301')).toEqual(
     [],
   );
 });
 
-it('indexes each file once across keystrokes', () => {
+test('indexes each file once across keystrokes', () => {
   const state = buildState([{ texts: ['Lantern'] }, { texts: ['Orchard'] }]);
   const listExcerpts = jest.spyOn(brainstorm, 'listExcerpts');
 
@@ -70,7 +70,7 @@ it('indexes each file once across keystrokes', () => {
   expect(listExcerpts).toHaveBeenCalledTimes(2);
 });
 
-it('indexes a file again after its entries change', () => {
+test('indexes a file again after its entries change', () => {
   const state = buildState([{ texts: ['Lantern'] }]);
   searchFiles(state, ['lantern']);
   const { entriesByFileId } = buildState([{ texts: ['Orchard'] }]);
@@ -80,7 +80,7 @@ it('indexes a file again after its entries change', () => {
   expect(texts).toEqual(['Orchard']);
 });
 
-it('collapses a file with many matches until it is expanded', () => {
+test('collapses a file with many matches until it is expanded', () => {
   const texts = Array.from({ length: 10 }, (_, index) => `Idea ${index}`);
   const matches = searchFiles(buildState([{ texts }]), ['idea']);
 

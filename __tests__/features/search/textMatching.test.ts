@@ -14,7 +14,7 @@ function listHighlights(text: string, query: string) {
 }
 
 describe('matchesTerms', () => {
-  it.each([
+  test.each([
     ['Café names', 'CAFE'],
     ['Cafe names', 'café'],
     ['Café names', '  names   caf '],
@@ -30,7 +30,7 @@ describe('matchesTerms', () => {
     expect(matchesTerms(foldText(text), parseQuery(query))).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['Café names', 'cafe menu'],
     ['Café names', '.*'],
     ['かき', 'がき'],
@@ -40,7 +40,7 @@ describe('matchesTerms', () => {
 });
 
 describe('splitByMatches', () => {
-  it.each([
+  test.each([
     ['Café or cafe', 'CAFE', ['Café', 'cafe']],
     ['Cafe\u0301 names', 'cafe', ['Cafe\u0301']],
     ['Große Straße', 'strasse', ['Straße']],
@@ -50,7 +50,7 @@ describe('splitByMatches', () => {
     expect(listHighlights(text, query)).toEqual(expectedHighlights);
   });
 
-  it('keeps every character of the text', () => {
+  test('keeps every character of the text', () => {
     const anyText = fc.string({ unit: 'binary' });
     const property = fc.property(anyText, anyText, (text, query) => {
       const segments = splitByMatches(text + query, parseQuery(query));
@@ -63,11 +63,11 @@ describe('splitByMatches', () => {
 });
 
 describe('createSnippet', () => {
-  it('keeps a short text whole', () => {
+  test('keeps a short text whole', () => {
     expect(createSnippet('The slow\ntrain', ['train'])).toBe('The slow train');
   });
 
-  it('starts at a word shortly before a distant match', () => {
+  test('starts at a word shortly before a distant match', () => {
     const text = `${'filler '.repeat(100)}lantern ${'filler '.repeat(100)}`;
 
     expect(createSnippet(text, ['lantern'])).toMatch(

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { encode } from 'uqr';
 import { createMemoryServer } from '../../../dev/memoryServer';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
@@ -11,6 +12,8 @@ import {
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { enterText, findButton, signIn, submitName } from '../signIn/steps';
+
+jest.mock('uqr', () => ({ encode: jest.fn(jest.requireActual('uqr').encode) }));
 
 const { owner, editor } = TEST_LOGINS;
 const { brainstorm } = SAMPLE_FILES;
@@ -51,6 +54,16 @@ test('a signed-out user signs in, uploads the file and can then share it', async
   expect(
     await screen.findByText('People who use it join as editors'),
   ).toBeOnTheScreen();
+});
+
+test('the QR code encodes the join link', async () => {
+  const app = await renderShareScreen({ ...brainstorm, guestRole: 'editor' });
+
+  await findButton('Enlarge the QR code');
+
+  expect(jest.mocked(encode).mock.lastCall?.[0]).toBe(
+    `${app.network.baseUrl}/j/${app.files[0]!.joinCode}`,
+  );
 });
 
 test('a technique without collaboration has no switch and admits viewers', async () => {

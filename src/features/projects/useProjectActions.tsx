@@ -42,15 +42,7 @@ export function useProjectActions(project: Project): ProjectActions {
           submitLabel="Save"
           initialFields={previous}
           onSubmit={fields =>
-            // An unchanged field is left out, so it can't undo another phone's edit.
-            actions.updateProject(
-              projectId,
-              {
-                ...(fields.title !== title && { title: fields.title }),
-                ...(fields.problem !== problem && { problem: fields.problem }),
-              },
-              previous,
-            )
+            actions.updateProject(projectId, fields, previous)
           }
         />
       ),
