@@ -56,7 +56,7 @@ function createInsert(text: string, position: number | null = null) {
 }
 
 describe('openDatabase', () => {
-  it('opens the file in a directory that iOS backs up', async () => {
+  test('opens the file in a directory that iOS backs up', async () => {
     const { SQLite, openDatabase } = await setUp();
 
     await openDatabase();
@@ -67,7 +67,7 @@ describe('openDatabase', () => {
     });
   });
 
-  it('rejects when the file does not open', async () => {
+  test('rejects when the file does not open', async () => {
     const { SQLite, openDatabase } = await setUp();
     SQLite.open.mockImplementationOnce((_options, _onSuccess, onError) =>
       setImmediate(onError, 'Unable to open database'),
@@ -78,7 +78,7 @@ describe('openDatabase', () => {
 });
 
 describe('query', () => {
-  it('returns the rows that match its parameters', async () => {
+  test('returns the rows that match its parameters', async () => {
     const database = await openTestDatabase();
     await database.executeBatch([createInsert('a'), createInsert('b', 1.5)]);
 
@@ -89,13 +89,13 @@ describe('query', () => {
     expect(rows).toEqual([{ text: 'b', position: 1.5 }]);
   });
 
-  it('returns an empty array when no row matches', async () => {
+  test('returns an empty array when no row matches', async () => {
     const database = await openTestDatabase();
 
     expect(await database.query('SELECT * FROM notes')).toEqual([]);
   });
 
-  it('rejects invalid SQL', async () => {
+  test('rejects invalid SQL', async () => {
     const database = await openTestDatabase();
 
     await expect(database.query('SELECT * FROM missing')).rejects.toMatchObject(
@@ -103,7 +103,7 @@ describe('query', () => {
     );
   });
 
-  it('runs outside a transaction, where a PRAGMA takes effect', async () => {
+  test('runs outside a transaction, where a PRAGMA takes effect', async () => {
     const database = await openTestDatabase();
 
     await database.query('PRAGMA foreign_keys = ON');
@@ -115,7 +115,7 @@ describe('query', () => {
 });
 
 describe('executeBatch', () => {
-  it('rolls back every statement when one fails', async () => {
+  test('rolls back every statement when one fails', async () => {
     const database = await openTestDatabase();
 
     const batch = database.executeBatch(
@@ -128,7 +128,7 @@ describe('executeBatch', () => {
     expect(await database.query('SELECT * FROM notes')).toEqual([]);
   });
 
-  it('runs batches in call order, also after a failed one', async () => {
+  test('runs batches in call order, also after a failed one', async () => {
     const database = await openTestDatabase();
 
     await Promise.allSettled(
@@ -140,7 +140,7 @@ describe('executeBatch', () => {
     ).toEqual([{ text: 'a' }, { text: 'b' }]);
   });
 
-  it('resolves for an empty batch', async () => {
+  test('resolves for an empty batch', async () => {
     const database = await openTestDatabase();
 
     await expect(database.executeBatch([])).resolves.toBeUndefined();

@@ -51,7 +51,7 @@ function setUp() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('connectivity', () => {
-  it('reports the current state after subscribing', async () => {
+  test('reports the current state after subscribing', async () => {
     const { connectivity } = setUp();
 
     const isConnected = await new Promise(connectivity.subscribe);
@@ -59,7 +59,7 @@ describe('connectivity', () => {
     expect(isConnected).toBe(true);
   });
 
-  it.each([
+  test.each([
     [false, false],
     [null, true],
   ])('reports isConnected %s as %s', (isConnected, expected) => {
@@ -71,7 +71,7 @@ describe('connectivity', () => {
     expect(listener).toHaveBeenLastCalledWith(expected);
   });
 
-  it('sends no reachability request', async () => {
+  test('sends no reachability request', async () => {
     const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(null);
     const { connectivity } = setUp();
 
@@ -82,7 +82,7 @@ describe('connectivity', () => {
 });
 
 describe('appLifecycle', () => {
-  it.each([
+  test.each([
     ['active', true],
     ['inactive', false],
     ['background', false],
@@ -97,7 +97,7 @@ describe('appLifecycle', () => {
 });
 
 describe('softKeyboard', () => {
-  it('reports each change as its animation starts', () => {
+  test('reports each change as its animation starts', () => {
     const listener = jest.fn();
     setUp().softKeyboard.subscribe(listener);
 
@@ -109,11 +109,11 @@ describe('softKeyboard', () => {
 });
 
 describe('deepLinks', () => {
-  it('returns the URL that launched the app', async () => {
+  test('returns the URL that launched the app', async () => {
     expect(await setUp().deepLinks.getInitialUrl()).toBe(JOIN_URL);
   });
 
-  it('reports a URL that opens while the app runs', () => {
+  test('reports a URL that opens while the app runs', () => {
     const listener = jest.fn();
     setUp().deepLinks.subscribe(listener);
 
@@ -123,7 +123,7 @@ describe('deepLinks', () => {
   });
 });
 
-it.each([
+test.each([
   ['appLifecycle', 'appStateDidChange'],
   ['softKeyboard', 'KeyboardController::keyboardWillShow'],
   ['softKeyboard', 'KeyboardController::keyboardWillHide'],
@@ -140,7 +140,7 @@ it.each([
 });
 
 describe('clipboard', () => {
-  it('reads the text that it wrote', async () => {
+  test('reads the text that it wrote', async () => {
     const { clipboard } = setUp();
 
     clipboard.writeText('ABC234');
@@ -150,7 +150,7 @@ describe('clipboard', () => {
 });
 
 describe('haptics', () => {
-  it.each([
+  test.each([
     ['playImpact', 'impactLight'],
     ['playNotification', 'notificationSuccess'],
   ] as const)('%s triggers %s under the system settings', (method, type) => {
@@ -166,7 +166,7 @@ describe('haptics', () => {
 });
 
 describe('systemAppearance', () => {
-  it.each([
+  test.each([
     ['dark', 'dark'],
     ['system', 'unspecified'],
   ] as const)('passes %s as %s', (appearance, expectedScheme) => {
@@ -181,7 +181,7 @@ describe('systemAppearance', () => {
 });
 
 describe('splashScreen', () => {
-  it('hides with a fade', () => {
+  test('hides with a fade', () => {
     const { splashScreen, fakeModules } = setUp();
 
     splashScreen.hide();

@@ -21,7 +21,7 @@ function setUp() {
 }
 
 describe('pickDocument', () => {
-  it('returns the name and size without copying the file', async () => {
+  test('returns the name and size without copying the file', async () => {
     const { documentPicker, RNDocumentPicker } = setUp();
 
     const document = await documentPicker.pickDocument();
@@ -30,14 +30,14 @@ describe('pickDocument', () => {
     expect(RNDocumentPicker.keepLocalCopy).not.toHaveBeenCalled();
   });
 
-  it('resolves to null when the user cancels', async () => {
+  test('resolves to null when the user cancels', async () => {
     const { documentPicker, RNDocumentPicker } = setUp();
     RNDocumentPicker.pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
 
     expect(await documentPicker.pickDocument()).toBeNull();
   });
 
-  it('rejects with any other error', async () => {
+  test('rejects with any other error', async () => {
     const { documentPicker, RNDocumentPicker } = setUp();
     const error = { code: 'NULL_PRESENTER' };
     RNDocumentPicker.pick.mockRejectedValueOnce(error);
@@ -47,13 +47,13 @@ describe('pickDocument', () => {
 });
 
 describe('readText', () => {
-  it('decodes the file as UTF-8', async () => {
+  test('decodes the file as UTF-8', async () => {
     const document = await setUp().documentPicker.pickDocument();
 
     expect(await document?.readText()).toBe('Café');
   });
 
-  it('deletes its local copy', async () => {
+  test('deletes its local copy', async () => {
     const { documentPicker, files } = setUp();
     const document = await documentPicker.pickDocument();
 
@@ -62,7 +62,7 @@ describe('readText', () => {
     expect(files.size).toBe(0);
   });
 
-  it('rejects when the copy fails', async () => {
+  test('rejects when the copy fails', async () => {
     const { documentPicker, RNDocumentPicker } = setUp();
     RNDocumentPicker.keepLocalCopy.mockResolvedValueOnce([
       { status: 'error', copyError: 'ENOSPC' },

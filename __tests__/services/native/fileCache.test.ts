@@ -11,7 +11,7 @@ function setUp() {
 }
 
 describe('writeTextFile', () => {
-  it('writes UTF-8 text', async () => {
+  test('writes UTF-8 text', async () => {
     const { fileCache, readUrl } = setUp();
 
     const file = await fileCache.writeTextFile(
@@ -23,7 +23,7 @@ describe('writeTextFile', () => {
     expect(readUrl(file.url)).toBe('Café ☕️ 💡');
   });
 
-  it('keeps a name that contains URL syntax', async () => {
+  test('keeps a name that contains URL syntax', async () => {
     const { fileCache, files, readUrl } = setUp();
 
     const file = await fileCache.writeTextFile('#1 50%.txt', 'a', 'text/plain');
@@ -32,7 +32,7 @@ describe('writeTextFile', () => {
     expect(readUrl(file.url)).toBe('a');
   });
 
-  it('replaces an earlier file of the same name', async () => {
+  test('replaces an earlier file of the same name', async () => {
     const { fileCache, readUrl } = setUp();
     await fileCache.writeTextFile('a.txt', 'old', 'text/plain');
 

@@ -39,21 +39,21 @@ function openTestSocket() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('baseUrl', () => {
-  it('has no trailing slash', () => {
+  test('has no trailing slash', () => {
     expect(setUp(`${API_URL}/`, false).network.baseUrl).toBe(API_URL);
   });
 
-  it.each([undefined, ''])('is the dev server in debug for %p', apiUrl => {
+  test.each([undefined, ''])('is the dev server in debug for %p', apiUrl => {
     expect(setUp(apiUrl).network.baseUrl).toBe('http://localhost:8000');
   });
 
-  it('may use http in debug', () => {
+  test('may use http in debug', () => {
     const apiUrl = 'http://dev.example.com';
 
     expect(setUp(apiUrl).network.baseUrl).toBe(apiUrl);
   });
 
-  it.each([undefined, '', 'http://api.example.com', 'api.example.com'])(
+  test.each([undefined, '', 'http://api.example.com', 'api.example.com'])(
     'is unreachable in release for %p',
     apiUrl => {
       expect(setUp(apiUrl, false).network.baseUrl).toBe('https://api.invalid');
@@ -62,7 +62,7 @@ describe('baseUrl', () => {
 });
 
 describe('fetch', () => {
-  it('sends the request with the global fetch', async () => {
+  test('sends the request with the global fetch', async () => {
     const fetchSpy = jest
       .spyOn(globalThis, 'fetch')
       .mockResolvedValue(new Response());
@@ -75,7 +75,7 @@ describe('fetch', () => {
 });
 
 describe('openSocket', () => {
-  it('sends the token in a header and not in the URL', () => {
+  test('sends the token in a header and not in the URL', () => {
     const { WebSocketModule } = openTestSocket();
 
     expect(WebSocketModule.connect).toHaveBeenCalledWith(
@@ -86,7 +86,7 @@ describe('openSocket', () => {
     );
   });
 
-  it('delivers a text message', () => {
+  test('delivers a text message', () => {
     const { handlers, emitSocketEvent } = openTestSocket();
 
     emitSocketEvent('websocketMessage', { type: 'text', data: 'pong' });
@@ -94,7 +94,7 @@ describe('openSocket', () => {
     expect(handlers.onMessage.mock.calls).toEqual([['pong']]);
   });
 
-  it('sends only after the handshake', () => {
+  test('sends only after the handshake', () => {
     const { socket, WebSocketModule, emitSocketEvent } = openTestSocket();
 
     socket.send('before');
@@ -106,7 +106,7 @@ describe('openSocket', () => {
     ]);
   });
 
-  it.each(['websocketFailed', 'websocketClosed'])(
+  test.each(['websocketFailed', 'websocketClosed'])(
     'calls onClose once on %s',
     eventName => {
       const { handlers, emitSocketEvent } = openTestSocket();
@@ -117,7 +117,7 @@ describe('openSocket', () => {
     },
   );
 
-  it('calls no handler after close()', () => {
+  test('calls no handler after close()', () => {
     const { socket, handlers, emitSocketEvent } = openTestSocket();
 
     socket.close();
@@ -128,7 +128,7 @@ describe('openSocket', () => {
     expect(handlers.onClose).not.toHaveBeenCalled();
   });
 
-  it('closes a socket whose handshake completes after close()', () => {
+  test('closes a socket whose handshake completes after close()', () => {
     const { socket, WebSocketModule, emitSocketEvent } = openTestSocket();
     socket.close();
     WebSocketModule.close.mockClear();

@@ -26,7 +26,7 @@ function setUp() {
 }
 
 describe('renderPdf', () => {
-  it('returns a file in the cache with the given name', async () => {
+  test('returns a file in the cache with the given name', async () => {
     const { pdfRenderer } = setUp();
 
     const file = await pdfRenderer.renderPdf('<p>a</p>', 'Café names.pdf');
@@ -37,7 +37,7 @@ describe('renderPdf', () => {
     });
   });
 
-  it('requests white A4 pages', async () => {
+  test('requests white A4 pages', async () => {
     const { pdfRenderer, convert } = setUp();
 
     await pdfRenderer.renderPdf('<p>a</p>', 'a.pdf');
@@ -47,7 +47,7 @@ describe('renderPdf', () => {
     );
   });
 
-  it('serializes concurrent conversions', async () => {
+  test('serializes concurrent conversions', async () => {
     const { pdfRenderer, readUrl } = setUp();
 
     const files = await Promise.all([
@@ -58,7 +58,7 @@ describe('renderPdf', () => {
     expect(files.map(file => readUrl(file.url))).toEqual(['first', 'second']);
   });
 
-  it('converts again after a failure', async () => {
+  test('converts again after a failure', async () => {
     const { pdfRenderer, convert } = setUp();
     convert.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
 

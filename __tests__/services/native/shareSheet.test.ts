@@ -12,7 +12,7 @@ function setUp() {
 }
 
 describe('shareSheet', () => {
-  it('shares a file by URL and MIME type', async () => {
+  test('shares a file by URL and MIME type', async () => {
     const { shareSheet, open } = setUp();
 
     const outcome = await shareSheet.shareFile(FILE);
@@ -23,7 +23,7 @@ describe('shareSheet', () => {
     );
   });
 
-  it('shares text with its title as the subject', async () => {
+  test('shares text with its title as the subject', async () => {
     const { shareSheet, open } = setUp();
 
     await shareSheet.shareText('Names', '# Names');
@@ -33,14 +33,14 @@ describe('shareSheet', () => {
     );
   });
 
-  it('resolves to "dismissed" when the user cancels', async () => {
+  test('resolves to "dismissed" when the user cancels', async () => {
     const { shareSheet, open } = setUp();
     open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
 
     expect(await shareSheet.shareFile(FILE)).toBe('dismissed');
   });
 
-  it('rejects when the sheet does not open', async () => {
+  test('rejects when the sheet does not open', async () => {
     const { shareSheet, open } = setUp();
     open.mockRejectedValueOnce(new Error('not_available'));
 

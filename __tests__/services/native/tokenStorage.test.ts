@@ -26,7 +26,7 @@ function setUp() {
 }
 
 describe('tokenStorage', () => {
-  it('reads the token that it wrote', async () => {
+  test('reads the token that it wrote', async () => {
     const { tokenStorage } = setUp();
 
     await tokenStorage.writeToken('secret');
@@ -34,7 +34,7 @@ describe('tokenStorage', () => {
     expect(await tokenStorage.readToken()).toBe('secret');
   });
 
-  it('reads null after the token is cleared', async () => {
+  test('reads null after the token is cleared', async () => {
     const { tokenStorage } = setUp();
     await tokenStorage.writeToken('secret');
 
@@ -43,7 +43,7 @@ describe('tokenStorage', () => {
     expect(await tokenStorage.readToken()).toBeNull();
   });
 
-  it('keeps the token from migrating to another device', async () => {
+  test('keeps the token from migrating to another device', async () => {
     const { tokenStorage, setPassword } = setUp();
 
     await tokenStorage.writeToken('secret');
@@ -53,7 +53,7 @@ describe('tokenStorage', () => {
     });
   });
 
-  it('rejects when the keychain does not store the token', async () => {
+  test('rejects when the keychain does not store the token', async () => {
     const { tokenStorage, setPassword } = setUp();
     setPassword.mockResolvedValueOnce(false);
 
