@@ -5,8 +5,9 @@ import {
   DATABASE_URL,
   PrerequisiteError,
   assertNodeVersion,
-  findExecutable,
   getChromiumPath,
+  getExecutablePath,
+  getPostgresBinaryDirectory,
   runScript,
 } from './support/environment';
 
@@ -24,11 +25,10 @@ async function assertRedisIsRunning(): Promise<void> {
 runScript(async () => {
   assertNodeVersion();
   getChromiumPath();
-  if (!findExecutable(['pdftotext'])) {
-    throw new PrerequisiteError(
-      'pdftotext was not found: install Poppler (poppler-utils on Debian).',
-    );
-  }
+  getExecutablePath('pdftotext', 'Poppler (poppler-utils on Debian)');
+  // The fault tests start their own PostgreSQL and Redis.
+  getPostgresBinaryDirectory();
+  getExecutablePath('redis-server', 'Redis (redis-server on Debian)');
   await createDatabaseIfMissing(DATABASE_URL);
   await assertRedisIsRunning();
 });

@@ -27,6 +27,8 @@ interface BackendOptions {
   environment?: Record<string, string>;
   /** Further arguments for uvicorn. */
   serverArguments?: string[];
+  /** The file descriptor for the server's log. By default, this process's stderr. */
+  logDescriptor?: number;
 }
 
 /** The Django server on a temporary database, with an SMTP sink. */
@@ -91,7 +93,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
           PUBLIC_URL: url,
           ...options.environment,
         }),
-        stdio: ['ignore', 'ignore', 'inherit'],
+        stdio: ['ignore', 'ignore', options.logDescriptor ?? 'inherit'],
       },
     );
     serverProcess = child;

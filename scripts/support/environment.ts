@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { engines } from '../../package.json';
@@ -29,7 +30,7 @@ export function getPythonPath(): string {
   return pythonPath;
 }
 
-export function findExecutable(names: string[]): string | undefined {
+function findExecutable(names: string[]): string | undefined {
   return (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap(directory => names.map(name => path.join(directory, name)))
@@ -46,6 +47,29 @@ export function getChromiumPath(): string {
     );
   }
   return chromiumPath;
+}
+
+export function getExecutablePath(name: string, packageName: string): string {
+  const executablePath = findExecutable([name]);
+  if (!executablePath) {
+    throw new PrerequisiteError(
+      `${name} is not on PATH: install ${packageName}.`,
+    );
+  }
+  return executablePath;
+}
+
+/** The directory of `initdb` and `postgres`, which Debian leaves off `PATH`. */
+export function getPostgresBinaryDirectory(): string {
+  const packageName = 'the PostgreSQL server (postgresql on Debian)';
+  const pgConfigPath = getExecutablePath('pg_config', packageName);
+  const directory = execFileSync(pgConfigPath, ['--bindir']).toString().trim();
+  if (!existsSync(path.join(directory, 'initdb'))) {
+    throw new PrerequisiteError(
+      `initdb is not in ${directory}: install ${packageName}.`,
+    );
+  }
+  return directory;
 }
 
 /** The server settings for development and tests. */

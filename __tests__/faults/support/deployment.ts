@@ -1,4 +1,7 @@
+import { mkdir, open } from 'node:fs/promises';
+import path from 'node:path';
 import { startBackend } from '../../../scripts/support/backend';
+import { PROJECT_DIRECTORY } from '../../../scripts/support/environment';
 import { findFreePort } from '../../../scripts/support/ports';
 import { toTestServer } from '../../contract/support/servers';
 import { closeAllSockets } from '../../contract/support/sockets';
@@ -9,6 +12,8 @@ import { startSmtpProxy } from './smtpProxy';
 
 // A client's backoff and its ping interval run on real timers here.
 jest.setTimeout(180_000);
+
+const LOG_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/fault-logs');
 
 const cleanups: (() => Promise<unknown>)[] = [];
 
@@ -22,6 +27,16 @@ afterEach(async () => {
     await cleanup();
   }
 });
+
+/** An outage makes the server log tracebacks, which would bury the test results. */
+async function openServerLog() {
+  const testName = expect.getState().currentTestName ?? '';
+  await mkdir(LOG_DIRECTORY, { recursive: true });
+  return open(
+    path.join(LOG_DIRECTORY, `${testName.replace(/\W+/g, '-')}.log`),
+    'w',
+  );
+}
 
 interface DeploymentOptions {
   workerCount?: number;
@@ -40,6 +55,8 @@ export async function startDeployment({
   const smtpPort = await findFreePort();
   const smtp = await startSmtpProxy(smtpPort);
   addCleanup(smtp.stop);
+  const log = await openServerLog();
+  addCleanup(() => log.close());
 
   const backend = await startBackend({
     databaseName: 'sparkfold_faults',
@@ -47,6 +64,7 @@ export async function startDeployment({
     smtpPort,
     environment: { REDIS_URL: redis.url, EMAIL_URL: smtp.url, ...environment },
     serverArguments: ['--workers', String(workerCount)],
+    logDescriptor: log.fd,
   });
   // Not `backend.stop()`, which needs PostgreSQL: a test may leave that stopped.
   addCleanup(backend.mailbox.stop);

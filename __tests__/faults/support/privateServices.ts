@@ -9,6 +9,7 @@ import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { getPostgresBinaryDirectory } from '../../../scripts/support/environment';
 import { pollUntil } from '../../../scripts/support/pollUntil';
 import { findFreePort } from '../../../scripts/support/ports';
 
@@ -92,7 +93,7 @@ async function findPostgresAccount() {
 }
 
 export async function startPostgres(): Promise<PrivateService> {
-  const binaryDirectory = await readOutput('pg_config', ['--bindir']);
+  const binaryDirectory = getPostgresBinaryDirectory();
   const directory = await mkdtemp(path.join(tmpdir(), 'sparkfold-postgres-'));
   const account = await findPostgresAccount();
   if (account) {
