@@ -1,4 +1,8 @@
-import { selectProjectFiles, selectProjects } from '../../src/store/selectors';
+import {
+  selectFiles,
+  selectProjectFiles,
+  selectProjects,
+} from '../../src/store/selectors';
 import { unwrap } from '../sync/support/phone';
 import { buildTexts, createFile, launchPhone } from '../sync/support/scenarios';
 
@@ -31,6 +35,22 @@ test('an import puts its files in the copies of their projects', async () => {
   expect(selectProjectFiles(phone.state, project!.id)).toMatchObject([
     { id: fileIds[0] },
   ]);
+});
+
+test('an import keeps the order of its files while the clock advances', async () => {
+  const phone = await launchPhone();
+  const titles = buildTexts(3);
+  let time = Date.now();
+  jest
+    .spyOn(phone.device.services.clock, 'getTime')
+    .mockImplementation(() => (time += 5));
+
+  phone.actions.importCopies({
+    projects: [],
+    files: titles.map(title => ({ technique: 'text', title })),
+  });
+
+  expect(selectFiles(phone.state).map(file => file.title)).toEqual(titles);
 });
 
 test('an import that does not fit changes nothing', async () => {

@@ -159,38 +159,6 @@ test('an entry added and deleted offline is never sent', async () => {
   expect(first.getStatus(fileId).pendingCount).toBe(0);
 });
 
-test('a project reaches the server before the file in it', async () => {
-  const phone = await launchPhone('owner');
-  await phone.setConnected(false);
-  const fileId = createFile(phone);
-  const projectId = unwrap(
-    phone.actions.createProject({ title: 'Launch', fileIds: [fileId] }),
-  );
-  phone.network.addFault({ kind: 'serverError' }, { path: /projects/ });
-
-  await phone.setConnected(true);
-  await advanceTime(5000);
-
-  const other = await launchPhone('owner');
-  expect(other.state.files[fileId]?.projectId).toBe(projectId);
-});
-
-test('a project deleted on another phone leaves, and its files stay', async () => {
-  const { first, second, fileId } = await setUpTwoPhones();
-  const projectId = unwrap(
-    first.actions.createProject({ title: 'Launch', fileIds: [fileId] }),
-  );
-  await flushPromises();
-  await second.actions.syncNow();
-
-  first.actions.deleteProject(projectId);
-  await flushPromises();
-  await second.actions.syncNow();
-
-  expect(second.state.projects).toEqual({});
-  expect(second.state.files[fileId]?.projectId).toBeNull();
-});
-
 test('one file’s failures do not hold up another', async () => {
   const { first, fileId } = await setUpTwoPhones();
   first.network.addFault({ kind: 'hang' }, { path: new RegExp(fileId) });

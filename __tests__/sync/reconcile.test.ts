@@ -75,10 +75,19 @@ test('reverting an applied edit is sent', () => {
   expect(reconcileText('B', input).change).toEqual(buildChange('B', 'A'));
 });
 
-test('a sent creation is acknowledged by a row that was edited since', () => {
+test('a sent creation is acknowledged by an equal row', () => {
   const sent = { fields: { text: 'A' }, previous: {}, editedAt: 1 };
 
-  expect(reconcileText('B', { sent })).toEqual(NOTHING_PENDING);
+  expect(reconcileText('A', { sent })).toEqual(NOTHING_PENDING);
+});
+
+test('a sent creation loses to a row with other text', () => {
+  const sent = { fields: { text: 'A' }, previous: {}, editedAt: 1 };
+
+  expect(reconcileText('B', { sent })).toEqual({
+    change: null,
+    losingValues: { text: 'A' },
+  });
 });
 
 test('an edit time gets the clock offset', () => {

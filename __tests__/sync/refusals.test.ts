@@ -1,10 +1,8 @@
 import { UNDO_WINDOW_MS } from '../../src/domain/limits';
-import { selectDraft, selectLocalFiles } from '../../src/store/selectors';
+import { selectDraft } from '../../src/store/selectors';
 import { unwrap } from './support/phone';
 import {
-  createFile,
   launchPhone,
-  server,
   setUpSharedFile,
   setUpTwoPhones,
 } from './support/scenarios';
@@ -159,55 +157,16 @@ test('a shared file that answers 404 leaves the phone', async () => {
   expect(editor.getRecoveredTexts()).toEqual(['Pending']);
 });
 
-describe('when the server is restored from a backup', () => {
-  test('a file that it lost stays as a local copy, and is not uploaded', async () => {
-    const phone = await launchPhone('owner');
-    const backup = server.saveState();
-    const fileId = createFile(phone, ['Newer']);
-    await flushPromises();
-    server.restoreState(backup);
+test('a draft is recovered when its entry was deleted while Collaborative was off', async () => {
+  const { owner, editor, fileId, entryId } = await setUpSharedFile();
+  editor.actions.setDraft(fileId, `answer/${entryId}`, 'Half');
+  await owner.actions.setCollaborative(fileId, false);
+  await editor.actions.syncNow();
+  owner.actions.deleteEntry(fileId, entryId);
+  await advanceTime(UNDO_WINDOW_MS);
 
-    await phone.actions.syncNow();
+  await owner.actions.setCollaborative(fileId, true);
+  await editor.actions.syncNow();
 
-    const [copy] = selectLocalFiles(phone.state);
-    expect(Object.keys(phone.state.files)).toEqual([copy?.id]);
-    expect(phone.getTexts(copy!.id)).toEqual(['Newer']);
-    expect(phone.notices).toMatchObject([{ type: 'keptAsLocalCopy', fileId }]);
-    expect((await launchPhone('owner')).state.files).toEqual({});
-  });
-
-  test.each([
-    ['a sync', []],
-    ['a push', ['Newest']],
-  ])('%s keeps a local copy of a file that went back', async (_, texts) => {
-    const { first, fileId } = await setUpTwoPhones(['Older']);
-    const backup = server.saveState();
-    first.actions.addEntry(fileId, { text: 'Newer' });
-    await flushPromises();
-    server.restoreState(backup);
-
-    texts.forEach(text => first.actions.addEntry(fileId, { text }));
-    await flushPromises();
-    await first.actions.syncNow();
-
-    const [copy] = selectLocalFiles(first.state);
-    expect(first.getTexts(copy!.id)).toEqual(['Older', 'Newer', ...texts]);
-    expect(first.getTexts(fileId)).toEqual(['Older', ...texts]);
-  });
-
-  test('a title edit keeps a local copy of a file that went back', async () => {
-    const { first, fileId } = await setUpTwoPhones(['Older']);
-    const backup = server.saveState();
-    first.actions.addEntry(fileId, { text: 'Newer' });
-    await flushPromises();
-    server.restoreState(backup);
-
-    first.actions.updateFile(fileId, { title: 'Renamed' });
-    await flushPromises();
-    await first.actions.syncNow();
-
-    const [copy] = selectLocalFiles(first.state);
-    expect(first.getTexts(copy!.id)).toEqual(['Older', 'Newer']);
-    expect(first.getTexts(fileId)).toEqual(['Older']);
-  });
+  expect(editor.getRecoveredTexts()).toEqual(['Half']);
 });

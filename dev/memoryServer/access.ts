@@ -6,7 +6,7 @@ import type { EntryRow, FileRow, RoundRow } from './state';
 
 type Permission = 'member' | 'read' | 'write' | 'owner';
 
-export function authenticate(
+export function authenticateToken(
   context: ServerContext,
   token: string,
 ): CallerContext {

@@ -18,6 +18,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   guest_limit: 409,
   consecutive_segment: 409,
   file_conflict: 409,
+  project_conflict: 409,
   round_conflict: 409,
   file_deleted: 410,
   entry_deleted: 410,

@@ -2,7 +2,7 @@ import type { ApiSession } from '../../src/api/types';
 import { createEmitter } from '../../src/domain/emitter';
 import type { Clock, Unsubscribe } from '../../src/services/device';
 import { findSignInCode, type MailMessage } from '../mail';
-import { authenticate } from './access';
+import { authenticateToken } from './access';
 import type { ServerContext } from './context';
 import { createSession, renameUser, revokeToken } from './handlers/accounts';
 import { closeSockets } from './live';
@@ -56,7 +56,7 @@ export function createMemoryServer({
     createNetwork: () => createMemoryNetwork(context),
     signIn(email, displayName) {
       const { token } = createSession(context, email.trim().toLowerCase());
-      const caller = authenticate(context, token);
+      const caller = authenticateToken(context, token);
       renameUser(caller, displayName ?? caller.user.displayName);
       context.changes.emit();
       return { token, user: { ...caller.user } };

@@ -1,6 +1,6 @@
 import type { LiveEvent } from '../../src/api/types';
 import {
-  authenticate,
+  authenticateToken,
   findFile,
   findRefusal,
   getAuthorizedFile,
@@ -104,7 +104,7 @@ function authorizeSocket(
   fileId: string,
 ): { userId: string; revision: number } | null {
   try {
-    const caller = authenticate(context, token);
+    const caller = authenticateToken(context, token);
     const { revision } = getAuthorizedFile(caller, fileId, 'read');
     return { userId: caller.user.id, revision };
   } catch (error) {

@@ -168,19 +168,19 @@ export function createMemoryNetwork(context: ServerContext): MemoryNetwork {
 
     // Like a real socket, this one never calls back synchronously, and keeps the order of messages.
     function deferWhileOpen(callback: () => void): void {
-      Promise.resolve().then(() => dropCallbacks.has(drop) && callback());
+      Promise.resolve().then(() => dropCallbacks.has(dropSocket) && callback());
     }
     function close(): void {
-      dropCallbacks.delete(drop);
+      dropCallbacks.delete(dropSocket);
       serverSocket?.close();
     }
-    function drop(): void {
+    function dropSocket(): void {
       deferWhileOpen(() => {
         close();
         handlers.onClose();
       });
     }
-    function deliver(event: LiveEvent): void {
+    function deliverEvent(event: LiveEvent): void {
       if (!dropsEvents && !isOffline) {
         deferWhileOpen(() => {
           eventLog.push(event);
@@ -189,13 +189,16 @@ export function createMemoryNetwork(context: ServerContext): MemoryNetwork {
       }
     }
 
-    dropCallbacks.add(drop);
+    dropCallbacks.add(dropSocket);
     deferWhileOpen(() => {
       serverSocket = isOffline
         ? null
-        : acceptSocket(context, path, token, { send: deliver, close: drop });
+        : acceptSocket(context, path, token, {
+            send: deliverEvent,
+            close: dropSocket,
+          });
       if (!serverSocket) {
-        drop();
+        dropSocket();
       }
     });
     return {

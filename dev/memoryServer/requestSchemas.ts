@@ -97,7 +97,13 @@ export const batchSchema = z.object({
 });
 
 export const projectSchema: z.ZodType<ProjectWrite> = z
-  .object({ title, problem, createdAt: timestamp })
+  .object({
+    title,
+    problem,
+    baseTitle: createTextSchema(LIMITS.titleLength).nullable(),
+    baseProblem: problem.nullable(),
+    createdAt: timestamp,
+  })
   .partial();
 
 export const roundSchema: z.ZodType<RoundWrite> = z.object({

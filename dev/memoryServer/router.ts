@@ -1,5 +1,5 @@
 import type { operations } from '../../src/api/schema.generated';
-import { authenticate } from './access';
+import { authenticateToken } from './access';
 import type { CallerContext, ServerContext } from './context';
 import { RequestError } from './errors';
 import { deleteAccount } from './handlers/accountDeletion';
@@ -108,7 +108,7 @@ function compileRoutes<Context>(
 
 const ROUTES = [
   ...compileRoutes(PUBLIC_ROUTES, context => context),
-  ...compileRoutes(AUTHENTICATED_ROUTES, authenticate),
+  ...compileRoutes(AUTHENTICATED_ROUTES, authenticateToken),
 ];
 
 export function handleRequest(

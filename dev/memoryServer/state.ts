@@ -68,3 +68,10 @@ export function createEmptyState(): ServerState {
     ownerIdByDeletedProjectId: {},
   };
 }
+
+export function findKeys(
+  record: Record<string, unknown>,
+  value: unknown,
+): string[] {
+  return Object.keys(record).filter(key => record[key] === value);
+}

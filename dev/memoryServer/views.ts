@@ -64,6 +64,7 @@ export function toSnapshot(caller: CallerContext, file: FileRow): ApiSnapshot {
       .filter(row => isEntryVisible(caller, file, row, caller.user.id))
       .map(row => row.entry)
       .sort(compareByOrder),
+    deletedEntryIds: [...file.deletedEntryIds].sort(),
     members: [
       toOwnerMember(caller, file),
       ...file.guests.map(guest => toMember(caller, file, guest)),

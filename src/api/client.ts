@@ -11,6 +11,7 @@ import type {
   ApiFile,
   ApiMember,
   ApiProject,
+  ApiProjectList,
   ApiRound,
   ApiSession,
   ApiSnapshot,
@@ -57,7 +58,7 @@ export interface ApiClient {
     entries: BatchEntryWrite[],
   ): Reply<EntryBatchResult>;
 
-  listProjects(): Reply<ApiProject[]>;
+  listProjects(): Reply<ApiProjectList>;
   putProject(projectId: string, write: ProjectWrite): Reply<ApiProject>;
   deleteProject(projectId: string): Reply;
 
@@ -157,11 +158,7 @@ export function createApiClient({
         }),
       ),
 
-    listProjects: async () =>
-      mapResult(
-        await sendRequest(options => GET('/projects', options)),
-        body => body.projects,
-      ),
+    listProjects: () => sendRequest(options => GET('/projects', options)),
     putProject: (projectId, body) =>
       sendRequest(options =>
         PUT('/projects/{projectId}', {

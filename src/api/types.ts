@@ -8,6 +8,7 @@ export type ApiFile = Schemas['File'];
 export type ApiEntry = Schemas['Entry'];
 export type ApiMember = Schemas['Member'];
 export type ApiProject = Schemas['Project'];
+export type ApiProjectList = Schemas['ProjectList'];
 export type ApiRound = Schemas['Round'];
 export type ApiSnapshot = Schemas['Snapshot'];
 

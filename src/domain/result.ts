@@ -21,6 +21,7 @@ const REFUSAL_MESSAGES = {
   notUploaded: 'Upload this file to your account first.',
   invalidCode: 'That code is wrong or has expired.',
   codeNotFound: 'Code not found',
+  updateRequired: 'Update Sparkfold to open this file.',
   offline: 'That needs a connection. Try again when you’re online.',
   rateLimited: 'Too many tries. Wait a little, then try again.',
   mailUnavailable: 'We couldn’t send the e-mail. Try again in a moment.',

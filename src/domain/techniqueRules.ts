@@ -21,6 +21,11 @@ export const TECHNIQUE_RULES: Record<TechniqueId, TechniqueRules> =
 
 export const TECHNIQUE_IDS = Object.keys(TECHNIQUE_RULES) as TechniqueId[];
 
+/** False for a technique that the server gained after this version of the app. */
+export function isKnownTechnique(technique: string): boolean {
+  return technique in TECHNIQUE_RULES;
+}
+
 export const LINK_FIELDS = ['parentId', 'relatedId'] as const;
 
 /** The section to which each link of an entry in `section` must refer. Undefined where the link must be null. */

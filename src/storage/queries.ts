@@ -27,6 +27,15 @@ export function listAccountFiles(repository: Repository): IdeaFile[] {
   return repository.files.listAll().filter(file => file.ownerId !== null);
 }
 
+export function listProjectFiles(
+  repository: Repository,
+  projectId: string,
+): IdeaFile[] {
+  return repository.files
+    .listAll()
+    .filter(file => file.projectId === projectId);
+}
+
 export function listFileEntries(
   repository: Repository,
   fileId: string,
@@ -55,15 +64,19 @@ export function purgeEntry(repository: Repository, entry: Entry): void {
     repository.entries.delete(id);
     repository.outbox.delete(id);
   }
-  listEntryDrafts(repository, entry).forEach(({ id }) =>
-    repository.drafts.delete(id),
-  );
+  deleteEntryDrafts(repository, entry);
 }
 
-export function listEntryDrafts(repository: Repository, entry: Entry): Draft[] {
-  return repository.drafts
+/** Returns the drafts that it deleted. */
+export function deleteEntryDrafts(
+  repository: Repository,
+  entry: Pick<Entry, 'id' | 'fileId'>,
+): Draft[] {
+  const drafts = repository.drafts
     .listByFile(entry.fileId)
     .filter(draft => draft.slotKey.includes(entry.id));
+  drafts.forEach(({ id }) => repository.drafts.delete(id));
+  return drafts;
 }
 
 /** Removes a file and everything that belongs to it, except its Recovered text. */
@@ -83,8 +96,7 @@ export function purgeFile(repository: Repository, fileId: string): void {
 /** Removes a project. Its files stay, as they do on the server. */
 export function purgeProject(repository: Repository, projectId: string): void {
   repository.projects.delete(projectId);
-  repository.files
-    .listAll()
-    .filter(file => file.projectId === projectId)
-    .forEach(file => repository.files.update(file.id, { projectId: null }));
+  listProjectFiles(repository, projectId).forEach(file =>
+    repository.files.update(file.id, { projectId: null }),
+  );
 }

@@ -1,8 +1,12 @@
-import { createId } from '../domain/ids';
 import type { IdeaFile } from '../domain/types';
-import { listAccountFiles, purgeFile, purgeProject } from '../storage/queries';
+import {
+  listAccountFiles,
+  listProjectFiles,
+  purgeFile,
+} from '../storage/queries';
 import type { LocalContext } from './context';
 import { insertLocalCopy } from './fileLoss';
+import { replaceWithLocalProject } from './localWrites';
 import { listDraftTexts, storeRecoveredTexts } from './recovery';
 
 /** What exists only on this phone, and would leave it at sign-out. */
@@ -36,20 +40,18 @@ function keepFileLocally(context: LocalContext, file: IdeaFile): void {
 
 /** Replaces each of the account's projects that is still needed with a local copy. */
 function removeAccountProjects(
-  { repository }: LocalContext,
+  context: LocalContext,
   keepLocalCopies: boolean,
 ): void {
-  const { projects, files, outbox } = repository;
+  const { repository } = context;
+  const { projects, outbox } = repository;
   for (const project of projects.listAll().filter(row => row.ownerId)) {
-    const localFiles = files
-      .listAll()
-      .filter(file => file.projectId === project.id);
-    if (localFiles.length > 0 || (keepLocalCopies && outbox.get(project.id))) {
-      const id = createId();
-      projects.put({ ...project, id, ownerId: null, isOnServer: false });
-      localFiles.forEach(file => files.update(file.id, { projectId: id }));
+    const hasLocalFiles = listProjectFiles(repository, project.id).length > 0;
+    if (hasLocalFiles || (keepLocalCopies && outbox.get(project.id))) {
+      replaceWithLocalProject(context, project);
+    } else {
+      projects.delete(project.id);
     }
-    purgeProject(repository, project.id);
   }
   outbox.deleteByFile(null);
 }

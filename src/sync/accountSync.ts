@@ -1,17 +1,15 @@
 import type { ApiClient } from '../api/client';
 import type { ApiErrorCode, ApiFile } from '../api/types';
 import { createRefusal, type Result } from '../domain/result';
+import { isKnownTechnique } from '../domain/techniqueRules';
 import type { IdeaFile } from '../domain/types';
 import { getRound, listAccountFiles } from '../storage/queries';
 import type { ApiCall, Reply, RuntimeContext, SyncContext } from './context';
+import { replaceWithLocalFile } from './fileLoss';
 import { FileSync } from './fileSync';
 import { SyncInterruption } from './interruption';
 import { unparkItems } from './outbox';
-import {
-  hasOverwritingChange,
-  pullProjects,
-  pushProjects,
-} from './projectSync';
+import { pullProjects, pushProjects } from './projectSync';
 import { catchInterruption, toResult } from './refusals';
 import { SyncQueue } from './syncQueue';
 
@@ -108,6 +106,12 @@ export class AccountSync {
 
   /** Fetches the snapshot of `listed` if the phone's revision is behind it. */
   pullListedFile(listed: ApiFile): Promise<void> {
+    const { repository } = this.context;
+    const stored = repository.files.get(listed.id);
+    // A phone that was restored from another's backup shares the ids of its local files.
+    if (stored?.ownerId === null) {
+      repository.transact(() => replaceWithLocalFile(this.context, stored));
+    }
     const { cursor, queue } = this.getFileSync(listed.id);
     cursor.listedFile = listed;
     cursor.requestSnapshot(listed.revision);
@@ -149,7 +153,7 @@ export class AccountSync {
     const { context, isListingDue } = this;
     this.isListingDue = false;
     try {
-      if (isListingDue || hasOverwritingChange(context)) {
+      if (isListingDue) {
         await pullProjects(context);
       }
       await pushProjects(context);
@@ -178,7 +182,9 @@ export class AccountSync {
         this.getFileSync(id).refetch();
       }
     }
-    for (const listed of listedFiles) {
+    for (const listed of listedFiles.filter(file =>
+      isKnownTechnique(file.technique),
+    )) {
       const pull = this.pullListedFile(listed);
       if (!repository.files.get(listed.id)) {
         this.trackDownload(listed.id, pull);

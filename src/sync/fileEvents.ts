@@ -3,7 +3,6 @@ import type { IdeaFile } from '../domain/types';
 import { getRound } from '../storage/queries';
 import type { LocalContext } from './context';
 import type { FileCursor } from './fileCursor';
-import { unparkItems } from './outbox';
 import { applyRemoteDeletions, applyRemoteEntry } from './remoteEntries';
 import { toPhoneTime } from './remoteFiles';
 import { applyRoundProgress } from './remoteRounds';
@@ -32,7 +31,6 @@ function applyNextEvent(
     }
     case 'entry.delete':
       applyRemoteDeletions(context, file.id, event.entryIds);
-      unparkItems(context, file.id);
       return true;
     case 'round.progress':
       // After the round's end, what this event withholds is already visible.

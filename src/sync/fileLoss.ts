@@ -1,5 +1,5 @@
 import type { ApiErrorCode, ApiFile } from '../api/types';
-import { canOpenFile, isOwner } from '../domain/access';
+import { canEditEntries, canOpenFile, isOwner } from '../domain/access';
 import type { IdeaFile } from '../domain/types';
 import { listFileEntries, purgeFile } from '../storage/queries';
 import type { LocalContext } from './context';
@@ -47,24 +47,35 @@ export function insertLocalCopy(
   return insertFileCopy(context, { ...file, entries }, null);
 }
 
+/** Replaces a file with a local copy, and returns the copy. Its drafts go to Recovered text. */
+export function replaceWithLocalFile(
+  context: LocalContext,
+  file: IdeaFile,
+): IdeaFile {
+  const copy = insertLocalCopy(context, file);
+  const drafts = context.repository.drafts.listByFile(file.id);
+  storeRecoveredTexts(context, copy, 'fileGone', listDraftTexts(drafts));
+  removeFile(context, file.id);
+  return copy;
+}
+
 /**
- * Removes a file that the server has lost or rolled back. An own file is kept
- * as a local copy first.
+ * Removes a file that the server has lost or rolled back. A file that the user
+ * can write in is kept as a local copy first.
  */
 export function removeRolledBackFile(
   context: LocalContext,
   file: IdeaFile,
 ): void {
-  const { repository } = context;
-  const about = { fileId: file.id, fileTitle: file.title };
   if (file.deletedAt !== null) {
     removeFile(context, file.id);
-  } else if (isOwner(file)) {
-    const copy = insertLocalCopy(context, file);
-    const draftTexts = listDraftTexts(repository.drafts.listByFile(file.id));
-    storeRecoveredTexts(context, copy, 'fileGone', draftTexts);
-    removeFile(context, file.id);
-    context.emitNotice({ type: 'keptAsLocalCopy', copyId: copy.id, ...about });
+  } else if (canEditEntries(file)) {
+    context.emitNotice({
+      type: 'keptAsLocalCopy',
+      copyId: replaceWithLocalFile(context, file).id,
+      fileId: file.id,
+      fileTitle: file.title,
+    });
   } else if (removeFileKeepingText(context, file)) {
     context.emitNotice({
       type: 'textRecovered',

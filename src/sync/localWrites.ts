@@ -1,4 +1,5 @@
 import { buildFileCopy, type FileSource } from '../domain/copies';
+import { createId } from '../domain/ids';
 import type {
   Entry,
   EntryFields,
@@ -9,6 +10,7 @@ import type {
 } from '../domain/types';
 import {
   getUserId,
+  listProjectFiles,
   purgeEntry,
   purgeFile,
   purgeProject,
@@ -58,6 +60,20 @@ export function uploadProject(
   }
 }
 
+/** Replaces a project with a copy that no account owns, and moves its files there. */
+export function replaceWithLocalProject(
+  { repository }: LocalContext,
+  project: Project,
+): void {
+  const id = createId();
+  repository.projects.put({ ...project, id, ownerId: null, isOnServer: false });
+  listProjectFiles(repository, project.id).forEach(file =>
+    repository.files.update(file.id, { projectId: id }),
+  );
+  repository.projects.delete(project.id);
+  repository.outbox.delete(project.id);
+}
+
 export function editProject(
   context: LocalContext,
   project: Project,
@@ -89,9 +105,10 @@ export function insertFileCopy(
   context: LocalContext,
   source: FileSource,
   ownerId: string | null,
+  time = context.clock.getTime(),
 ): IdeaFile {
-  const { repository, clock } = context;
-  const { file, entries } = buildFileCopy(source, ownerId, clock.getTime());
+  const { repository } = context;
+  const { file, entries } = buildFileCopy(source, ownerId, time);
   repository.files.put(file);
   entries.forEach(entry => repository.entries.put(entry));
   if (ownerId !== null) {

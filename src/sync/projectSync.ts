@@ -1,8 +1,10 @@
 import type { ApiProject, ProjectWrite } from '../api/types';
+import type { Project, ProjectFields } from '../domain/types';
 import { purgeProject } from '../storage/queries';
-import type { OutboxItem } from '../storage/rows';
+import type { OutboxItem, SentChange } from '../storage/rows';
 import type { SyncContext } from './context';
 import { persistOutbox, SyncInterruption } from './interruption';
+import { replaceWithLocalProject } from './localWrites';
 import {
   acknowledgeSent,
   getPendingFields,
@@ -18,6 +20,11 @@ import { getParkedCause } from './refusals';
 
 function applyRemoteProject(context: SyncContext, remote: ApiProject): void {
   const { repository } = context;
+  const stored = repository.projects.get(remote.id);
+  // A phone that was restored from another's backup shares the ids of its local projects.
+  if (stored?.ownerId === null) {
+    replaceWithLocalProject(context, stored);
+  }
   const item = repository.outbox.get(remote.id);
   if (item) {
     const lost = rebaseItem(context, item, pickProjectFields(remote), true);
@@ -54,12 +61,20 @@ export async function pullProjects(context: SyncContext): Promise<void> {
     throw new SyncInterruption(reply.error);
   }
   repository.transact(() => {
-    reply.value.forEach(remote => applyRemoteProject(context, remote));
-    const remoteIds = new Set(reply.value.map(project => project.id));
-    repository.projects
+    const { projects, deletedProjectIds } = reply.value;
+    projects.forEach(remote => applyRemoteProject(context, remote));
+    const remoteIds = new Set(projects.map(project => project.id));
+    const missingProjects = repository.projects
       .listAll()
-      .filter(project => project.isOnServer && !remoteIds.has(project.id))
-      .forEach(project => removeDeletedProject(context, project.id));
+      .filter(project => project.isOnServer && !remoteIds.has(project.id));
+    for (const project of missingProjects) {
+      if (deletedProjectIds.includes(project.id)) {
+        removeDeletedProject(context, project.id);
+      } else {
+        // The server was restored from a backup that lacks it.
+        replaceWithLocalProject(context, project);
+      }
+    }
   });
 }
 
@@ -72,20 +87,44 @@ async function pushProjectDeletion(
   context.repository.transact(() => removeDeletedProject(context, projectId));
 }
 
+/** Each field has its previous value as its base, which is null for a creation. */
+function buildProjectWrite(
+  project: Project,
+  { fields, previous }: SentChange,
+): ProjectWrite {
+  const write: ProjectWrite = { ...fields };
+  const base: Partial<ProjectFields> = previous;
+  if ('title' in fields) {
+    write.baseTitle = base.title ?? null;
+  }
+  if ('problem' in fields) {
+    write.baseProblem = base.problem ?? null;
+  }
+  if (!project.isOnServer) {
+    write.createdAt = new Date(project.createdAt).toISOString();
+  }
+  return write;
+}
+
 async function pushProjectChange(
   context: SyncContext,
   item: OutboxItem,
 ): Promise<void> {
   const { repository } = context;
   const project = repository.projects.get(item.id);
-  const write: ProjectWrite = { ...markSent(context, item)?.fields };
-  if (project && !project.isOnServer) {
-    write.createdAt = new Date(project.createdAt).toISOString();
+  const sent = markSent(context, item);
+  if (!project || !sent) {
+    return;
   }
   await persistOutbox(repository);
   const reply = await context.sendRequest(api =>
-    api.putProject(item.id, write),
+    api.putProject(item.id, buildProjectWrite(project, sent)),
   );
+  if (!reply.ok && reply.error.code === 'project_conflict') {
+    // The pull reconciles the change, and the retry sends what is left of it.
+    await pullProjects(context);
+    throw new SyncInterruption(reply.error);
+  }
   repository.transact(() => {
     if (reply.ok) {
       acknowledgeSent(context, item.id);
@@ -96,17 +135,6 @@ async function pushProjectChange(
       requeueSent(context, item.id, getParkedCause(reply.error.code));
     }
   });
-}
-
-/**
- * Whether a pending write could replace another phone's edit. A project has no
- * revision for the server to check, so the projects are pulled before such a write.
- */
-export function hasOverwritingChange(context: SyncContext): boolean {
-  return listUnparkedItems(context, null).some(
-    ({ id, sent, isDeletion }) =>
-      !isDeletion && (sent || context.repository.projects.get(id)?.isOnServer),
-  );
 }
 
 export async function pushProjects(context: SyncContext): Promise<void> {

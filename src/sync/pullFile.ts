@@ -7,6 +7,7 @@ import {
 } from './fileLoss';
 import { SyncInterruption } from './interruption';
 import { applySnapshot } from './remoteFiles';
+import { isSnapshotRolledBack } from './rollback';
 
 async function fetchAndApplySnapshot(
   context: SyncContext,
@@ -18,12 +19,11 @@ async function fetchAndApplySnapshot(
   repository.transact(() => {
     const file = repository.files.get(fileId);
     if (reply.ok) {
-      const { revision } = reply.value.file;
-      if (file && revision < (file.revision ?? 0)) {
+      if (file && isSnapshotRolledBack(context, file, reply.value)) {
         removeRolledBackFile(context, file);
       }
       applySnapshot(context, reply.value);
-      cursor.snapshotRevision = revision;
+      cursor.snapshotRevision = reply.value.file.revision;
       cursor.deletedEntryIds.clear();
     } else if (!isAccessLoss(reply.error.code)) {
       throw new SyncInterruption(reply.error);

@@ -24,6 +24,7 @@ import {
   removeEntry,
   undoEntryChanges,
 } from './remoteEntries';
+import { isEntryRolledBack } from './rollback';
 
 const UNDO_CAUSE_BY_CODE: Partial<Record<ApiErrorCode, RecoveryCause>> = {
   validation_error: 'refused',
@@ -141,7 +142,10 @@ function applyBatchResult(
 ): void {
   const isAnyApplied = results.some(row => 'applied' in row && row.applied);
   const expectedRevision = (file.revision ?? 0) + Number(isAnyApplied);
-  if (revision < expectedRevision) {
+  if (
+    revision < expectedRevision ||
+    results.some(row => 'entry' in row && isEntryRolledBack(context, row.entry))
+  ) {
     removeRolledBackFile(context, file);
     cursor.requestSnapshot();
     return;

@@ -26,11 +26,19 @@ function isCreation(change: Change): boolean {
  */
 export function reconcile(input: ReconcileInput): Reconciliation {
   const { remote, queued, isPendingLater } = input;
-  // The row exists, so its creation was applied. Any difference is a later edit.
-  const sent = input.sent && isCreation(input.sent) ? null : input.sent;
+  const creation = input.sent && isCreation(input.sent) ? input.sent : null;
+  const sent = creation ? null : input.sent;
   const fields: Record<string, FieldValue> = {};
   const previous: Record<string, FieldValue> = {};
   const losingValues: Record<string, FieldValue> = {};
+
+  // The row exists, so its creation has ended. A difference is a later edit, or
+  // the creation of the same id by a phone that was restored from this one's backup.
+  for (const [name, createdValue] of Object.entries(creation?.fields ?? {})) {
+    if (remote[name] !== createdValue && queued?.fields[name] === undefined) {
+      losingValues[name] = createdValue;
+    }
+  }
 
   const pendingFields = { ...sent?.fields, ...queued?.fields };
   for (const [name, pendingValue] of Object.entries(pendingFields)) {

@@ -69,10 +69,10 @@ export function recoverTexts(
   return isStored;
 }
 
-/** Keeps text that was being typed when its file left the phone. */
-export function recoverGoneFileTexts(
+/** Keeps text that was being typed when its file left the phone. `fileId` is null for a project. */
+export function recoverOrphanedTexts(
   context: LocalContext,
-  fileId: string,
+  fileId: string | null,
   lostTexts: readonly LostText[],
 ): void {
   const ownerId = getUserId(context.repository);

@@ -1,12 +1,17 @@
 import type { ApiEntry } from '../api/types';
 import type { Entry, RecoveryCause } from '../domain/types';
 import {
-  listEntryDrafts,
+  deleteEntryDrafts,
   listWithDependents,
   purgeEntry,
 } from '../storage/queries';
 import type { LocalContext } from './context';
-import { getPendingFields, pickEntryFields, rebaseItem } from './outbox';
+import {
+  getPendingFields,
+  pickEntryFields,
+  rebaseItem,
+  unparkItems,
+} from './outbox';
 import { computeUpdatedAt } from './reconcile';
 import {
   listDraftTexts,
@@ -76,7 +81,7 @@ export function removeEntry(context: LocalContext, entry: Entry): LostText[] {
   const { repository } = context;
   const lostTexts = [
     ...listPendingTexts(context, listWithDependents(repository, entry)),
-    ...listDraftTexts(listEntryDrafts(repository, entry)),
+    ...listDraftTexts(deleteEntryDrafts(repository, entry)),
   ];
   purgeEntry(repository, entry);
   return entry.deletedAt === null ? lostTexts : [];
@@ -87,9 +92,15 @@ export function applyRemoteDeletions(
   fileId: string,
   entryIds: readonly string[],
 ): void {
+  const { repository } = context;
   const lostTexts = entryIds.flatMap(id => {
-    const entry = context.repository.entries.get(id);
-    return entry ? removeEntry(context, entry) : [];
+    const entry = repository.entries.get(id);
+    if (!entry) {
+      // Drafts outlive their entries while Collaborative is off.
+      return listDraftTexts(deleteEntryDrafts(repository, { id, fileId }));
+    }
+    unparkItems(context, fileId);
+    return removeEntry(context, entry);
   });
   recoverFileTexts(context, fileId, 'entryDeleted', lostTexts);
 }

@@ -3,12 +3,7 @@ import { canEditEntries } from '../domain/access';
 import { reuseIfEqual } from '../domain/equality';
 import type { IdeaFile } from '../domain/types';
 import type { LocalContext } from './context';
-import {
-  getPendingFields,
-  pickFileFields,
-  rebaseItem,
-  unparkItems,
-} from './outbox';
+import { getPendingFields, pickFileFields, rebaseItem } from './outbox';
 import { listFieldTexts, recoverTexts, storeRecoveredTexts } from './recovery';
 import {
   applyRemoteDeletions,
@@ -90,16 +85,7 @@ export function applySnapshot(
   });
 
   snapshot.entries.forEach(entry => applyRemoteEntry(context, entry));
-  const remoteIds = new Set(snapshot.entries.map(entry => entry.id));
-  const deletedIds = repository.entries
-    .listByFile(file.id)
-    .filter(entry => entry.serverUpdatedAt !== null && !remoteIds.has(entry.id))
-    .map(entry => entry.id);
-  if (deletedIds.length > 0) {
-    applyRemoteDeletions(context, file.id, deletedIds);
-    unparkItems(context, file.id);
-  }
-
+  applyRemoteDeletions(context, file.id, snapshot.deletedEntryIds);
   applyRemoteRound(context, file.id, snapshot.round);
   if (previous && canEditEntries(previous) && !canEditEntries(file)) {
     endWriteAccess(context, file);

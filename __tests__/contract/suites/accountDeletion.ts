@@ -35,7 +35,10 @@ export function defineAccountDeletionTests(server: TestServer) {
 
     expect(id).not.toBe(owner.id);
     expect(await unwrapResult(api.listFiles())).toEqual([]);
-    expect(await unwrapResult(api.listProjects())).toEqual([]);
+    expect(await unwrapResult(api.listProjects())).toEqual({
+      projects: [],
+      deletedProjectIds: [],
+    });
   });
 
   test("the owner's files are gone for their guests", async () => {

@@ -220,6 +220,16 @@ export function defineEntryTests(server: TestServer) {
     });
   });
 
+  test('the snapshot names a deleted entry', async () => {
+    const { owner, fileId, entry } = await setUpEntry();
+
+    await unwrapResult(owner.api.deleteEntry(fileId, entry.id));
+
+    expect((await getSnapshot(owner, fileId)).deletedEntryIds).toEqual([
+      entry.id,
+    ]);
+  });
+
   test('deletion is final: a later write answers entry_deleted', async () => {
     const { owner, fileId, entry } = await setUpEntry();
 

@@ -62,6 +62,7 @@ export function defineFileTests(server: TestServer) {
     expect(snapshot).toEqual({
       file: (await unwrapResult(owner.api.listFiles()))[0],
       entries: [],
+      deletedEntryIds: [],
       members: [
         {
           userId: owner.id,

@@ -180,7 +180,7 @@ export function defineSharingTests(server: TestServer) {
     expect((await unwrapResult(owner.api.joinFile(code))).role).toBe('owner');
   });
 
-  test('two people who race for the last place leave exactly 3 guests', async () => {
+  test('two people who race for the last guest slot leave exactly 3 guests', async () => {
     const { owner, outsider, fileId, code } = await setUpJoinCode();
     const secondOutsider = await signUp(server, 'outsider');
 

@@ -149,11 +149,15 @@ export function defineOperations(
     defineOperation(
       'putOrDeleteProject',
       mostlyOwnerIndex,
-      fc.tuple(projectIndex, fc.option(text)),
-      (api, { projectIds }, [index, title]) =>
+      fc.tuple(
+        projectIndex,
+        fc.option(text),
+        fc.option(text, { nil: undefined, freq: 2 }),
+      ),
+      (api, { projectIds }, [index, title, baseTitle]) =>
         title === null
           ? api.deleteProject(projectIds[index]!)
-          : api.putProject(projectIds[index]!, { title }),
+          : api.putProject(projectIds[index]!, { title, baseTitle }),
     ),
     defineOperation(
       'inviteGuest',

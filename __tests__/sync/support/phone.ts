@@ -29,9 +29,12 @@ export class Phone {
   readonly notices: Notice[] = [];
   appStore!: AppStore;
 
-  constructor(private readonly server: MemoryServer) {
+  constructor(
+    private readonly server: MemoryServer,
+    databaseBytes?: Uint8Array,
+  ) {
     this.network = server.createNetwork();
-    this.device = createStandInDevice({ network: this.network });
+    this.device = createStandInDevice({ network: this.network, databaseBytes });
   }
 
   get actions() {

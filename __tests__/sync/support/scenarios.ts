@@ -33,6 +33,15 @@ export async function launchPhone(login?: keyof typeof TEST_LOGINS) {
   return phone;
 }
 
+/** A new phone, restored from a system backup of `source`. */
+export async function launchRestoredPhone(source: Phone) {
+  await flushPromises();
+  const phone = new Phone(server, source.device.exportDatabase());
+  phones.push(phone);
+  await phone.launch();
+  return phone;
+}
+
 export function buildTexts(count: number) {
   return Array.from({ length: count }, (_, index) => `Idea ${index + 1}`);
 }

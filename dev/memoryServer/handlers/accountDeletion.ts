@@ -1,7 +1,7 @@
 import { findRole } from '../access';
 import { formatTime, type CallerContext } from '../context';
 import { closeSockets, recordChange } from '../live';
-import type { FileRow } from '../state';
+import { findKeys, type FileRow } from '../state';
 import { isLinkedTo, markEntriesDeleted } from './entryDeletion';
 import { eraseFile } from './files';
 import { deleteGuest } from './sharing';
@@ -66,8 +66,4 @@ function eraseCallerFromFile(caller: CallerContext, file: FileRow): void {
     }
   }
   recordChange(caller, file);
-}
-
-function findKeys(record: Record<string, unknown>, value: unknown): string[] {
-  return Object.keys(record).filter(key => record[key] === value);
 }

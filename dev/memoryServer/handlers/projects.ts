@@ -1,13 +1,16 @@
-import type { ApiProject, ProjectWrite } from '../../../src/api/types';
+import type {
+  ApiProject,
+  ApiProjectList,
+  ProjectWrite,
+} from '../../../src/api/types';
 import { LIMITS } from '../../../src/domain/limits';
 import { clampToPresent, type CallerContext } from '../context';
 import { RequestError, requireField } from '../errors';
 import { recordChange } from '../live';
 import { parseInput, projectSchema } from '../requestSchemas';
+import { findKeys } from '../state';
 
-export function listProjects({ state, user }: CallerContext): {
-  projects: ApiProject[];
-} {
+export function listProjects({ state, user }: CallerContext): ApiProjectList {
   const projects = state.projects
     .filter(({ ownerId }) => ownerId === user.id)
     .map(project => ({ ...project }))
@@ -15,7 +18,11 @@ export function listProjects({ state, user }: CallerContext): {
       (first, second) =>
         Date.parse(first.createdAt) - Date.parse(second.createdAt),
     );
-  return { projects };
+  const deletedProjectIds = findKeys(
+    state.ownerIdByDeletedProjectId,
+    user.id,
+  ).sort();
+  return { projects, deletedProjectIds };
 }
 
 export function putProject(
@@ -27,6 +34,9 @@ export function putProject(
   const existingProject = findOwnProject(caller, projectId);
   if (projectId in caller.state.ownerIdByDeletedProjectId) {
     throw new RequestError('project_deleted');
+  }
+  if (existingProject && hasStaleBase(write, existingProject)) {
+    throw new RequestError('project_conflict');
   }
   const project = existingProject ?? createProject(caller, projectId, write);
   project.title = write.title ?? project.title;
@@ -50,6 +60,16 @@ export function deleteProject(
       recordChange(caller, file);
     }
   }
+}
+
+function hasStaleBase(
+  { baseTitle, baseProblem }: ProjectWrite,
+  stored: ApiProject,
+): boolean {
+  return (
+    (baseTitle !== undefined && baseTitle !== stored.title) ||
+    (baseProblem !== undefined && baseProblem !== stored.problem)
+  );
 }
 
 function createProject(

@@ -22,7 +22,7 @@ import {
   insertEntry,
   markFileUpdated,
 } from '../../sync/localWrites';
-import { recoverGoneFileTexts, recoverTexts } from '../../sync/recovery';
+import { recoverOrphanedTexts, recoverTexts } from '../../sync/recovery';
 import type { ActionContext } from './context';
 import {
   findDeletableEntry,
@@ -129,7 +129,7 @@ function recoverRefusedEdit(
     const cause = canEditEntries(file) ? 'entryDeleted' : 'readOnly';
     recoverTexts(context, file, cause, lostTexts);
   } else {
-    recoverGoneFileTexts(context, fileId, lostTexts);
+    recoverOrphanedTexts(context, fileId, lostTexts);
   }
 }
 

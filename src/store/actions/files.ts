@@ -23,7 +23,7 @@ import {
 import { editFile, insertFileCopy } from '../../sync/localWrites';
 import {
   listFieldTexts,
-  recoverGoneFileTexts,
+  recoverOrphanedTexts,
   recoverTexts,
 } from '../../sync/recovery';
 import { findOwnFile, type ActionContext } from './context';
@@ -129,7 +129,7 @@ export function updateFile(
   }
   const { fields, unseenTexts } = edit.value;
   if (!file) {
-    recoverGoneFileTexts(context, fileId, listFieldTexts(fields));
+    recoverOrphanedTexts(context, fileId, listFieldTexts(fields));
     return createRefusal('notFound');
   }
   if (!isOwner(file)) {

@@ -18,7 +18,11 @@ import {
   insertFileCopy,
   insertProject,
 } from '../../sync/localWrites';
-import { listFieldTexts, recoverTexts } from '../../sync/recovery';
+import {
+  listFieldTexts,
+  recoverOrphanedTexts,
+  recoverTexts,
+} from '../../sync/recovery';
 import { findOwnFile, type ActionContext } from './context';
 import { reserveFileSlots, validateFileSource } from './files';
 
@@ -89,14 +93,15 @@ export function updateProject(
   previous: Partial<ProjectFields> = {},
 ): Result {
   const project = context.repository.projects.get(projectId);
-  if (!project) {
-    return createRefusal('notFound');
-  }
-  const edit = resolveTextEdit(project, changes, previous);
+  const edit = resolveTextEdit(project ?? {}, changes, previous);
   if (!edit.ok) {
     return edit;
   }
   const { fields, unseenTexts } = edit.value;
+  if (!project) {
+    recoverOrphanedTexts(context, null, listFieldTexts(fields));
+    return createRefusal('notFound');
+  }
   const origin = { ...project, id: null };
   recoverTexts(context, origin, 'conflict', listFieldTexts(unseenTexts));
   editProject(context, project, fields);
@@ -164,7 +169,12 @@ export function importCopies(
   }
   projectsBySourceId.forEach(project => insertProject(context, project));
   const ownerId = getUserId(context.repository);
+  // Files are listed newest first, so descending times keep the order of `input.files`.
+  const time = context.clock.getTime();
   return createSuccess(
-    sources.map(source => insertFileCopy(context, source, ownerId).id),
+    sources.map(
+      (source, index) =>
+        insertFileCopy(context, source, ownerId, time - index).id,
+    ),
   );
 }

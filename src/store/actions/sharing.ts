@@ -5,7 +5,7 @@ import {
   SUCCESS,
   type Result,
 } from '../../domain/result';
-import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
+import { isKnownTechnique, TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { GuestRole } from '../../domain/types';
 import { normalizeCode, validateEmail } from '../../domain/validation';
 import { getUserId } from '../../storage/queries';
@@ -127,6 +127,9 @@ export async function joinFile(
   const file = await accountSync.value.runRequest(api => api.joinFile(code));
   if (!file.ok) {
     return file;
+  }
+  if (!isKnownTechnique(file.value.technique)) {
+    return createRefusal('updateRequired');
   }
   await accountSync.value.pullListedFile(file.value);
   if (!repository.files.get(file.value.id)) {

@@ -1,0 +1,101 @@
+import { unwrap } from './support/phone';
+import { createFile, launchPhone, setUpTwoPhones } from './support/scenarios';
+import { advanceTime, flushPromises } from './support/time';
+
+async function setUpProject() {
+  const { first, second, fileId } = await setUpTwoPhones();
+  const projectId = unwrap(
+    first.actions.createProject({ title: 'Launch', fileIds: [fileId] }),
+  );
+  await flushPromises();
+  await second.actions.syncNow();
+  return { first, second, fileId, projectId };
+}
+
+test('a project reaches the server before the file in it', async () => {
+  const phone = await launchPhone('owner');
+  await phone.setConnected(false);
+  const fileId = createFile(phone);
+  const projectId = unwrap(
+    phone.actions.createProject({ title: 'Launch', fileIds: [fileId] }),
+  );
+  phone.network.addFault({ kind: 'serverError' }, { path: /projects/ });
+
+  await phone.setConnected(true);
+  await advanceTime(5000);
+
+  const other = await launchPhone('owner');
+  expect(other.state.files[fileId]?.projectId).toBe(projectId);
+});
+
+test('a project deleted on another phone leaves, and its files stay', async () => {
+  const { first, second, fileId, projectId } = await setUpProject();
+
+  first.actions.deleteProject(projectId);
+  await flushPromises();
+  await second.actions.syncNow();
+
+  expect(second.state.projects).toEqual({});
+  expect(second.state.files[fileId]?.projectId).toBeNull();
+});
+
+test('text typed into a project that has just been deleted remotely is recovered', async () => {
+  const { first, second, projectId } = await setUpProject();
+  first.actions.deleteProject(projectId);
+  await flushPromises();
+  await second.actions.syncNow();
+
+  second.actions.updateProject(projectId, { problem: 'Typed' });
+
+  expect(second.getRecoveredTexts()).toEqual(['Typed']);
+});
+
+test('an edit takes one request', async () => {
+  const { first, projectId } = await setUpProject();
+  const getRequests = first.recordRequests();
+
+  first.actions.updateProject(projectId, { problem: 'Why?' });
+  await flushPromises();
+
+  expect(getRequests()).toMatchObject([{ method: 'PUT', status: 200 }]);
+});
+
+test('of two simultaneous edits, the replaced text is recovered', async () => {
+  const { first, second, projectId } = await setUpProject();
+  first.network.setDelay(500);
+  second.network.setDelay(750);
+
+  first.actions.updateProject(projectId, { problem: 'First' });
+  second.actions.updateProject(projectId, { problem: 'Second' });
+  await advanceTime(5000);
+  first.network.setDelay(0);
+  await first.actions.syncNow();
+
+  expect(first.state.projects[projectId]?.problem).toBe('Second');
+  expect(second.getRecoveredTexts()).toEqual(['First']);
+});
+
+test('an edit whose response is lost is saved without a conflict', async () => {
+  const { first, projectId } = await setUpProject();
+  first.network.addFault({ kind: 'loseResponse' });
+
+  first.actions.updateProject(projectId, { problem: 'Why?' });
+  await advanceTime(5000);
+
+  expect(first.state.syncStatus.state).toBe('saved');
+  expect(first.getRecoveredTexts()).toEqual([]);
+});
+
+test('repeated conflicts back off', async () => {
+  const { first, projectId } = await setUpProject();
+  first.network.addFault(
+    { kind: 'refuse', code: 'project_conflict' },
+    { method: 'PUT', count: 20 },
+  );
+  const getRequests = first.recordRequests();
+
+  first.actions.updateProject(projectId, { problem: 'Why?' });
+  await flushPromises();
+
+  expect(getRequests().map(({ method }) => method)).toEqual(['PUT', 'GET']);
+});
