@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { formatNumber } from '../domain/text';
 
 /** "1 idea", "2 ideas", "1,200 words". */
 export function formatCount(
@@ -8,7 +9,7 @@ export function formatCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "just now", "5 min ago", "3 hours ago", "yesterday", "4 days ago", "9 Jan 2027". */

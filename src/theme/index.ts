@@ -1,4 +1,4 @@
-export { blendColors, type ColorName } from './colors';
+export { blendColors, type ColorName, type Colors } from './colors';
 export { createStyleHook } from './createStyleHook';
 export { statusAccents, themes, type Accent } from './theme';
 export { ThemeProvider, useAccent, useTheme } from './ThemeProvider';

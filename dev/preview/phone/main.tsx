@@ -3,6 +3,7 @@ import { App } from '../../../src/App';
 import { applySeed, runHeadless } from '../../seeds/applySeed';
 import { PHONE_READY_EVENT } from '../phoneControls';
 import { LINK_PARAMETER } from '../routes';
+import { deferDatabaseWrites } from './deferredWrites';
 import { djangoConnection } from './djangoConnection';
 import { simulateKeyboardFocus } from './keyboardFocus';
 import { createMemoryConnection } from './memoryConnection';
@@ -21,12 +22,14 @@ const device = createPersistentDevice({
   initialUrl: new URLSearchParams(window.location.search).get(LINK_PARAMETER),
 });
 
+const appServices = deferDatabaseWrites(device);
+
 function launchApp(): Root {
   const root = createRoot(document.getElementById('root')!);
   root.render(
     <>
       <main id="app">
-        <App services={device.services} />
+        <App services={appServices} />
       </main>
       <SystemChrome device={device} />
     </>,
@@ -39,10 +42,13 @@ let appRoot = launchApp();
 async function runWithAppClosed<Value>(
   run: () => Promise<Value>,
 ): Promise<Value> {
+  const { isForeground } = device.getState();
+  device.setState({ isForeground: false });
   appRoot.unmount();
   // The store's last writes are promise callbacks, which run before any timer.
   await new Promise(resolve => setTimeout(resolve));
   device.terminateApp();
+  device.setState({ isForeground });
   try {
     return await run();
   } finally {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { countCodePoints } from '../../domain/text';
+import { countCodePoints, formatNumber } from '../../domain/text';
 import { AppText } from './AppText';
 
 interface CharacterCountProps {
@@ -14,7 +14,7 @@ export function CharacterCount({
   const count = countCodePoints(text);
   return (
     <AppText variant="caption" tone={count > limit ? 'danger' : 'textTertiary'}>
-      {`${count.toLocaleString('en-GB')}/${limit.toLocaleString('en-GB')}`}
+      {`${formatNumber(count)}/${formatNumber(limit)}`}
     </AppText>
   );
 }

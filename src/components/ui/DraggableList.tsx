@@ -2,7 +2,6 @@ import {
   useCallback,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -22,6 +21,7 @@ import {
   useScrollIntoView,
   type ScrollAlignment,
 } from './useScrollIntoView';
+import { useRowItems, type RowItem } from './useRowItems';
 import { useScrollToRow } from './useScrollToRow';
 
 export interface DraggableListHandle {
@@ -33,7 +33,7 @@ export interface DraggableListProps {
   ref?: Ref<DraggableListHandle>;
   rowKeys: readonly string[];
   /** Keep its identity stable: every row renders again when it changes. */
-  renderRow: (rowKey: string, index: number) => ReactNode;
+  renderRow: (rowKey: string, index: number, isLast: boolean) => ReactNode;
   /** Without it, the rows' DragHandles are hidden. Keep its identity stable. */
   onMove?: (rowKey: string, toIndex: number) => void;
   header?: ReactElement;
@@ -41,13 +41,9 @@ export interface DraggableListProps {
   emptyState?: ReactElement;
   /** Holds the reading position when a row is inserted above it. Not for use with `onMove`. */
   anchorsScrollPosition?: boolean;
+  /** About as many rows as fill a phone's screen. The rest follow after the first paint. */
+  initialRowCount?: number;
   onScrollOffsetChange?: (offset: number) => void;
-}
-
-interface RowItem {
-  key: string;
-  index: number;
-  isLast: boolean;
 }
 
 const FIRST_ROW_ANCHOR = { minIndexForVisible: 0 };
@@ -62,6 +58,7 @@ export function DraggableList({
   footer,
   emptyState,
   anchorsScrollPosition = false,
+  initialRowCount = 6,
   onScrollOffsetChange,
 }: DraggableListProps): ReactElement {
   const listRef = useRef<FlatList<RowItem>>(null);
@@ -72,15 +69,7 @@ export function DraggableList({
     null,
   );
   const displayedKeys = keysDuringDrag ?? rowKeys;
-  const items = useMemo(
-    () =>
-      displayedKeys.map((key, index) => ({
-        key,
-        index,
-        isLast: index === displayedKeys.length - 1,
-      })),
-    [displayedKeys],
-  );
+  const items = useRowItems(displayedKeys);
 
   const { container, viewportProps, trackOffset } = useScrollIntoView(offset =>
     listRef.current?.scrollToOffset({ offset, animated: false }),
@@ -141,8 +130,9 @@ export function DraggableList({
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={emptyState}
-          initialNumToRender={8}
+          initialNumToRender={initialRowCount}
           maxToRenderPerBatch={4}
+          strictMode
           windowSize={5}
           // Lets scrolling and the iOS back swipe win over the list's pan gesture.
           activationDistance={keysDuringDrag ? 1 : 20}

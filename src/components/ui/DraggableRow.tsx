@@ -22,7 +22,7 @@ interface DraggableRowProps {
   rowViews: Map<string, View>;
   startDrag: () => void;
   onMove?: (rowKey: string, toIndex: number) => void;
-  renderRow: (rowKey: string, index: number) => ReactNode;
+  renderRow: (rowKey: string, index: number, isLast: boolean) => ReactNode;
 }
 
 export const DraggableRow = memo(function DraggableRowView({
@@ -60,7 +60,7 @@ export const DraggableRow = memo(function DraggableRowView({
     [rowKey, rowViews],
   );
 
-  const content = renderRow(rowKey, index);
+  const content = renderRow(rowKey, index, isLast);
   return (
     <RowReorderingContext value={reordering}>
       <View

@@ -1,22 +1,26 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText, Glyph } from '../../components/ui';
-import { CheckCircleIcon, StarIcon } from '../../components/ui/icons';
+import { CheckCircleIcon } from '../../components/ui/icons';
 import { brainstorm } from '../../techniques/brainstorm';
-import { SCORES } from '../../techniques/brainstorm/scores';
+import { Stars } from '../../techniques/brainstorm/Stars';
 import { sizes, themes } from '../../theme';
 import { UNSCORED_MARK, type PdfDocument, type PdfRow } from './pdfDocument';
 
 // Paper is white in both themes.
 const { colors } = themes.light;
 
-export function PdfPage({ pdf }: { pdf: PdfDocument }): ReactElement {
+export const PdfPage = memo(function PdfPageView({
+  pdf,
+}: {
+  pdf: PdfDocument;
+}): ReactElement {
   return (
     <View style={styles.paper}>
       <FlatList
         data={pdf.rows}
         renderItem={({ item }) => <IdeaLine row={item} />}
-        initialNumToRender={14}
+        initialNumToRender={10}
         windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -48,7 +52,7 @@ export function PdfPage({ pdf }: { pdf: PdfDocument }): ReactElement {
       />
     </View>
   );
-}
+});
 
 function IdeaLine({ row }: { row: PdfRow }): ReactElement {
   return (
@@ -108,15 +112,7 @@ function Score({ score }: { score: number }): ReactElement {
           {UNSCORED_MARK}
         </AppText>
       ) : (
-        SCORES.map(value => (
-          <Glyph
-            key={value}
-            icon={StarIcon}
-            size={12}
-            weight="fill"
-            color={value <= score ? colors.star : colors.controlFill}
-          />
-        ))
+        <Stars score={score} colors={colors} cellWidth={16} />
       )}
     </View>
   );
@@ -146,8 +142,7 @@ const styles = StyleSheet.create({
   score: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 1,
-    width: 64,
+    width: 80,
     height: 18,
   },
   mark: { width: 16, height: 18, justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   AppText,
   Button,
@@ -76,7 +76,10 @@ function PdfPreview({ source, onCancel }: PdfPreviewProps): ReactElement {
     showsScores: true,
     showsVotes: true,
   });
-  const pdf = buildPdfDocument(source, options);
+  const pdf = useMemo(
+    () => buildPdfDocument(source, options),
+    [source, options],
+  );
   const isEmpty = pdf.rows.length === 0;
 
   function renderOption(name: keyof PdfOptions, label: string): ReactElement {

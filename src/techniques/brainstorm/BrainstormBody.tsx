@@ -55,18 +55,17 @@ export function BrainstormBody(): ReactElement {
   const { displayedIds, holdOrder, releaseOrder } = useHeldOrder(sortedIds);
 
   const isCompact = isComposing || isWritingPrivately;
-  const lastCompactIndex = isCompact ? displayedIds.length - 1 : null;
   const renderRow = useCallback(
-    (entryId: string, index: number) => (
+    (entryId: string, index: number, isLast: boolean) => (
       <IdeaRow
         entryId={entryId}
-        compactIndex={lastCompactIndex === null ? undefined : index}
-        isLast={index === lastCompactIndex}
+        compactIndex={isCompact ? index : undefined}
+        isLast={isCompact && isLast}
         isPrivate={isWritingPrivately}
         onInteraction={holdOrder}
       />
     ),
-    [holdOrder, isWritingPrivately, lastCompactIndex],
+    [holdOrder, isCompact, isWritingPrivately],
   );
   const moveIdea = useCallback(
     (entryId: string, toIndex: number) => {

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../components/formatting';
-import { Glyph, Touchable } from '../../components/ui';
-import { StarIcon } from '../../components/ui/icons';
-import { radii, sizes } from '../../theme';
+import { Touchable } from '../../components/ui';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { radii, sizes, useTheme } from '../../theme';
 import { SCORES } from './scores';
+import { Stars } from './Stars';
 
 interface StarRatingProps {
   label: string;
@@ -13,41 +14,64 @@ interface StarRatingProps {
   onChange?: (score: number) => void;
 }
 
+const STAR_WIDTH = 32;
+
 export function StarRating({
   label,
   score,
   onChange,
 }: StarRatingProps): ReactElement {
+  const { colors } = useTheme();
+  const toggleScore = useLatestCallback((value: number) =>
+    onChange?.(value === score ? 0 : value),
+  );
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
+    <View role="radiogroup" aria-label={label} style={styles.rating}>
+      <Stars score={score} colors={colors} cellWidth={STAR_WIDTH} />
       {SCORES.map(value => (
-        <Touchable
+        <StarButton
           key={value}
-          role="radio"
-          aria-label={formatCount(value, 'star')}
-          aria-checked={value === score}
+          value={value}
+          isChecked={value === score}
           disabled={!onChange}
-          onPress={() => onChange?.(value === score ? 0 : value)}
-          style={styles.star}
-        >
-          <Glyph
-            icon={StarIcon}
-            weight={value <= score ? 'fill' : 'light'}
-            tone={value <= score ? 'star' : 'textTertiary'}
-          />
-        </Touchable>
+          onPress={toggleScore}
+        />
       ))}
     </View>
   );
 }
 
+interface StarButtonProps {
+  value: number;
+  isChecked: boolean;
+  disabled: boolean;
+  onPress: (value: number) => void;
+}
+
+const StarButton = memo(function StarButtonView({
+  value,
+  isChecked,
+  disabled,
+  onPress,
+}: StarButtonProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={formatCount(value, 'star')}
+      aria-checked={isChecked}
+      disabled={disabled}
+      onPress={() => onPress(value)}
+      style={[styles.star, { left: (value - 1) * STAR_WIDTH }]}
+    />
+  );
+});
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  rating: { justifyContent: 'center', height: sizes.touchTarget },
   star: {
-    width: 32,
+    position: 'absolute',
+    width: STAR_WIDTH,
     height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.pill,
   },
 });

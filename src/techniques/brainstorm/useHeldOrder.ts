@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 
 interface HeldOrder {
@@ -11,8 +11,11 @@ const HOLD_DURATION_MS = 1_500;
 
 /** Delays re-sorting after a touch, so that no row moves from under a finger. */
 export function useHeldOrder(sortedIds: readonly string[]): HeldOrder {
-  const [hold, setHold] = useState<{ ids: readonly string[] } | null>(null);
-  const heldIds = hold?.ids;
+  // A ref, because a hold changes nothing on screen and must not render the list.
+  const heldIdsRef = useRef<readonly string[] | null>(null);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [, setReleaseCount] = useState(0);
+  const heldIds = heldIdsRef.current;
 
   const displayedIds = useMemo(() => {
     if (!heldIds || heldIds === sortedIds) {
@@ -24,17 +27,18 @@ export function useHeldOrder(sortedIds: readonly string[]): HeldOrder {
     ];
   }, [heldIds, sortedIds]);
 
-  useEffect(() => {
-    if (!hold) {
-      return undefined;
+  const releaseOrder = useLatestCallback(() => {
+    heldIdsRef.current = null;
+    if (displayedIds !== sortedIds) {
+      setReleaseCount(count => count + 1);
     }
-    const timer = setTimeout(() => setHold(null), HOLD_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [hold]);
+  });
+  const holdOrder = useLatestCallback(() => {
+    heldIdsRef.current = displayedIds;
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(releaseOrder, HOLD_DURATION_MS);
+  });
+  useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  return {
-    displayedIds,
-    holdOrder: useLatestCallback(() => setHold({ ids: displayedIds })),
-    releaseOrder: useLatestCallback(() => setHold(null)),
-  };
+  return { displayedIds, holdOrder, releaseOrder };
 }
