@@ -108,7 +108,7 @@ module.exports = {
       },
     },
     {
-      files: ['{src,dev,scripts}/**/*.{ts,tsx}'],
+      files: ['{src,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
       rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
     },
     {

@@ -67,8 +67,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   onlineDot: {
     position: 'absolute',
-    bottom: -2,
-    start: -2,
+    bottom: -4,
     width: 11,
     height: 11,
     backgroundColor: colors.success,

@@ -53,6 +53,7 @@ export function Chip({
         weight="medium"
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}

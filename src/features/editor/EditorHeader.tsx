@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Glyph } from '../../components/ui';
 import { EyeIcon } from '../../components/ui/icons';
 import { isOwner } from '../../domain/access';
+import { createRefusal } from '../../domain/result';
 import { useActions, useAppState } from '../../store/hooks';
 import { selectFile, selectFileSyncStatus } from '../../store/selectors';
 import { EditableText } from '../../techniques/shared/EditableText';
@@ -26,10 +27,7 @@ export function EditorHeader(): ReactElement | null {
       <FileHeading />
       <SyncErrorBanner status={syncStatus} />
       {!canEdit && (
-        <Banner
-          icon={EyeIcon}
-          message="You can read this file but not change it."
-        />
+        <Banner icon={EyeIcon} message={createRefusal('readOnly').message} />
       )}
       <RoundPanel />
     </View>

@@ -59,7 +59,7 @@ export function EditorTopBar(): ReactElement {
         </>
       }
     >
-      <View>
+      <View style={isTitleShown && styles.twoLines}>
         {isTitleShown && (
           <AppText variant="bar" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {title}
@@ -102,6 +102,7 @@ function MemberAvatars(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  twoLines: { paddingBottom: 4 },
   avatars: {
     height: sizes.touchTarget,
     justifyContent: 'center',

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
@@ -118,7 +119,7 @@ function PdfPreview({ source, onCancel }: PdfPreviewProps): ReactElement {
             icon={ExportIcon}
             disabled={isEmpty}
             isBusy={isSharing}
-            fillsRow
+            style={styles.shareButton}
             onPress={() => sharePdf(pdf)}
           />
         </ButtonRow>
@@ -126,3 +127,6 @@ function PdfPreview({ source, onCancel }: PdfPreviewProps): ReactElement {
     </>
   );
 }
+
+// A zero basis keeps both buttons on one line with large text.
+const styles = StyleSheet.create({ shareButton: { flex: 1 } });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
+  AppText,
   Card,
   IconTile,
   ListRow,
@@ -15,6 +17,7 @@ import {
   useSelectedIds,
 } from '../../techniques/brainstorm/selection';
 import { useNewFileSheet } from '../picker/useNewFileSheet';
+import { useCanLeadRounds } from './useRound';
 
 const SUGGESTIONS = [
   { techniqueId: 'sixHats', title: 'Test with Six Hats' },
@@ -22,16 +25,26 @@ const SUGGESTIONS = [
 ] as const;
 
 /** Where the winners of a vote can go next. */
-export function NextTechniques(): ReactElement | null {
-  const { fileId, canEdit } = useEditor();
+export function NextTechniques(): ReactElement {
+  const { fileId } = useEditor();
+  const canLead = useCanLeadRounds();
   const navigation = useNavigation();
   const openNewFileSheet = useNewFileSheet();
   const entryIds = useSelectedIds();
   const continuation = { fileId, entryIds };
+  if (!canLead) {
+    return (
+      <AppText variant="caption" tone="textTertiary" style={styles.hint}>
+        If the owner carries on in a new file with you, you’ll find it on Home.
+      </AppText>
+    );
+  }
   if (entryIds.length === 0) {
-    return canEdit ? (
-      <SectionHeader title="Select the winners to take them further" isFlush />
-    ) : null;
+    return (
+      <AppText variant="caption" tone="textTertiary" style={styles.hint}>
+        Select the winners to take them further.
+      </AppText>
+    );
   }
   return (
     <>
@@ -64,3 +77,5 @@ export function NextTechniques(): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { padding: 8, textAlign: 'center' } });

@@ -37,7 +37,7 @@ interface EntrySlotProps {
 }
 
 /** A link's two ids may be stored in either order. */
-export function isInSlot(entry: Entry, address: SlotAddress): boolean {
+function isInSlot(entry: Entry, address: SlotAddress): boolean {
   const linkedIds: unknown[] = [entry.parentId, entry.relatedId];
   return (
     entry.section === address.section &&
