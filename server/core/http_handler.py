@@ -5,6 +5,7 @@ between that thread and the event loop for each signal, middleware, view and ren
 here is synchronous, so one switch to a long-lived thread does the same work for less CPU.
 """
 
+import asyncio
 import re
 from collections.abc import Awaitable, Callable, Mapping
 from concurrent.futures import ThreadPoolExecutor
@@ -18,6 +19,7 @@ from django.core.handlers.asgi import ASGIRequest
 from django.core.handlers.base import BaseHandler
 from django.http import HttpResponse
 
+from core.background import request_event_loop
 from core.errors import ApiError, ErrorCode
 from core.timestamps import format_timestamp, get_current_time
 from core.views import build_error_response
@@ -50,6 +52,7 @@ class HttpHandler(BaseHandler):
             await send_response(send, build_error_response(error.code))
             return
         if body is not None:
+            request_event_loop.set(asyncio.get_running_loop())
             sends_mail = MAIL_PATH_PATTERN.fullmatch(scope["path"])
             run_request = self.run_in_mail_pool if sends_mail else self.run_in_default_pool
             await send_response(send, await run_request(scope, body))

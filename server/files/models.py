@@ -123,7 +123,7 @@ class Entry(models.Model):
             ),
             models.CheckConstraint(
                 name="entry_tombstone_is_empty",
-                condition=Q(is_deleted=False) | Q(text="", author=None, source_file_title=None),
+                condition=Q(is_deleted=False) | Q(text="", source_file_title=None),
             ),
         ]
 

@@ -89,13 +89,10 @@ def get_snapshot(*, user: User, file_id: UUID) -> JsonObject:
 
     role = access.roles[user.id]
     running_round = get_running_round(file, now)
+    entries = [entry for entry in entries if is_entry_visible(entry, user.id, running_round)]
     return {
         "file": MemberFile(file, role, owner),
-        "entries": [
-            entry
-            for entry in entries
-            if not entry.is_deleted and is_entry_visible(entry, user.id, running_round)
-        ],
+        "entries": [entry for entry in entries if not entry.is_deleted],
         "deleted_entry_ids": sorted(entry.uuid for entry in entries if entry.is_deleted),
         "members": [
             build_member(owner, Role.OWNER, file.created_at, role),

@@ -8,11 +8,11 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.conf import settings
 from django.db import transaction
 
+from core.background import run_in_background
 from core.serializers import JsonObject
 from core.timestamps import get_current_time
 from files.access import FileAccess
@@ -71,7 +71,8 @@ def close_sockets(session_key: str) -> None:
 
 
 def publish_on_commit(group: str, message: dict[str, Any]) -> None:
-    transaction.on_commit(partial(async_to_sync(publish), group, message))
+    # The response does not wait, so a stalled Redis server occupies no request thread.
+    transaction.on_commit(partial(run_in_background, publish, group, message))
 
 
 async def publish(group: str, message: dict[str, Any]) -> None:

@@ -24,7 +24,7 @@ def is_entry_visible(entry: Entry, user_id: UUID, running_round: Round | None) -
 
 def count_entries(round_id: UUID) -> list[JsonObject]:
     counts = (
-        Entry.objects.filter(round_id=round_id, author__isnull=False)
+        Entry.objects.filter(round_id=round_id, is_deleted=False, author__isnull=False)
         .values_list("author_id")
         .annotate(entry_count=Count("id"))
         .order_by("author_id")

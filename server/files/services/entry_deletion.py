@@ -13,7 +13,8 @@ from live.events import record_change
 from rounds.models import Vote
 from rounds.selectors import get_running_round, is_entry_visible
 
-ERASED_CONTENT = {"text": "", "author": None, "source_file_title": None}
+# A tombstone keeps its author, which decides who may see it during a silent round.
+ERASED_CONTENT = {"text": "", "source_file_title": None}
 
 
 def delete_entry(*, user: User, file_id: UUID, entry_id: UUID) -> None:
@@ -59,5 +60,5 @@ def erase_entries_by_author(file: File, author_id: UUID) -> None:
         [e for e in entries if e.author_id == author_id and e.uuid not in linked_ids]
     )
     file.entries.filter(author_id=author_id).update(
-        updated_at=F("updated_at") + MILLISECOND, **ERASED_CONTENT
+        author=None, updated_at=F("updated_at") + MILLISECOND, **ERASED_CONTENT
     )

@@ -22,6 +22,16 @@ def test_snapshot_lists_the_entries_of_a_deleted_account(owner, editor, file):
     assert owner.get_snapshot(file)["deletedEntryIds"] == [entry_id]
 
 
+def test_silent_round_shows_a_tombstone_only_to_its_author(owner, editor, file):
+    owner.start_round(file, "silent")
+    entry_id = editor.create_entry(file)
+
+    editor.delete(f"{file}/entries/{entry_id}")
+
+    assert editor.get_snapshot(file)["deletedEntryIds"] == [entry_id]
+    assert owner.get_snapshot(file)["deletedEntryIds"] == []
+
+
 def test_project_list_has_only_the_callers_deleted_projects(owner, outsider):
     project_id = create_id()
     for client, path in (owner, f"/projects/{project_id}"), (outsider, f"/projects/{create_id()}"):

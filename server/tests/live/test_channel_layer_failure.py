@@ -3,6 +3,8 @@ import asyncio
 import pytest
 from channels.layers import InMemoryChannelLayer
 
+from tests.support.client import TIMEOUT_SECONDS
+
 
 async def raise_connection_error(*args):
     raise ConnectionError
@@ -21,6 +23,13 @@ def test_write_succeeds(owner, file, monkeypatch, settings, group_send):
 
     assert response.status == 200
     assert owner.list_texts(file) == ["Idea"]
+
+
+def test_response_does_not_wait_for_the_channel_layer(owner, file, monkeypatch, settings):
+    settings.REDIS_TIMEOUT_SECONDS = 10 * TIMEOUT_SECONDS
+    monkeypatch.setattr(InMemoryChannelLayer, "group_send", wait_forever)
+
+    assert owner.put_entry(file, text="Idea").status == 200
 
 
 def test_pong_reveals_the_missed_revision(owner, viewer, file, open_socket, monkeypatch):

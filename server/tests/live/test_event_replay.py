@@ -14,8 +14,12 @@ def normalize_snapshot(snapshot):
     """Key the entries by id, and drop `updatedAt` of the file, which no event carries."""
     file = {name: value for name, value in snapshot["file"].items() if name != "updatedAt"}
     entries = {entry["id"]: entry for entry in snapshot["entries"]}
-    # No event names the tombstone of an entry that a silent round hid from this member.
-    return {**snapshot, "file": file, "entries": entries, "deletedEntryIds": None}
+    return {
+        **snapshot,
+        "file": file,
+        "entries": entries,
+        "deletedEntryIds": set(snapshot["deletedEntryIds"]),
+    }
 
 
 def apply_event(state, event):
@@ -23,6 +27,7 @@ def apply_event(state, event):
     state["entries"].update({entry["id"]: entry for entry in event.get("entries", [])})
     for entry_id in event.get("entryIds", []):
         del state["entries"][entry_id]
+        state["deletedEntryIds"].add(entry_id)
     for name in {"entryCounts", "voterIds"} & event.keys():
         state["round"][name] = event[name]
 
