@@ -41,7 +41,8 @@ export interface RoundRow extends Pick<
 export interface FileRow extends Omit<ApiFile, 'role' | 'ownerName'> {
   guests: GuestRow[];
   entryRowById: Record<string, EntryRow>;
-  deletedEntryIds: string[];
+  /** The rows of deleted entries, without their text. */
+  tombstoneById: Record<string, EntryRow>;
   /** Oldest first. */
   rounds: RoundRow[];
 }

@@ -58,13 +58,16 @@ export function toFile(caller: CallerContext, file: FileRow): ApiFile {
 
 export function toSnapshot(caller: CallerContext, file: FileRow): ApiSnapshot {
   const round = file.rounds.at(-1);
+  const listVisibleEntries = (rowById: FileRow['entryRowById']) =>
+    Object.values(rowById)
+      .filter(row => isEntryVisible(caller, file, row, caller.user.id))
+      .map(row => row.entry);
   return {
     file: toFile(caller, file),
-    entries: Object.values(file.entryRowById)
-      .filter(row => isEntryVisible(caller, file, row, caller.user.id))
-      .map(row => row.entry)
-      .sort(compareByOrder),
-    deletedEntryIds: [...file.deletedEntryIds].sort(),
+    entries: listVisibleEntries(file.entryRowById).sort(compareByOrder),
+    deletedEntryIds: listVisibleEntries(file.tombstoneById)
+      .map(({ id }) => id)
+      .sort(),
     members: [
       toOwnerMember(caller, file),
       ...file.guests.map(guest => toMember(caller, file, guest)),

@@ -9,7 +9,6 @@ export const LIMITS = {
   titleLength: 80,
   problemLength: 1_000,
   entryLength: 2_000,
-  segmentLength: 200,
   bodyLength: 20_000,
   displayNameLength: 40,
 } as const;

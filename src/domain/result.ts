@@ -11,7 +11,7 @@ const REFUSAL_MESSAGES = {
   invalidInput: 'That doesn’t look right. Check it and try again.',
   notFound: 'That is no longer here.',
   undoExpired: 'It’s too late to undo that.',
-  readOnly: 'You can read this file, but not change it.',
+  readOnly: 'You can read this file but not change it.',
   notOwner: 'Only the owner can do that.',
   notAuthor: 'You can only remove what you wrote.',
   collaborationOff: 'Collaboration is off',

@@ -150,6 +150,16 @@ export function defineRoundTests(server: TestServer) {
     expect(await getTexts(viewer, fileId)).toEqual(['Earlier']);
   });
 
+  test('in a silent round, only its author sees the tombstone of a new entry', async () => {
+    const { owner, editor, fileId } = await setUpRound('silent');
+    const { id } = await addEntry(editor, fileId);
+
+    await unwrapResult(editor.api.deleteEntry(fileId, id));
+
+    expect((await getSnapshot(editor, fileId)).deletedEntryIds).toEqual([id]);
+    expect((await getSnapshot(owner, fileId)).deletedEntryIds).toEqual([]);
+  });
+
   test('in a silent round, other members get counts in place of entries', async () => {
     const { owner, editor, fileId } = await setUpRound('silent');
     const socket = await subscribe(owner, fileId);

@@ -70,7 +70,7 @@ function applyWrite(
   write: EntryWrite,
 ): { applied: boolean; row: EntryRow } {
   validateTextLength(file, write);
-  if (file.deletedEntryIds.includes(entryId)) {
+  if (entryId in file.tombstoneById) {
     throw new RequestError('entry_deleted');
   }
   const row = file.entryRowById[entryId];

@@ -41,9 +41,11 @@ export function isLinkedTo(entry: ApiEntry, entryId: string): boolean {
 
 /** Replaces the entries with tombstones, and deletes their votes. */
 export function markEntriesDeleted(file: FileRow, entryIds: string[]): void {
-  for (const entryId of entryIds) {
-    delete file.entryRowById[entryId];
-    file.deletedEntryIds.push(entryId);
+  for (const { entry, roundId } of Object.values(file.entryRowById)) {
+    if (entryIds.includes(entry.id)) {
+      delete file.entryRowById[entry.id];
+      file.tombstoneById[entry.id] = { entry: { ...entry, text: '' }, roundId };
+    }
   }
   for (const { ballotByUserId } of file.rounds) {
     for (const [userId, ballot] of Object.entries(ballotByUserId)) {

@@ -56,7 +56,7 @@ function validateLink(
   linkedId: string,
   expectedSection: string,
 ): void {
-  if (file.deletedEntryIds.includes(linkedId)) {
+  if (linkedId in file.tombstoneById) {
     throw new RequestError('entry_deleted');
   }
   const row = file.entryRowById[linkedId];

@@ -114,7 +114,7 @@ function createFile(
     contentRevision: 1,
     guests: [],
     entryRowById: {},
-    deletedEntryIds: [],
+    tombstoneById: {},
     rounds: [],
   };
   caller.state.files.push(file);

@@ -60,7 +60,7 @@ export function putBallot(
     throw new RequestError('round_conflict');
   }
   // An entry can be deleted while a ballot that names it is in flight.
-  const ballot = entryIds.filter(id => !file.deletedEntryIds.includes(id));
+  const ballot = entryIds.filter(id => !(id in file.tombstoneById));
   if (!ballot.every(id => id in file.entryRowById)) {
     throw createFieldError(
       'entryIds',
