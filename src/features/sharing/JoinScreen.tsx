@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button, Screen, TopBar } from '../../components/ui';
+import { Button, ButtonRow, Screen, TopBar } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/hooks';
 import { CodeField } from '../signIn/CodeField';
@@ -38,16 +38,19 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactElement {
           onChange={form.setValue}
           onSubmit={form.submit}
         />
-        <Button
-          label={isSignedIn ? 'Join' : 'Sign in and join'}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-        <PasteButton
-          findCode={findJoinCode}
-          missingCodeMessage="Copy a join code or link first."
-          onPaste={form.submit}
-        />
+        <ButtonRow>
+          <PasteButton
+            findCode={findJoinCode}
+            missingCodeMessage="Copy a join code or link first."
+            onPaste={form.submit}
+          />
+          <Button
+            label={isSignedIn ? 'Join' : 'Sign in and join'}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+            fillsRow
+          />
+        </ButtonRow>
       </FormPage>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useOverlay } from '../../components/overlay';
-import { AppText, Button } from '../../components/ui';
+import { AppText, Button, ButtonRow } from '../../components/ui';
 import { createRefusal } from '../../domain/result';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -56,16 +56,19 @@ export function CodeStep({ email, onVerified }: CodeStepProps): ReactElement {
         onChange={field.setValue}
         onSubmit={field.submit}
       />
-      <Button
-        label="Sign in"
-        isBusy={field.isSubmitting}
-        onPress={field.submit}
-      />
-      <PasteButton
-        findCode={findSignInCode}
-        missingCodeMessage="Copy the code from the e-mail first."
-        onPaste={field.submit}
-      />
+      <ButtonRow>
+        <PasteButton
+          findCode={findSignInCode}
+          missingCodeMessage="Copy the code from the e-mail first."
+          onPaste={field.submit}
+        />
+        <Button
+          label="Sign in"
+          isBusy={field.isSubmitting}
+          onPress={field.submit}
+          fillsRow
+        />
+      </ButtonRow>
       <ResendButton email={email} onSent={() => field.setValue('')} />
     </FormPage>
   );
