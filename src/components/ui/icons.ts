@@ -58,7 +58,6 @@ export { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 export { ShuffleIcon } from 'phosphor-react-native/src/icons/Shuffle';
 export { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 export { StackIcon } from 'phosphor-react-native/src/icons/Stack';
-export { StarIcon } from 'phosphor-react-native/src/icons/Star';
 export { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 export { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 export { TrashIcon } from 'phosphor-react-native/src/icons/Trash';

@@ -5,7 +5,7 @@ import { EyeIcon } from '../../components/ui/icons';
 import { isOwner } from '../../domain/access';
 import { createRefusal } from '../../domain/result';
 import { useActions, useAppState } from '../../store/hooks';
-import { selectFile, selectFileSyncStatus } from '../../store/selectors';
+import { selectFile } from '../../store/selectors';
 import { EditableText } from '../../techniques/shared/EditableText';
 import {
   useEditor,
@@ -13,19 +13,18 @@ import {
 } from '../../techniques/shared/editorContext';
 import { useAccent } from '../../theme';
 import { RoundPanel } from '../rounds/RoundPanel';
-import { SyncErrorBanner } from '../sync/SyncErrorBanner';
+import { FileSyncBanner } from './FileSyncStatus';
 
 /** What stands above every technique's content. It collapses while the user types. */
 export function EditorHeader(): ReactElement | null {
-  const { fileId, canEdit } = useEditor();
-  const syncStatus = useAppState(state => selectFileSyncStatus(state, fileId));
+  const { canEdit } = useEditor();
   if (useIsComposing()) {
     return null;
   }
   return (
     <View style={styles.header}>
       <FileHeading />
-      <SyncErrorBanner status={syncStatus} />
+      <FileSyncBanner />
       {!canEdit && (
         <Banner icon={EyeIcon} message={createRefusal('readOnly').message} />
       )}

@@ -13,7 +13,6 @@ import { DotsThreeIcon } from '../../components/ui/icons';
 import { useAppState } from '../../store/hooks';
 import {
   selectFile,
-  selectFileSyncStatus,
   selectMembers,
   selectOnlineUserIds,
 } from '../../store/selectors';
@@ -26,7 +25,7 @@ import { EntryLimitCount } from './EntryLimitCount';
 import { sizes } from '../../theme';
 import { RoundBadge } from '../rounds/RoundBadge';
 import { useRound } from '../rounds/useRound';
-import { SyncStatusLabel } from '../sync/SyncStatusLabel';
+import { FileSyncLabel } from './FileSyncStatus';
 import { useEditorMenu } from './useEditorMenu';
 
 export function EditorTopBar(): ReactElement {
@@ -36,10 +35,7 @@ export function EditorTopBar(): ReactElement {
   const isComposing = useIsComposing();
   const isTitleShown =
     useEditorView(state => state.isTitleScrolledAway) || isComposing;
-  const { title, syncState } = useAppState(state => ({
-    title: selectFile(state, fileId)?.title,
-    syncState: selectFileSyncStatus(state, fileId).state,
-  }));
+  const title = useAppState(state => selectFile(state, fileId)?.title);
   return (
     <TopBar
       trailing={
@@ -65,7 +61,7 @@ export function EditorTopBar(): ReactElement {
             {title}
           </AppText>
         )}
-        <SyncStatusLabel state={syncState} />
+        <FileSyncLabel />
       </View>
     </TopBar>
   );

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import type { SyncStatus } from '../../domain/syncStatus';
+import { useAppState } from '../../store/hooks';
+import { selectFileSyncStatus } from '../../store/selectors';
+import { useEditor } from '../../techniques/shared/editorContext';
+import { SyncErrorBanner } from '../sync/SyncErrorBanner';
+import { SyncStatusLabel } from '../sync/SyncStatusLabel';
+
+// The status changes twice for each edit, so only these two components follow it.
+
+function useFileSyncStatus(): SyncStatus {
+  const { fileId } = useEditor();
+  return useAppState(state => selectFileSyncStatus(state, fileId));
+}
+
+export function FileSyncLabel(): ReactElement {
+  return <SyncStatusLabel state={useFileSyncStatus().state} />;
+}
+
+export function FileSyncBanner(): ReactElement {
+  return <SyncErrorBanner status={useFileSyncStatus()} />;
+}
