@@ -10,7 +10,7 @@ const { title } = SAMPLE_FILES.brainstorm;
 function renderSignedIn() {
   return renderApp({
     user: TEST_LOGINS.owner,
-    files: [SAMPLE_FILES.brainstorm],
+    files: [{ ...SAMPLE_FILES.brainstorm, entries: ['Signal Box'] }],
   });
 }
 

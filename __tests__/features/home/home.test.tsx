@@ -31,7 +31,9 @@ describe('the list', () => {
   });
 
   test('does no work for an edit made in a covering editor', async () => {
-    await renderApp({ files: [SAMPLE_FILES.brainstorm] });
+    await renderApp({
+      files: [{ ...SAMPLE_FILES.brainstorm, entries: ['Signal Box'] }],
+    });
     await pressButton('Café names');
     const listResults = jest.spyOn(brainstorm, 'listResults');
 
