@@ -1,8 +1,7 @@
-import type { IconWeight } from 'phosphor-react-native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
-import type { Icon } from './icons';
+import type { Icon, IconWeight } from './icons';
 
 interface GlyphProps {
   icon: Icon;

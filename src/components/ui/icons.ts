@@ -1,5 +1,5 @@
 // Icons are imported one by one: the package index adds 6 MB of bytecode.
-export type { Icon } from 'phosphor-react-native';
+export type { Icon, IconWeight } from 'phosphor-react-native';
 export { ArrowBendDownRightIcon } from 'phosphor-react-native/src/icons/ArrowBendDownRight';
 export { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 export { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOverlay } from '../../components/overlay';
-import { FormSheet } from '../forms/FormSheet';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { NAME_EXPLANATION, NameField, useNameField } from '../signIn/NameField';
 
 export function NameSheet({ name }: { name: string }): ReactElement {

@@ -12,7 +12,7 @@ import { useActions, useAppState } from '../../store/hooks';
 import { getTechnique } from '../../techniques/registry';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
-import { FormPage } from '../forms/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
 import { useUploadSelection } from './useUploadSelection';
 
 function describeCapacity(capacity: number, fileCount: number): string {

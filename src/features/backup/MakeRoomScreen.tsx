@@ -20,7 +20,7 @@ import { useSelection } from '../combine/useSelection';
 import { FileCounter } from '../home/FileCounter';
 import { describeFile } from '../home/homeModel';
 import { useFocusedState } from '../../hooks/useFocusedState';
-import { FormPage } from '../forms/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
 import { SyncWarning } from './SyncWarning';
 import { countGuests, useMakeRoom } from './useMakeRoom';
 

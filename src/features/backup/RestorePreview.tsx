@@ -23,7 +23,7 @@ import { useAppStore } from '../../store/hooks';
 import { selectFreeFileCount } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
-import { FormPage } from '../forms/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
 import type { Backup, BackupFile } from './backupSchema';
 import {
   describeBackupFile,

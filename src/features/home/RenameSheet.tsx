@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { TextField } from '../../components/ui';
 import type { IdeaFile } from '../../domain/types';
 import { useActions } from '../../store/hooks';
-import { FormSheet } from '../forms/FormSheet';
-import { useTitleForm } from '../forms/useTitleForm';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useTitleForm } from '../../components/forms/useTitleForm';
 
 export function RenameSheet({ file }: { file: IdeaFile }): ReactElement {
   const actions = useActions();

@@ -18,7 +18,7 @@ import { InfoIcon } from '../../components/ui/icons';
 import { useActions } from '../../store/hooks';
 import type { Technique } from '../../techniques/types';
 import { sizes } from '../../theme';
-import { useTitleForm } from '../forms/useTitleForm';
+import { useTitleForm } from '../../components/forms/useTitleForm';
 import type { FilePrefill } from './continuation';
 import { createOpenEditorAction } from './editorNavigation';
 import { GuestOffer } from './GuestOffer';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { TextField } from '../../components/ui';
 import type { Result } from '../../domain/result';
 import type { ProjectFields } from '../../domain/types';
-import { FormSheet } from '../forms/FormSheet';
-import { useTitleForm } from '../forms/useTitleForm';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useTitleForm } from '../../components/forms/useTitleForm';
 
 interface ProjectSheetProps {
   heading: string;

@@ -8,7 +8,10 @@ import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
 import { sizes } from '../../theme';
 import { EmailField } from '../signIn/EmailField';
-import { useFormField, type FormField } from '../forms/useFormField';
+import {
+  useFormField,
+  type FormField,
+} from '../../components/forms/useFormField';
 import { GUEST_ROLES, ROLE_LABELS } from './roles';
 import type { SharedFile } from './useSharedFile';
 

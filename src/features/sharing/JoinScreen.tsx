@@ -4,7 +4,7 @@ import { Button, ButtonRow, Screen, TopBar } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/hooks';
 import { CodeField } from '../signIn/CodeField';
-import { FormPage } from '../forms/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
 import { PasteButton } from '../signIn/PasteButton';
 import { selectActiveUser } from '../signIn/session';
 import { findJoinCode, parseJoinCode } from './joinCodes';

@@ -6,7 +6,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { CODE_LENGTH } from '../signIn/codeInput';
 import { selectActiveUser } from '../signIn/session';
-import { useFormField, type FormField } from '../forms/useFormField';
+import {
+  useFormField,
+  type FormField,
+} from '../../components/forms/useFormField';
 
 /**
  * A submitted code is stored as `pendingJoinCode`, so that it survives sign-in

@@ -8,7 +8,7 @@ import {
   describeUnsynced,
   type UnsyncedSummary,
 } from '../account/unsyncedWork';
-import { FormPage } from '../forms/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
 
 interface AccountSwitchStepProps {
   unsynced: UnsyncedSummary;

@@ -11,8 +11,8 @@ import { useActions } from '../../store/hooks';
 import { formatCountdown } from '../../components/formatting';
 import { CodeField } from './CodeField';
 import { CODE_LENGTH, findSignInCode, parseSignInCode } from './codeInput';
-import { FormPage } from '../forms/FormPage';
-import { useFormField } from '../forms/useFormField';
+import { FormPage } from '../../components/forms/FormPage';
+import { useFormField } from '../../components/forms/useFormField';
 import { PasteButton } from './PasteButton';
 
 const RESEND_DELAY_MS = 30_000;

@@ -4,8 +4,8 @@ import { validateEmail } from '../../domain/validation';
 import type { SignInPurpose } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/hooks';
 import { EmailField } from './EmailField';
-import { FormPage } from '../forms/FormPage';
-import { useFormField } from '../forms/useFormField';
+import { FormPage } from '../../components/forms/FormPage';
+import { useFormField } from '../../components/forms/useFormField';
 
 const TITLES: Record<SignInPurpose, string> = {
   sync: 'Sign in',

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { TextField } from '../../components/ui';
 import { LIMITS } from '../../domain/limits';
 import { useActions } from '../../store/hooks';
-import { useFormField, type FormField } from '../forms/useFormField';
+import {
+  useFormField,
+  type FormField,
+} from '../../components/forms/useFormField';
 
 export const NAME_EXPLANATION =
   'Your name appears beside what you write in shared files.';

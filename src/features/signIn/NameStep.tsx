@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/ui';
-import { FormPage } from '../forms/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
 import { NAME_EXPLANATION, NameField, useNameField } from './NameField';
 
 export function NameStep({ onSaved }: { onSaved: () => void }): ReactElement {

@@ -3,8 +3,8 @@ import { useOverlay } from '../../components/overlay';
 import { TextField } from '../../components/ui';
 import { createRefusal } from '../../domain/result';
 import type { Entry } from '../../domain/types';
-import { FormSheet } from '../../features/forms/FormSheet';
-import { useFormField } from '../../features/forms/useFormField';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useFormField } from '../../components/forms/useFormField';
 import { useActions } from '../../store/hooks';
 import { describeDuplicateWord, findWord } from './wordEntries';
 

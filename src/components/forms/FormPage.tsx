@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ScrollBody } from '../../components/ui';
+import { AppText, ScrollBody } from '../ui';
 
 interface FormPageProps {
   title: string;

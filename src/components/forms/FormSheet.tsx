@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SheetTitle, useDiscardConfirmation } from '../../components/overlay';
-import { Button, ScreenFooter, ScrollBody } from '../../components/ui';
+import { SheetTitle, useDiscardConfirmation } from '../overlay';
+import { Button, ScreenFooter, ScrollBody } from '../ui';
 
 interface FormSheetProps {
   title: string;

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps } from 'react';
-import { getFieldError } from '../../components/fieldError';
-import { useOverlay } from '../../components/overlay';
-import type { TextField } from '../../components/ui';
+import { getFieldError } from '../fieldError';
+import { useOverlay } from '../overlay';
+import type { TextField } from '../ui';
 import { LIMITS } from '../../domain/limits';
 import type { Result } from '../../domain/result';
 import { validateProblem, validateTitle } from '../../domain/validation';
