@@ -10,3 +10,13 @@ jest.mock(
 
 // The default of 1 s is too short for a whole-app render on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// draggable-flatlist causes both of these on every launch.
+const LIBRARY_WARNINGS =
+  /outdated JSX transform|InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...rest) => {
+  if (!LIBRARY_WARNINGS.test(String(message))) {
+    printWarning(message, ...rest);
+  }
+};

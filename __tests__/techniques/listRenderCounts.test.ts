@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
-import * as entryText from '../../src/techniques/shared/EntryText';
+import * as entryText from '../../src/techniques/common/EntryText';
 import { pressButton, renderEditor } from '../support/editorSteps';
 import { fillSlot, typeText } from './listSteps';
 

@@ -41,11 +41,11 @@ export interface DraggableListProps {
   emptyState?: ReactElement;
   /** Holds the reading position when a row is inserted above it. Not for use with `onMove`. */
   anchorsScrollPosition?: boolean;
-  /** About as many rows as fill a phone's screen. The rest follow after the first paint. */
-  initialRowCount?: number;
   onScrollOffsetChange?: (offset: number) => void;
 }
 
+/** About as many rows as fill a phone's screen. The rest follow after the first paint. */
+const INITIAL_ROW_COUNT = 6;
 const FIRST_ROW_ANCHOR = { minIndexForVisible: 0 };
 
 /** A virtualized list whose rows can be reordered by their DragHandle. */
@@ -58,7 +58,6 @@ export function DraggableList({
   footer,
   emptyState,
   anchorsScrollPosition = false,
-  initialRowCount = 6,
   onScrollOffsetChange,
 }: DraggableListProps): ReactElement {
   const listRef = useRef<FlatList<RowItem>>(null);
@@ -130,7 +129,7 @@ export function DraggableList({
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           ListEmptyComponent={emptyState}
-          initialNumToRender={initialRowCount}
+          initialNumToRender={INITIAL_ROW_COUNT}
           maxToRenderPerBatch={4}
           strictMode
           windowSize={5}

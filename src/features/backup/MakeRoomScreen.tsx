@@ -13,7 +13,7 @@ import type { IdeaFile } from '../../domain/types';
 import { useServices } from '../../hooks/useServices';
 import { useActions } from '../../store/hooks';
 import { selectEntries, selectOwnFiles } from '../../store/selectors';
-import { selectIsSilentRoundRunning } from '../../techniques/shared/silentRound';
+import { selectIsSilentRoundRunning } from '../../techniques/common/silentRound';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
 import { useSelection } from '../combine/useSelection';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppState } from '../../store/hooks';
 import { selectRound } from '../../store/selectors';
-import { useEditor } from '../../techniques/shared/editorContext';
+import { useEditor } from '../../techniques/common/editorContext';
 import { VoteBallot } from '../rounds/VoteBallot';
 import { VoteResults } from '../rounds/VoteResults';
 

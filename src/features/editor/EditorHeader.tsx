@@ -6,11 +6,11 @@ import { isOwner } from '../../domain/access';
 import { createRefusal } from '../../domain/result';
 import { useActions, useAppState } from '../../store/hooks';
 import { selectFile } from '../../store/selectors';
-import { EditableText } from '../../techniques/shared/EditableText';
+import { EditableText } from '../../techniques/common/EditableText';
 import {
   useEditor,
   useIsComposing,
-} from '../../techniques/shared/editorContext';
+} from '../../techniques/common/editorContext';
 import { useAccent } from '../../theme';
 import { RoundPanel } from '../rounds/RoundPanel';
 import { FileSyncBanner } from './FileSyncStatus';

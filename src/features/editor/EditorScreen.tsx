@@ -11,7 +11,7 @@ import {
   createEditorViewStore,
   EditorContext,
   type Editor,
-} from '../../techniques/shared/editorContext';
+} from '../../techniques/common/editorContext';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
 import { EditorBody } from './EditorBody';
 import { EditorHeader } from './EditorHeader';

@@ -20,7 +20,7 @@ import {
   useEditor,
   useEditorView,
   useIsComposing,
-} from '../../techniques/shared/editorContext';
+} from '../../techniques/common/editorContext';
 import { EntryLimitCount } from './EntryLimitCount';
 import { sizes } from '../../theme';
 import { RoundBadge } from '../rounds/RoundBadge';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui';
 import { LIMITS } from '../../domain/limits';
-import { useEntries } from '../../techniques/shared/editorContext';
+import { useEntries } from '../../techniques/common/editorContext';
 
 const FIRST_SHOWN_COUNT = 80;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { SyncStatus } from '../../domain/syncStatus';
 import { useAppState } from '../../store/hooks';
 import { selectFileSyncStatus } from '../../store/selectors';
-import { useEditor } from '../../techniques/shared/editorContext';
+import { useEditor } from '../../techniques/common/editorContext';
 import { SyncErrorBanner } from '../sync/SyncErrorBanner';
 import { SyncStatusLabel } from '../sync/SyncStatusLabel';
 

@@ -13,8 +13,8 @@ import { isOwner } from '../../domain/access';
 import { useShareText } from '../../hooks/useShareText';
 import { useAppStore } from '../../store/hooks';
 import { selectEntries, selectFile, selectRound } from '../../store/selectors';
-import { useEditor } from '../../techniques/shared/editorContext';
-import { formatDocument } from '../../techniques/shared/markdown';
+import { useEditor } from '../../techniques/common/editorContext';
+import { formatDocument } from '../../techniques/common/markdown';
 import { StartRoundSheet } from '../rounds/StartRoundSheet';
 
 export function useEditorMenu(): () => void {

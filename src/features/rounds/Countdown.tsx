@@ -6,7 +6,7 @@ import type { Round } from '../../domain/types';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAppState } from '../../store/hooks';
 import { selectRoundEndTime } from '../../store/selectors';
-import { useEditor } from '../../techniques/shared/editorContext';
+import { useEditor } from '../../techniques/common/editorContext';
 import { useAccent, type TextVariant } from '../../theme';
 
 // Only the components in this file follow the clock, so a tick renders nothing else.

@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import { ArrowBendDownRightIcon } from '../../components/ui/icons';
 import { getTechnique } from '../../techniques/registry';
-import { useEditor } from '../../techniques/shared/editorContext';
+import { useEditor } from '../../techniques/common/editorContext';
 import {
   describeContinuation,
   useSelectedIds,

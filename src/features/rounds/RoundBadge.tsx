@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText, Touchable } from '../../components/ui';
 import type { Round } from '../../domain/types';
-import { useEditor } from '../../techniques/shared/editorContext';
+import { useEditor } from '../../techniques/common/editorContext';
 import { sizes, useAccent } from '../../theme';
 import { Countdown } from './Countdown';
 import { useIdeaCountText } from './useRound';

@@ -11,7 +11,7 @@ import { HandPointingIcon, XIcon } from '../../components/ui/icons';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { Round } from '../../domain/types';
 import { useActions } from '../../store/hooks';
-import { useEditor, useEntries } from '../../techniques/shared/editorContext';
+import { useEditor, useEntries } from '../../techniques/common/editorContext';
 import { canCountIdeas } from './roundModel';
 import { useCanLeadRounds, useIdeaCountText } from './useRound';
 import { useStartRound } from './useStartRound';

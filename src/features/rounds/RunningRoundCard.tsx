@@ -5,7 +5,7 @@ import type { Round, RoundKind } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions, useAppState } from '../../store/hooks';
-import { useEditor } from '../../techniques/shared/editorContext';
+import { useEditor } from '../../techniques/common/editorContext';
 import { Countdown, CountdownBar } from './Countdown';
 import { ROUND_NAMES } from './roundModel';
 import { RoundParticipants } from './RoundParticipants';

@@ -24,8 +24,8 @@ import {
   useEditor,
   useEntries,
   useEntry,
-} from '../../techniques/shared/editorContext';
-import { EditorList } from '../../techniques/shared/EditorList';
+} from '../../techniques/common/editorContext';
+import { EditorList } from '../../techniques/common/EditorList';
 import { sizes } from '../../theme';
 import { removeVote } from './roundModel';
 

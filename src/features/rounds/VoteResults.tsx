@@ -18,9 +18,9 @@ import {
   useEditor,
   useEntries,
   useEntry,
-} from '../../techniques/shared/editorContext';
-import { EditorList } from '../../techniques/shared/EditorList';
-import { useEntryActions } from '../../techniques/shared/useEntryActions';
+} from '../../techniques/common/editorContext';
+import { EditorList } from '../../techniques/common/EditorList';
+import { useEntryActions } from '../../techniques/common/useEntryActions';
 import { useTheme } from '../../theme';
 import { NextTechniques } from './NextTechniques';
 import { listVotedIdeas } from './roundModel';

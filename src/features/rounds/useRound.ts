@@ -2,7 +2,7 @@ import { isOwner } from '../../domain/access';
 import type { Round } from '../../domain/types';
 import { useAppState } from '../../store/hooks';
 import { selectFile, selectRound } from '../../store/selectors';
-import { useEditor, useEntries } from '../../techniques/shared/editorContext';
+import { useEditor, useEntries } from '../../techniques/common/editorContext';
 import {
   canCountIdeas,
   countRoundIdeas,

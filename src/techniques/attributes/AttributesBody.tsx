@@ -1,12 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 import { EmptyState, NumberBadge } from '../../components/ui';
 import { usePromptCard } from '../prompts/usePromptCard';
-import { ComposerHeader } from '../shared/ComposerHeader';
-import { useComposerTarget } from '../shared/useComposerTarget';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
-import { EntryComposer } from '../shared/EntryComposer';
-import { useEntryActions } from '../shared/useEntryActions';
+import { ComposerHeader } from '../common/ComposerHeader';
+import { useComposerTarget } from '../common/useComposerTarget';
+import { useEditor, useEntries } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
+import { EntryComposer } from '../common/EntryComposer';
+import { useEntryActions } from '../common/useEntryActions';
 import { PartCard } from './PartCard';
 import { getImprovementDraftKey, listParts } from './parts';
 

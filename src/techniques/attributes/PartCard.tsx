@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Glyph, Separator } from '../../components/ui';
 import { ArrowUpRightIcon } from '../../components/ui/icons';
 import { useAccent } from '../../theme';
-import { AddEntryButton } from '../shared/AddEntryButton';
-import { CaptionedEntry } from '../shared/CaptionedEntry';
-import { filterByParent } from '../shared/entryQueries';
-import { NumberedEntry, SYMBOL_COLUMN_WIDTH } from '../shared/NumberedEntry';
-import { useEditor, useEntries, useEntry } from '../shared/editorContext';
+import { AddEntryButton } from '../common/AddEntryButton';
+import { CaptionedEntry } from '../common/CaptionedEntry';
+import { filterByParent } from '../common/entryQueries';
+import { NumberedEntry, SYMBOL_COLUMN_WIDTH } from '../common/NumberedEntry';
+import { useEditor, useEntries, useEntry } from '../common/editorContext';
 import { getImprovementDraftKey } from './parts';
 
 interface PartCardProps {

@@ -4,9 +4,9 @@ import {
   filterByParent,
   listChildExcerpts,
   listNestedExcerpts,
-} from '../shared/entryQueries';
-import { createExcerpts } from '../shared/excerpts';
-import { formatEntryText, formatHeading, formatList } from '../shared/markdown';
+} from '../common/entryQueries';
+import { createExcerpts } from '../common/excerpts';
+import { formatEntryText, formatHeading, formatList } from '../common/markdown';
 import type { Technique } from '../types';
 import { AttributesBody } from './AttributesBody';
 import { help } from './help';

@@ -1,5 +1,5 @@
 import type { Entry } from '../../domain/types';
-import { filterBySection } from '../shared/entryQueries';
+import { filterBySection } from '../common/entryQueries';
 
 export function listParts(entries: readonly Entry[]): Entry[] {
   return filterBySection(entries, 'part');

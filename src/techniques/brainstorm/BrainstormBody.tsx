@@ -13,15 +13,15 @@ import type { Entry, EntrySort } from '../../domain/types';
 import { useActions, useAppState } from '../../store/hooks';
 import { selectEntries, selectEntrySort } from '../../store/selectors';
 import { usePromptCard } from '../prompts/usePromptCard';
-import { useEditor, useEntries, useIsComposing } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
-import { EntryComposer } from '../shared/EntryComposer';
-import { ListToolbar } from '../shared/ListToolbar';
+import { useEditor, useEntries, useIsComposing } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
+import { EntryComposer } from '../common/EntryComposer';
+import { ListToolbar } from '../common/ListToolbar';
 import {
   selectIsPrivateEntry,
   selectIsSilentRoundRunning,
-} from '../shared/silentRound';
-import { useEntryActions } from '../shared/useEntryActions';
+} from '../common/silentRound';
+import { useEntryActions } from '../common/useEntryActions';
 import { IdeaRow } from './IdeaRow';
 import { describeContinuation, useSelectedIds } from './selection';
 import { useHeldOrder } from './useHeldOrder';

@@ -11,10 +11,10 @@ import {
 } from '../../components/ui';
 import { EyeSlashIcon } from '../../components/ui/icons';
 import { radii, sizes } from '../../theme';
-import { useEditor, useEntry } from '../shared/editorContext';
-import { EntryCaption } from '../shared/EntryCaption';
-import { EntryText } from '../shared/EntryText';
-import { useEntryActions } from '../shared/useEntryActions';
+import { useEditor, useEntry } from '../common/editorContext';
+import { EntryCaption } from '../common/EntryCaption';
+import { EntryText } from '../common/EntryText';
+import { useEntryActions } from '../common/useEntryActions';
 import { StarRating } from './StarRating';
 
 interface IdeaRowProps {

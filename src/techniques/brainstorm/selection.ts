@@ -1,4 +1,4 @@
-import { useEntries } from '../shared/editorContext';
+import { useEntries } from '../common/editorContext';
 
 export function useSelectedIds(): string[] {
   return useEntries(entries =>

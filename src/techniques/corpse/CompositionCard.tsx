@@ -10,7 +10,7 @@ import { AppText, Card } from '../../components/ui';
 import { getDirectionStyle } from '../../components/ui/textDirection';
 import type { Entry } from '../../domain/types';
 import { statusAccents, useTheme } from '../../theme';
-import { useEditor, useEntries } from '../shared/editorContext';
+import { useEditor, useEntries } from '../common/editorContext';
 import { AuthorLine } from './AuthorLine';
 import { getSeparator, joinSegments } from './composition';
 import { useAuthorIdentity } from './useAuthorIdentity';

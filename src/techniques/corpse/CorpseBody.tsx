@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useEntries } from '../shared/editorContext';
+import { useEntries } from '../common/editorContext';
 import { FoldedView } from './FoldedView';
 import { RevealedView } from './RevealedView';
 

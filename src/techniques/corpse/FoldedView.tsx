@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState } from '../../components/ui';
 import { EyeIcon } from '../../components/ui/icons';
-import { useEditor, useEntries, useIsComposing } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
+import { useEditor, useEntries, useIsComposing } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
 import { LastSegmentCard } from './LastSegmentCard';
 import { SegmentComposer } from './SegmentComposer';
 

@@ -11,8 +11,8 @@ import {
   useEntries,
   useEntry,
   useIsComposing,
-} from '../shared/editorContext';
-import { EntryText } from '../shared/EntryText';
+} from '../common/editorContext';
+import { EntryText } from '../common/EntryText';
 import { AuthorLine } from './AuthorLine';
 import { describeFoldedSegments } from './composition';
 import { useAuthorIdentity } from './useAuthorIdentity';

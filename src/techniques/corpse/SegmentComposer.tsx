@@ -23,10 +23,10 @@ import {
   useComposerFocusProps,
   useEditor,
   useIsComposing,
-} from '../shared/editorContext';
-import { KeptDraft } from '../shared/KeptDraft';
-import { useDraft } from '../shared/useDraft';
-import { useEntryActions } from '../shared/useEntryActions';
+} from '../common/editorContext';
+import { KeptDraft } from '../common/KeptDraft';
+import { useDraft } from '../common/useDraft';
+import { useEntryActions } from '../common/useEntryActions';
 
 /** The field stays editable out of turn, and its draft is kept until it is added. */
 export function SegmentComposer({ label }: { label: string }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, NumberBadge } from '../../components/ui';
-import { useEditor, useEntry } from '../shared/editorContext';
-import { EntryCaption } from '../shared/EntryCaption';
-import { EntryText } from '../shared/EntryText';
+import { useEditor, useEntry } from '../common/editorContext';
+import { EntryCaption } from '../common/EntryCaption';
+import { EntryText } from '../common/EntryText';
 import { useAuthorIdentity } from './useAuthorIdentity';
 
 interface SegmentRowProps {

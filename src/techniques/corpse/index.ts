@@ -1,7 +1,7 @@
 import { formatCount } from '../../components/formatting';
 import { ScrollIcon } from '../../components/ui/icons';
-import { createExcerpts } from '../shared/excerpts';
-import { formatEntryText } from '../shared/markdown';
+import { createExcerpts } from '../common/excerpts';
+import { formatEntryText } from '../common/markdown';
 import type { Excerpt, FileContent, Technique } from '../types';
 import { describeFoldedSegments } from './composition';
 import { CorpseBody } from './CorpseBody';

@@ -4,7 +4,7 @@ import {
 } from '../../components/members';
 import { useAppState } from '../../store/hooks';
 import { selectMembers, selectUserId } from '../../store/selectors';
-import { useEditor } from '../shared/editorContext';
+import { useEditor } from '../common/editorContext';
 
 export interface AuthorIdentity extends MemberIdentity {
   /** "You" for the current user, otherwise `name`. */

@@ -1,8 +1,8 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { getLinkedIds } from '../../domain/entries';
 import type { Entry } from '../../domain/types';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
+import { useEditor, useEntries } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
 import { listPairs } from './forcedModel';
 import { LinksHeader, PairCard, SolutionSection } from './NoteSections';
 import { WordComposer } from './WordComposer';

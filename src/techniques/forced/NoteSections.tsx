@@ -9,8 +9,8 @@ import {
 } from '../../components/ui';
 import { ArrowsLeftRightIcon } from '../../components/ui/icons';
 import { sizes, useAccent } from '../../theme';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { EntrySlot } from '../shared/EntrySlot';
+import { useEditor, useEntries } from '../common/editorContext';
+import { EntrySlot } from '../common/EntrySlot';
 import { listPairs } from './forcedModel';
 
 export function LinksHeader(): ReactElement {

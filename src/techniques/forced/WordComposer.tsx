@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Composer, ScreenFooter } from '../../components/ui';
 import { splitPastedList } from '../../domain/text';
-import { useComposerFocusProps } from '../shared/editorContext';
-import { useDraft } from '../shared/useDraft';
+import { useComposerFocusProps } from '../common/editorContext';
+import { useDraft } from '../common/useDraft';
 import { useAddWords } from './useAddWords';
 
 interface WordComposerProps {

@@ -14,8 +14,8 @@ import {
   type WordGroup,
 } from '../randomWords/WordChoiceSheet';
 import { filterNewWords } from '../randomWords/wordEntries';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { filterBySection } from '../shared/entryQueries';
+import { useEditor, useEntries } from '../common/editorContext';
+import { filterBySection } from '../common/entryQueries';
 import { MAX_WORD_COUNT, WORD_LIMIT_MESSAGE } from './forcedModel';
 import { useAddWords } from './useAddWords';
 

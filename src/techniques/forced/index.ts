@@ -2,11 +2,11 @@ import { formatCount } from '../../components/formatting';
 import { IntersectIcon } from '../../components/ui/icons';
 import type { Entry } from '../../domain/types';
 import { filterNewWords } from '../randomWords/wordEntries';
-import { createExcerpts } from '../shared/excerpts';
-import { formatEntryText, formatHeading, formatList } from '../shared/markdown';
+import { createExcerpts } from '../common/excerpts';
+import { formatEntryText, formatHeading, formatList } from '../common/markdown';
 import type { Excerpt, FileContent, Technique } from '../types';
 import { ForcedBody } from './ForcedBody';
-import { filterBySection } from '../shared/entryQueries';
+import { filterBySection } from '../common/entryQueries';
 import { createWordEntry, listPairs, MAX_WORD_COUNT } from './forcedModel';
 import { help } from './help';
 

@@ -2,8 +2,8 @@ import { useOverlay } from '../../components/overlay';
 import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../store/hooks';
 import { selectEntries } from '../../store/selectors';
-import { useEditor } from '../shared/editorContext';
-import { filterBySection } from '../shared/entryQueries';
+import { useEditor } from '../common/editorContext';
+import { filterBySection } from '../common/entryQueries';
 import { createWordEntry, getWordError } from './forcedModel';
 
 interface RefusedWords {

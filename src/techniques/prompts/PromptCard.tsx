@@ -8,7 +8,7 @@ import {
 } from '../../components/ui/icons';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sizes, useAccent } from '../../theme';
-import { useEditor } from '../shared/editorContext';
+import { useEditor } from '../common/editorContext';
 
 interface PromptCardProps {
   prompt: string;

@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { EmptyState, SegmentedControl } from '../../components/ui';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
-import { EntryComposer } from '../shared/EntryComposer';
-import { ListToolbar } from '../shared/ListToolbar';
+import { useEditor, useEntries } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
+import { EntryComposer } from '../common/EntryComposer';
+import { ListToolbar } from '../common/ListToolbar';
 import { QuestionCard } from './QuestionCard';
 import { listQuestions, QUESTION_DRAFT_KEY } from './questions';
 import { QuestionStarters } from './QuestionStarters';

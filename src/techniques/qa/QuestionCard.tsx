@@ -4,10 +4,10 @@ import { AppText, Card, CheckMark, Touchable } from '../../components/ui';
 import { getDirectionStyle } from '../../components/ui/textDirection';
 import type { Entry } from '../../domain/types';
 import { radii, sizes, useTheme } from '../../theme';
-import { CaptionedEntry } from '../shared/CaptionedEntry';
-import { useEditor, useEntries, useEntry } from '../shared/editorContext';
-import { EntrySlot } from '../shared/EntrySlot';
-import { useEntryActions } from '../shared/useEntryActions';
+import { CaptionedEntry } from '../common/CaptionedEntry';
+import { useEditor, useEntries, useEntry } from '../common/editorContext';
+import { EntrySlot } from '../common/EntrySlot';
+import { useEntryActions } from '../common/useEntryActions';
 
 export const QuestionCard = memo(function QuestionCardView({
   questionId,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/ui';
 import { sizes } from '../../theme';
-import { useEditorView } from '../shared/editorContext';
-import { useDraft } from '../shared/useDraft';
+import { useEditorView } from '../common/editorContext';
+import { useDraft } from '../common/useDraft';
 import { applyStarter, QUESTION_DRAFT_KEY, STARTERS } from './questions';
 
 export function QuestionStarters({

@@ -4,9 +4,9 @@ import {
   filterByParent,
   listChildExcerpts,
   listNestedExcerpts,
-} from '../shared/entryQueries';
-import { createExcerpts } from '../shared/excerpts';
-import { formatEntryText, formatHeading } from '../shared/markdown';
+} from '../common/entryQueries';
+import { createExcerpts } from '../common/excerpts';
+import { formatEntryText, formatHeading } from '../common/markdown';
 import type { Technique } from '../types';
 import { help } from './help';
 import { QaBody } from './QaBody';

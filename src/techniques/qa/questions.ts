@@ -1,5 +1,5 @@
 import type { Entry } from '../../domain/types';
-import { filterBySection } from '../shared/entryQueries';
+import { filterBySection } from '../common/entryQueries';
 
 export const QUESTION_DRAFT_KEY = 'question';
 

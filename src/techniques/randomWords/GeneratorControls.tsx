@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, SegmentedControl, TextField } from '../../components/ui';
 import { radii, useAccent, useTheme } from '../../theme';
-import { useComposerFocusProps, useEditor } from '../shared/editorContext';
+import { useComposerFocusProps, useEditor } from '../common/editorContext';
 import { GENERATED_WORD_COUNT } from './generation';
 import type { WordGenerator } from './useWordGenerator';
 

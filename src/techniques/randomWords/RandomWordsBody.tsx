@@ -8,8 +8,8 @@ import {
   type DraggableListHandle,
 } from '../../components/ui';
 import { IntersectIcon, ShuffleIcon } from '../../components/ui/icons';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
+import { useEditor, useEntries } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
 import { CandidateList } from './CandidateList';
 import { GeneratorControls } from './GeneratorControls';
 import { useLinkWords } from './useLinkWords';

@@ -4,9 +4,9 @@ import { useOverlay } from '../../components/overlay';
 import { Chip, ChipGroup } from '../../components/ui';
 import { XIcon } from '../../components/ui/icons';
 import type { Entry } from '../../domain/types';
-import { useEditor, useEditorView } from '../shared/editorContext';
-import { useEntryActions } from '../shared/useEntryActions';
-import { useEntryMenu } from '../shared/useEntryMenu';
+import { useEditor, useEditorView } from '../common/editorContext';
+import { useEntryActions } from '../common/useEntryActions';
+import { useEntryMenu } from '../common/useEntryMenu';
 import { EditWordSheet } from './EditWordSheet';
 
 interface WordChipsProps {

@@ -1,7 +1,7 @@
 import { formatCount } from '../../components/formatting';
 import { DiceFiveIcon } from '../../components/ui/icons';
-import { createExcerpts } from '../shared/excerpts';
-import { formatEntryText, formatList } from '../shared/markdown';
+import { createExcerpts } from '../common/excerpts';
+import { formatEntryText, formatList } from '../common/markdown';
 import type { Technique } from '../types';
 import { help } from './help';
 import { RandomWordsBody } from './RandomWordsBody';

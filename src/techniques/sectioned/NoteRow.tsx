@@ -5,9 +5,9 @@ import { Card, Separator } from '../../components/ui';
 import { ArrowRightIcon } from '../../components/ui/icons';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { useEditor, useEntries, useEntry } from '../shared/editorContext';
-import { CaptionedEntry } from '../shared/CaptionedEntry';
-import { filterBySection } from '../shared/entryQueries';
+import { useEditor, useEntries, useEntry } from '../common/editorContext';
+import { CaptionedEntry } from '../common/CaptionedEntry';
+import { filterBySection } from '../common/entryQueries';
 import type { Section } from './types';
 
 interface NoteRowProps {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../components/formatting';
 import { AppText, Touchable } from '../../components/ui';
 import { radii, sizes } from '../../theme';
-import { useEditor, useEntries } from '../shared/editorContext';
-import { filterBySection } from '../shared/entryQueries';
+import { useEditor, useEntries } from '../common/editorContext';
+import { filterBySection } from '../common/entryQueries';
 import type { Section } from './types';
 
 interface SectionStripProps {

@@ -2,10 +2,10 @@ import { useCallback, type ReactElement } from 'react';
 import { Button } from '../../components/ui';
 import { ArrowDownIcon } from '../../components/ui/icons';
 import { usePromptCard } from '../prompts/usePromptCard';
-import { useEntries } from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
-import { EntryComposer } from '../shared/EntryComposer';
-import { ComposerHeader } from '../shared/ComposerHeader';
+import { useEntries } from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
+import { EntryComposer } from '../common/EntryComposer';
+import { ComposerHeader } from '../common/ComposerHeader';
 import { NoteRow } from './NoteRow';
 import {
   getDraftKey,
@@ -17,7 +17,7 @@ import { SectionFooter } from './SectionFooter';
 import { SectionHeading } from './SectionHeading';
 import { SectionStrip } from './SectionStrip';
 import type { Section } from './types';
-import { useComposerTarget } from '../shared/useComposerTarget';
+import { useComposerTarget } from '../common/useComposerTarget';
 
 interface SectionedBodyProps {
   sections: readonly Section[];

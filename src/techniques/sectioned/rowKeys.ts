@@ -1,5 +1,5 @@
 import type { Entry } from '../../domain/types';
-import { filterBySection } from '../shared/entryQueries';
+import { filterBySection } from '../common/entryQueries';
 import type { Section } from './types';
 
 export function getHeadingKey(sectionId: string): string {

@@ -1,6 +1,6 @@
 import { formatCount } from '../../components/formatting';
 import { CowboyHatIcon } from '../../components/ui/icons';
-import { filterBySection } from '../shared/entryQueries';
+import { filterBySection } from '../common/entryQueries';
 import { formatNotes, listNoteExcerpts } from '../sectioned/notes';
 import type { Technique } from '../types';
 import { help } from './help';

@@ -21,9 +21,9 @@ import {
   useComposerFocusProps,
   useEditor,
   useIsComposing,
-} from '../shared/editorContext';
-import { EditorList } from '../shared/EditorList';
-import { useAutosave } from '../shared/useAutosave';
+} from '../common/editorContext';
+import { EditorList } from '../common/EditorList';
+import { useAutosave } from '../common/useAutosave';
 import { countWords } from './textModel';
 
 export function TextBody(): ReactElement {

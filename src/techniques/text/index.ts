@@ -1,6 +1,6 @@
 import { formatCount } from '../../components/formatting';
 import { TextAaIcon } from '../../components/ui/icons';
-import { escapeMarkdown } from '../shared/markdown';
+import { escapeMarkdown } from '../common/markdown';
 import type { Excerpt, FileContent, Technique } from '../types';
 import { help } from './help';
 import { TextBody } from './TextBody';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Card } from '../../components/ui';
-import { NumberedEntry } from '../shared/NumberedEntry';
-import { useEntry } from '../shared/editorContext';
+import { NumberedEntry } from '../common/NumberedEntry';
+import { useEntry } from '../common/editorContext';
 import { Connector } from './Connector';
 
 interface StageRowProps {

@@ -1,9 +1,9 @@
 import { formatCount } from '../../components/formatting';
 import { PathIcon } from '../../components/ui/icons';
 import type { Entry } from '../../domain/types';
-import { filterBySection } from '../shared/entryQueries';
-import { createExcerpts } from '../shared/excerpts';
-import { formatEntryText, formatList } from '../shared/markdown';
+import { filterBySection } from '../common/entryQueries';
+import { createExcerpts } from '../common/excerpts';
+import { formatEntryText, formatList } from '../common/markdown';
 import type { Excerpt, FileContent, Technique } from '../types';
 import { help } from './help';
 import { listStages } from './stages';

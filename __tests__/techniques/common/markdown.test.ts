@@ -2,7 +2,7 @@ import {
   escapeMarkdown,
   formatHeading,
   formatList,
-} from '../../../src/techniques/shared/markdown';
+} from '../../../src/techniques/common/markdown';
 
 test.each([
   ['Steam & Crumb, 3.5 inch', 'Steam & Crumb, 3.5 inch'],

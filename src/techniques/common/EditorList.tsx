@@ -1,4 +1,5 @@
 import {
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -68,7 +69,7 @@ export function EditorList({
     [viewStore],
   );
 
-  return (
+  const list = (
     <DraggableList
       {...listProps}
       ref={listRef}
@@ -86,4 +87,7 @@ export function EditorList({
       }
     />
   );
+  // While the user types, the composer answers first and the list follows.
+  const deferredList = useDeferredValue(isComposing ? list : null);
+  return (isComposing && deferredList) || list;
 }
