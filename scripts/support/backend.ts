@@ -88,6 +88,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       {
         cwd: SERVER_DIRECTORY,
         env: getServerEnvironment({
+          // The preview's proxy forwards each simulated phone's own address.
+          TRUSTED_PROXY_COUNT: '1',
           DATABASE_URL: databaseUrl,
           EMAIL_URL: mailbox.url,
           PUBLIC_URL: url,

@@ -81,8 +81,6 @@ export function getServerEnvironment(
     DATABASE_URL,
     DEBUG: 'true',
     PYTHONUNBUFFERED: '1',
-    // The preview's proxy forwards each simulated phone's own address.
-    TRUSTED_PROXY_COUNT: '1',
     ...overrides,
   };
 }
