@@ -1,5 +1,11 @@
+import { selectLocalFiles } from '../../src/store/selectors';
 import { unwrap } from './support/phone';
-import { createFile, launchPhone, setUpTwoPhones } from './support/scenarios';
+import {
+  createFile,
+  createProjects,
+  launchPhone,
+  setUpTwoPhones,
+} from './support/scenarios';
 import { advanceTime, flushPromises } from './support/time';
 
 async function setUpProject() {
@@ -99,3 +105,80 @@ test('repeated conflicts back off', async () => {
 
   expect(getRequests().map(({ method }) => method)).toEqual(['PUT', 'GET']);
 });
+
+describe.each(['new', 'synced'])(
+  'a %s file in a project that the server refuses at its limit',
+  fileState => {
+    async function setUp() {
+      const { first, second, fileId: syncedId } = await setUpTwoPhones();
+      const [otherProjectId] = createProjects(first, 100);
+      await flushPromises();
+      const fileId = fileState === 'new' ? createFile(second) : syncedId;
+      const projectId = unwrap(
+        second.actions.createProject({ title: 'Launch', fileIds: [fileId] }),
+      );
+      await flushPromises();
+      await second.actions.syncNow();
+      return { first, second, fileId, projectId, otherProjectId };
+    }
+
+    test('stays in the project through a remote edit and a restart', async () => {
+      const { first, second, fileId, projectId } = await setUp();
+      await first.actions.syncNow();
+
+      first.actions.updateFile(fileId, { title: 'Renamed' });
+      await second.restart();
+
+      expect(second.state.parkedCauses).toEqual({
+        [projectId]: 'projectLimit',
+      });
+      expect(second.state.files[fileId]).toMatchObject({
+        title: 'Renamed',
+        projectId,
+      });
+    });
+
+    test('keeps syncing its text', async () => {
+      const { first, second, fileId } = await setUp();
+
+      second.actions.updateFile(fileId, { problem: 'Why?' });
+      await flushPromises();
+      await first.actions.syncNow();
+
+      expect(first.state.files[fileId]?.problem).toBe('Why?');
+    });
+
+    test('joins the project on the server once there is room', async () => {
+      const { first, second, fileId, projectId, otherProjectId } =
+        await setUp();
+
+      second.actions.deleteProject(otherProjectId!);
+      await flushPromises();
+      await first.actions.syncNow();
+
+      expect(first.state.files[fileId]?.projectId).toBe(projectId);
+      expect(second.state.syncStatus.state).toBe('saved');
+    });
+
+    test('stays out of the project if the user removes it', async () => {
+      const { second, fileId, otherProjectId } = await setUp();
+
+      second.actions.setFileProject(fileId, null);
+      second.actions.deleteProject(otherProjectId!);
+      await flushPromises();
+
+      expect(second.state.files[fileId]?.projectId).toBeNull();
+    });
+
+    test('is kept with the project at sign-out', async () => {
+      const { second } = await setUp();
+
+      await second.actions.signOut({ keepLocalCopies: true });
+
+      const [copy] = selectLocalFiles(second.state);
+      expect(second.state.projects[copy?.projectId ?? '']?.title).toBe(
+        'Launch',
+      );
+    });
+  },
+);

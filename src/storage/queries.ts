@@ -36,6 +36,15 @@ export function listProjectFiles(
     .filter(file => file.projectId === projectId);
 }
 
+/** True if the file is in a project of the account that the server doesn't have yet. */
+export function isInUnconfirmedProject(
+  repository: Repository,
+  file: IdeaFile,
+): boolean {
+  const project = repository.projects.get(file.projectId ?? '');
+  return !!project && project.ownerId !== null && !project.isOnServer;
+}
+
 export function listFileEntries(
   repository: Repository,
   fileId: string,

@@ -1,5 +1,6 @@
 import type { IdeaFile } from '../domain/types';
 import {
+  isInUnconfirmedProject,
   listAccountFiles,
   listProjectFiles,
   purgeFile,
@@ -32,7 +33,9 @@ export function summarizeUnsynced({
 
 function keepFileLocally(context: LocalContext, file: IdeaFile): void {
   const { repository } = context;
-  const hasChanges = repository.outbox.listByFile(file.id).length > 0;
+  const hasChanges =
+    repository.outbox.listByFile(file.id).length > 0 ||
+    isInUnconfirmedProject(repository, file);
   const origin = hasChanges ? insertLocalCopy(context, file) : file;
   const draftTexts = listDraftTexts(repository.drafts.listByFile(file.id));
   storeRecoveredTexts(context, origin, 'signedOut', draftTexts);

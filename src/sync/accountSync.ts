@@ -3,7 +3,11 @@ import type { ApiErrorCode, ApiFile } from '../api/types';
 import { createRefusal, type Result } from '../domain/result';
 import { isKnownTechnique } from '../domain/techniqueRules';
 import type { IdeaFile } from '../domain/types';
-import { getRound, listAccountFiles } from '../storage/queries';
+import {
+  getRound,
+  isInUnconfirmedProject,
+  listAccountFiles,
+} from '../storage/queries';
 import type { ApiCall, Reply, RuntimeContext, SyncContext } from './context';
 import { replaceWithLocalFile } from './fileLoss';
 import { FileSync } from './fileSync';
@@ -229,9 +233,9 @@ export class AccountSync {
 
   /** The server needs a file's project first, and a new file needs the room that deletions make. */
   private async pushPrerequisites(file: IdeaFile): Promise<void> {
-    const { outbox, projects } = this.context.repository;
-    const project = projects.get(file.projectId ?? '');
-    if (project && !project.isOnServer) {
+    const { repository } = this.context;
+    const { outbox } = repository;
+    if (isInUnconfirmedProject(repository, file)) {
       await this.queue.enqueue(() => this.queue.run());
     }
     if (file.revision === null && !outbox.get(file.id)?.isDeletion) {

@@ -1,12 +1,14 @@
 import type { ApiProject, ProjectWrite } from '../api/types';
 import type { Project, ProjectFields } from '../domain/types';
-import { purgeProject } from '../storage/queries';
+import { listProjectFiles, purgeProject } from '../storage/queries';
 import type { OutboxItem, SentChange } from '../storage/rows';
 import type { SyncContext } from './context';
 import { persistOutbox, SyncInterruption } from './interruption';
 import { replaceWithLocalProject } from './localWrites';
 import {
   acknowledgeSent,
+  enqueueChange,
+  getFileReference,
   getPendingFields,
   listUnparkedItems,
   markSent,
@@ -18,12 +20,31 @@ import {
 import { listFieldTexts, recoverTexts } from './recovery';
 import { getParkedCause } from './refusals';
 
+/** Files that were sent while the server refused their project are in none there. */
+function enqueueProjectMembership(
+  context: SyncContext,
+  projectId: string,
+): void {
+  listProjectFiles(context.repository, projectId)
+    .filter(file => file.ownerId !== null)
+    .forEach(file =>
+      enqueueChange(
+        context,
+        getFileReference(file),
+        { projectId },
+        { projectId: null },
+      ),
+    );
+}
+
 function applyRemoteProject(context: SyncContext, remote: ApiProject): void {
   const { repository } = context;
   const stored = repository.projects.get(remote.id);
   // A phone that was restored from another's backup shares the ids of its local projects.
   if (stored?.ownerId === null) {
     replaceWithLocalProject(context, stored);
+  } else if (stored && !stored.isOnServer) {
+    enqueueProjectMembership(context, stored.id);
   }
   const item = repository.outbox.get(remote.id);
   if (item) {

@@ -2,6 +2,7 @@ import type { ApiFile, ApiSnapshot } from '../api/types';
 import { canEditEntries } from '../domain/access';
 import { reuseIfEqual } from '../domain/equality';
 import type { IdeaFile } from '../domain/types';
+import { isInUnconfirmedProject } from '../storage/queries';
 import type { LocalContext } from './context';
 import { getPendingFields, pickFileFields, rebaseItem } from './outbox';
 import { listFieldTexts, recoverTexts, storeRecoveredTexts } from './recovery';
@@ -41,6 +42,10 @@ export function applyRemoteFile(
   const file: IdeaFile = {
     ...remote,
     ...getPendingFields(repository.outbox.get(remote.id)),
+    // The server stores an unknown project as null. `enqueueProjectMembership` corrects that later.
+    ...(local && isInUnconfirmedProject(repository, local)
+      ? { projectId: local.projectId }
+      : {}),
     members: local?.members ?? [],
     createdAt: Date.parse(remote.createdAt),
     updatedAt:

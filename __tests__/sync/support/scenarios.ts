@@ -97,3 +97,20 @@ export async function setUpLiveFile(texts?: string[], technique?: TechniqueId) {
   await flushPromises();
   return { ...scenario, unwatch };
 }
+
+/** Offline edits on two phones have left `second` with 101 entries, one of them parked. */
+export async function setUpFileOverEntryLimit() {
+  const { first, second, fileId } = await setUpTwoPhones(buildTexts(99));
+  await second.setConnected(false);
+  second.actions.addEntry(fileId, { text: 'Parked' });
+  first.actions.addEntry(fileId, { text: 'Idea 100' });
+  await flushPromises();
+  await second.setConnected(true);
+  return { first, second, fileId };
+}
+
+export function createProjects(phone: Phone, count: number) {
+  return buildTexts(count).map(title =>
+    unwrap(phone.actions.createProject({ title })),
+  );
+}
