@@ -1,7 +1,13 @@
 import { UNDO_WINDOW_MS } from '../../src/domain/limits';
 import { selectOwnFileCount } from '../../src/store/selectors';
 import { unwrap } from '../sync/support/phone';
-import { buildTexts, createFile, launchPhone } from '../sync/support/scenarios';
+import {
+  buildTexts,
+  createFile,
+  launchPhone,
+  setUpFileOverEntryLimit,
+  setUpSharedFile,
+} from '../sync/support/scenarios';
 import { advanceTime, flushPromises } from '../sync/support/time';
 
 test('a file and its entries survive a restart', async () => {
@@ -74,6 +80,35 @@ test('the duplicate of a file with the longest title has a valid title', async (
   const copyId = unwrap(phone.actions.duplicateFile(fileId));
 
   expect(phone.state.files[copyId]?.title).toBe(`${'a'.repeat(72)}… (copy)`);
+});
+
+test('the duplicate of a file over the entry limit has every entry', async () => {
+  const { second, fileId } = await setUpFileOverEntryLimit();
+
+  const copyId = unwrap(second.actions.duplicateFile(fileId));
+  await flushPromises();
+
+  expect(second.getTexts(copyId)).toEqual(second.getTexts(fileId));
+});
+
+test('a file with an erased question that has no answer can be duplicated', async () => {
+  const { owner, editor, fileId } = await setUpSharedFile([], 'qa');
+  const parentId = unwrap(
+    editor.actions.addEntry(fileId, { text: 'Q', section: 'question' }),
+  );
+  await flushPromises();
+  await owner.actions.syncNow();
+  const answerId = unwrap(
+    owner.actions.addEntry(fileId, { text: 'A', section: 'answer', parentId }),
+  );
+  await flushPromises();
+  await editor.actions.deleteAccount();
+  await owner.actions.syncNow();
+  owner.actions.deleteEntry(fileId, answerId);
+
+  const copyId = unwrap(owner.actions.duplicateFile(fileId));
+
+  expect(owner.getTexts(copyId)).toEqual(['Removed']);
 });
 
 test('Undo brings a deleted file back with its entries', async () => {

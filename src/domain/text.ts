@@ -17,6 +17,11 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 
+/** `text` must have no unpaired surrogate. */
+export function countUtf8Bytes(text: string): number {
+  return encodeURI(text).replace(/%../g, '%').length;
+}
+
 /** Removes NUL and unpaired surrogates, which the server can't store. */
 export function sanitizeText(text: string): string {
   return text.replace(PAIR_OR_UNSTORABLE, match =>

@@ -1,3 +1,5 @@
+import type { EntrySource, FileSource } from './copies';
+import { isErased } from './entries';
 import { LIMITS } from './limits';
 import { createRefusal, createSuccess, type Result } from './result';
 import { TECHNIQUE_RULES } from './techniqueRules';
@@ -106,4 +108,25 @@ export function validateFileText(
     }
   }
   return createSuccess(fields);
+}
+
+/** Validates every text of a file and its entries, but not the number of entries. */
+export function validateSourceTexts(source: FileSource): Result<FileSource> {
+  const fileText = validateFileText(source);
+  if (!fileText.ok) {
+    return fileText;
+  }
+  const sourceEntries = source.entries ?? [];
+  const entries: EntrySource[] = [];
+  for (const entry of sourceEntries) {
+    const text = validateEntryText(entry.text, source.technique);
+    const isErasedParent =
+      isErased(entry) &&
+      sourceEntries.some(other => entry.id && other.parentId === entry.id);
+    if (!text.ok && !isErasedParent) {
+      return text;
+    }
+    entries.push(text.ok ? { ...entry, text: text.value } : entry);
+  }
+  return createSuccess({ ...source, ...fileText.value, entries });
 }

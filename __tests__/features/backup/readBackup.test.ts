@@ -51,7 +51,7 @@ test.each([
   ],
   [
     'a newer version',
-    '{"format": "sparkfold-backup", "version": 2}',
+    '{"format": "sparkfold-backup", "version": 3}',
     'newer version',
   ],
   [
@@ -88,8 +88,8 @@ test.each<[string, unknown, string]>([
   ['files.6.entries.1.parentId', null, 'Entry 2 is linked'],
   ['files.7.entries.1.parentId', 'e2', 'Entry 2 is linked'],
   ['projects.0.title', '', 'title is empty'],
-  ['files.0.entries', Array(101).fill(idea), '101 entries'],
-  ['files', Array(101).fill(version1.files[0]), 'more files'],
+  ['files.0.entries', Array(1001).fill(idea), '1,001 entries'],
+  ['files', Array(1001).fill(version1.files[0]), 'more files'],
 ])(
   'an invalid %s is refused with its cause (case %#)',
   (path, value, cause) => {

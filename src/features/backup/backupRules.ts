@@ -4,11 +4,19 @@ import {
   LINK_FIELDS,
   TECHNIQUE_RULES,
 } from '../../domain/techniqueRules';
-import { normalizeSingleLine, truncateText } from '../../domain/text';
-import { validateFileText, validateTitle } from '../../domain/validation';
-import { validateFileSource } from '../../store/actions/files';
+import {
+  formatNumber,
+  normalizeSingleLine,
+  truncateText,
+} from '../../domain/text';
+import {
+  validateFileText,
+  validateSourceTexts,
+  validateTitle,
+} from '../../domain/validation';
 import { getTechnique } from '../../techniques/registry';
 import {
+  MAX_BACKUP_ENTRY_COUNT,
   MAX_BACKUP_FILE_COUNT,
   MAX_BACKUP_PROJECT_COUNT,
   type Backup,
@@ -66,10 +74,10 @@ function findEntryFault(
 }
 
 function findFileFault(file: BackupFile, backup: Backup): string | undefined {
-  if (file.entries.length > LIMITS.entryCount) {
-    return `It has ${file.entries.length} entries, and a file holds ${LIMITS.entryCount}.`;
+  if (file.entries.length > MAX_BACKUP_ENTRY_COUNT) {
+    return `It has ${formatNumber(file.entries.length)} entries, which is more than a backup can hold.`;
   }
-  const source = validateFileSource(file);
+  const source = validateSourceTexts(file);
   if (!source.ok) {
     return source.reason === 'emptyText'
       ? 'Its title or one of its entries is empty.'

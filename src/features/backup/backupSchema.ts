@@ -2,12 +2,13 @@ import * as z from 'zod/mini';
 import { TECHNIQUE_IDS } from '../../domain/techniqueRules';
 
 export const BACKUP_FORMAT = 'sparkfold-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
-/** Local files and an account's files together can exceed the limits of either. */
-export const MAX_BACKUP_FILE_COUNT = 100;
+/** Guards against a damaged document. Offline edits and local copies can take a phone over `LIMITS`. */
+export const MAX_BACKUP_FILE_COUNT = 1_000;
 export const MAX_BACKUP_PROJECT_COUNT = 1_000;
+export const MAX_BACKUP_ENTRY_COUNT = 1_000;
 
 /** The server can't store a year of more than four digits in any time zone. */
 const MAX_TIME = Date.UTC(9999, 0, 1);

@@ -9,11 +9,7 @@ import {
 } from '../../domain/result';
 import { truncateText } from '../../domain/text';
 import { resolveTextEdit } from '../../domain/textEdits';
-import {
-  validateEntryText,
-  validateFileText,
-  type FileText,
-} from '../../domain/validation';
+import { validateSourceTexts, type FileText } from '../../domain/validation';
 import {
   getUserId,
   getVisibleFile,
@@ -31,27 +27,9 @@ import { findOwnFile, type ActionContext } from './context';
 const COPY_SUFFIX = ' (copy)';
 
 export function validateFileSource(source: FileSource): Result<FileSource> {
-  const fileText = validateFileText(source);
-  if (!fileText.ok) {
-    return fileText;
-  }
-  const sourceEntries = source.entries ?? [];
-  if (sourceEntries.length > LIMITS.entryCount) {
-    return createRefusal('entryLimit');
-  }
-  const entries = [];
-  for (const entry of sourceEntries) {
-    const text = validateEntryText(entry.text, source.technique);
-    // An erased entry has no text, and is copied only because it has dependents.
-    const isErasedParent =
-      entry.text === '' &&
-      sourceEntries.some(other => entry.id && other.parentId === entry.id);
-    if (!text.ok && !isErasedParent) {
-      return text;
-    }
-    entries.push(text.ok ? { ...entry, text: text.value } : entry);
-  }
-  return createSuccess({ ...source, ...fileText.value, entries });
+  return (source.entries?.length ?? 0) > LIMITS.entryCount
+    ? createRefusal('entryLimit')
+    : validateSourceTexts(source);
 }
 
 /** Checks that `fileCount` more files fit, ending the Undo of deleted files if they need the room. */
@@ -72,29 +50,34 @@ export function reserveFileSlots(
   return SUCCESS;
 }
 
-/** Creates a file with its entries, or nothing. Returns the new file's id. */
-export function createFile(
+function insertOwnFile(
   context: ActionContext,
-  input: FileSource,
+  source: FileSource,
 ): Result<string> {
   const { repository } = context;
-  const source = validateFileSource(input);
-  if (!source.ok) {
-    return source;
-  }
   const slots = reserveFileSlots(context, 1);
   if (!slots.ok) {
     return slots;
   }
-  const projectId = repository.projects.get(input.projectId ?? '')?.id ?? null;
+  const projectId = repository.projects.get(source.projectId ?? '')?.id ?? null;
   const file = insertFileCopy(
     context,
-    { ...source.value, projectId },
+    { ...source, projectId },
     getUserId(repository),
   );
   return createSuccess(file.id);
 }
 
+/** Creates a file with its entries, or nothing. Returns the new file's id. */
+export function createFile(
+  context: ActionContext,
+  input: FileSource,
+): Result<string> {
+  const source = validateFileSource(input);
+  return source.ok ? insertOwnFile(context, source.value) : source;
+}
+
+/** Copies every entry, also of a file that offline edits took over the entry limit. */
 export function duplicateFile(
   context: ActionContext,
   fileId: string,
@@ -107,7 +90,7 @@ export function duplicateFile(
     return createRefusal('collaborationOff');
   }
   const maxLength = LIMITS.titleLength - COPY_SUFFIX.length;
-  return createFile(context, {
+  return insertOwnFile(context, {
     ...file,
     title: truncateText(file.title, maxLength) + COPY_SUFFIX,
     createdAt: undefined,

@@ -9,7 +9,7 @@ import {
 } from '../../domain/result';
 import { resolveTextEdit } from '../../domain/textEdits';
 import type { Project, ProjectFields } from '../../domain/types';
-import { validateFileText } from '../../domain/validation';
+import { validateFileText, validateSourceTexts } from '../../domain/validation';
 import { getUserId } from '../../storage/queries';
 import {
   commitProjectDeletion,
@@ -24,7 +24,7 @@ import {
   recoverTexts,
 } from '../../sync/recovery';
 import { findOwnFile, type ActionContext } from './context';
-import { reserveFileSlots, validateFileSource } from './files';
+import { reserveFileSlots } from './files';
 
 export interface ProjectSource {
   title: string;
@@ -56,11 +56,6 @@ function buildProject(
   });
 }
 
-function hasRoomForProjects(context: ActionContext, count: number): boolean {
-  const storedCount = context.repository.projects.listAll().length;
-  return count === 0 || storedCount + count <= LIMITS.projectCount;
-}
-
 /** Returns the new project's id. */
 export function createProject(
   context: ActionContext,
@@ -70,7 +65,7 @@ export function createProject(
   if (!project.ok) {
     return project;
   }
-  if (!hasRoomForProjects(context, 1)) {
+  if (context.repository.projects.listAll().length >= LIMITS.projectCount) {
     return createRefusal('projectLimit');
   }
   const fileIds = input.fileIds ?? [];
@@ -138,7 +133,11 @@ export function setFileProject(
   return SUCCESS;
 }
 
-/** Adds copies of all the files and projects, or of none. Returns the new file ids. */
+/**
+ * Adds copies of all the files and projects, or of none, and returns the new
+ * file ids. Only the file limit refuses an import. Entries and projects over
+ * their limits are stored, and are parked if the server refuses them.
+ */
 export function importCopies(
   context: ActionContext,
   input: ImportSource,
@@ -153,15 +152,12 @@ export function importCopies(
   }
   const sources: FileSource[] = [];
   for (const file of input.files) {
-    const source = validateFileSource(file);
+    const source = validateSourceTexts(file);
     if (!source.ok) {
       return source;
     }
     const projectId = projectsBySourceId.get(file.projectId ?? '')?.id ?? null;
     sources.push({ ...source.value, projectId });
-  }
-  if (!hasRoomForProjects(context, projectsBySourceId.size)) {
-    return createRefusal('projectLimit');
   }
   const slots = reserveFileSlots(context, sources.length);
   if (!slots.ok) {
