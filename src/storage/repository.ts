@@ -7,8 +7,10 @@ import { WriteQueue } from './writeQueue';
 
 const DRAFT_DEBOUNCE_MS = 400;
 
-/** For each table that a transaction changed, the `fileId` of every changed row. */
-export type ChangeSummary = ReadonlyMap<object, ReadonlySet<string | null>>;
+export interface ChangeSummary {
+  /** The rows of `table` that a transaction stored or deleted. A row can repeat. */
+  listRows<Row extends StoredRow>(table: Table<Row>): readonly Row[];
+}
 
 /**
  * The phone's data: read and changed synchronously in memory, and written to
@@ -29,7 +31,7 @@ export class Repository {
   readonly writeResults = createEmitter<boolean>();
 
   private readonly writeQueue: WriteQueue;
-  private summary = new Map<object, Set<string | null>>();
+  private changedRows = new Map<object, StoredRow[]>();
   private transactionDepth = 0;
   private draftTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -71,7 +73,7 @@ export class Repository {
       return mutate();
     } finally {
       this.transactionDepth -= 1;
-      if (this.transactionDepth === 0 && this.summary.size > 0) {
+      if (this.transactionDepth === 0 && this.changedRows.size > 0) {
         this.commit();
       }
     }
@@ -85,15 +87,18 @@ export class Repository {
   }
 
   private commit(): void {
-    const { summary } = this;
-    this.summary = new Map();
-    if (summary.size === 1 && summary.has(this.drafts)) {
+    const { changedRows } = this;
+    this.changedRows = new Map();
+    if (changedRows.size === 1 && changedRows.has(this.drafts)) {
       // The timer isn't reset by later keystrokes, so continuous typing is stored too.
       this.draftTimer ??= setTimeout(() => this.flush(), DRAFT_DEBOUNCE_MS);
     } else {
       this.flush();
     }
-    this.changes.emit(summary);
+    this.changes.emit({
+      listRows: <Row extends StoredRow>(table: Table<Row>) =>
+        (changedRows.get(table) ?? []) as Row[],
+    });
   }
 
   private createTable<Row extends StoredRow>(
@@ -101,8 +106,9 @@ export class Repository {
   ): Table<Row> {
     return new Table(schema, (table, row) =>
       this.transact(() => {
-        const fileIds = this.summary.get(table) ?? new Set<string | null>();
-        this.summary.set(table, fileIds.add(row.fileId ?? null));
+        const rows = this.changedRows.get(table) ?? [];
+        rows.push(row);
+        this.changedRows.set(table, rows);
         this.writeQueue.add(table, row.id);
       }),
     );

@@ -50,11 +50,15 @@ export interface Settings extends Preferences {
   clockOffsetMs: number;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+export const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   lastOpenedFileId: null,
   sortByFileId: {},
   pendingJoinCode: null,
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_PREFERENCES,
   session: null,
   clockOffsetMs: 0,
 };

@@ -48,6 +48,10 @@ export class Table<Row extends StoredRow> {
     return this.rows.get(id);
   }
 
+  countRows(): number {
+    return this.rows.size;
+  }
+
   listAll(): Row[] {
     return Array.from(this.rows.values());
   }

@@ -1,14 +1,14 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Notice } from '../domain/notices';
 import type { Unsubscribe } from '../services/device';
 import type { Services } from '../services/services';
 import { migrateDatabase } from '../storage/migrations';
-import { Repository, type ChangeSummary } from '../storage/repository';
+import { Repository } from '../storage/repository';
 import { createRuntimeStore } from '../sync/runtimeState';
 import { SyncEngine } from '../sync/syncEngine';
 import { bindActions, type Actions } from './actions';
 import { createNoticeQueue } from './noticeQueue';
-import { projectState } from './projection';
+import { createProjectedStore } from './projectedStore';
 import { RoundTimers } from './roundTimers';
 import type { AppState } from './state';
 import { UndoWindow } from './undoWindow';
@@ -53,17 +53,10 @@ export async function createAppStore(
   await engine.resumeSession({ isNewDatabase });
   const roundTimers = new RoundTimers({ ...localContext, runtime, engine });
 
-  const store = createStore(() => projectState(repository, runtime.getState()));
-  function updateState(changes?: ChangeSummary): void {
-    store.setState(
-      state => projectState(repository, runtime.getState(), state, changes),
-      true,
-    );
-  }
+  const projected = createProjectedStore(repository, runtime);
 
   const subscriptions = [
-    repository.changes.subscribe(updateState),
-    runtime.subscribe(() => updateState()),
+    projected.unsubscribe,
     repository.writeResults.subscribe(isStored => {
       if (!isStored && !runtime.getState().hasStorageFailure) {
         notices.emit({ type: 'storageFailed' });
@@ -83,7 +76,7 @@ export async function createAppStore(
   engine.syncNow();
 
   return {
-    store,
+    store: projected.store,
     actions: bindActions({ ...localContext, undoWindow, engine, runtime }),
     subscribeToNotices: notices.subscribe,
     async dispose() {

@@ -22,8 +22,10 @@ export class RoundTimers {
     this.subscriptions = [
       repository.changes.subscribe(changes => {
         if (
-          changes.has(repository.rounds) ||
-          changes.has(repository.settings)
+          changes.listRows(repository.rounds).length > 0 ||
+          changes
+            .listRows(repository.settings)
+            .some(({ id }) => id === 'clockOffsetMs')
         ) {
           this.resetTimers();
         }

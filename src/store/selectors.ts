@@ -83,12 +83,21 @@ export function selectEntries(
   return state.entriesByFileId[fileId] ?? EMPTY_LIST;
 }
 
+/** Every row of an editor looks its entry up after each change, so a list is indexed once. */
+const entryIndexes = new WeakMap<readonly Entry[], Map<string, Entry>>();
+
 export function selectEntry(
   state: AppState,
   fileId: string,
   entryId: string,
 ): Entry | undefined {
-  return selectEntries(state, fileId).find(entry => entry.id === entryId);
+  const entries = selectEntries(state, fileId);
+  let index = entryIndexes.get(entries);
+  if (!index) {
+    index = new Map(entries.map(entry => [entry.id, entry]));
+    entryIndexes.set(entries, index);
+  }
+  return index.get(entryId);
 }
 
 export function selectCanEditEntries(state: AppState, fileId: string): boolean {

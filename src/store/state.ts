@@ -12,6 +12,7 @@ import type {
   Round,
   Session,
 } from '../domain/types';
+import { DEFAULT_PREFERENCES } from '../storage/rows';
 
 type ById<Value> = Readonly<Record<string, Value>>;
 
@@ -44,3 +45,21 @@ export interface AppState {
   /** Set while files that are new to this phone are being downloaded. */
   downloadProgress: DownloadProgress | null;
 }
+
+export const EMPTY_STATE: AppState = {
+  files: {},
+  entriesByFileId: {},
+  projects: {},
+  roundsByFileId: {},
+  drafts: {},
+  recoveredTexts: [],
+  preferences: DEFAULT_PREFERENCES,
+  session: null,
+  clockOffsetMs: 0,
+  isConnected: true,
+  syncStatus: { state: 'savedLocally', cause: null, pendingCount: 0 },
+  syncStatusByFileId: {},
+  parkedCauses: {},
+  onlineUserIdsByFileId: {},
+  downloadProgress: null,
+};

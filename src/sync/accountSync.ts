@@ -38,7 +38,7 @@ export class AccountSync {
     this.context = { ...context, sendRequest: call => this.sendRequest(call) };
     this.queue = new SyncQueue(ACCOUNT_QUEUE_ID, runtime, () => this.runSync());
     this.unsubscribe = repository.changes.subscribe(changes =>
-      changes.get(repository.outbox)?.forEach(fileId => {
+      changes.listRows(repository.outbox).forEach(({ fileId }) => {
         const queue =
           fileId === null ? this.queue : this.getFileSync(fileId).queue;
         queue.schedule();

@@ -1,11 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type {
-  DownloadProgress,
-  SyncErrorCause,
-  SyncStatus,
-} from '../domain/syncStatus';
-import type { Session } from '../domain/types';
-import type { OutboxItem } from '../storage/rows';
+import type { DownloadProgress } from '../domain/syncStatus';
 
 /** The state of sync that doesn't outlive the process. */
 export interface RuntimeState {
@@ -32,44 +26,4 @@ export function createRuntimeStore(): RuntimeStore {
     downloadProgress: null,
     pendingBallotsByFileId: {},
   }));
-}
-
-interface StatusInput {
-  runtime: RuntimeState;
-  /** Null for data that no account owns. */
-  session: Session | null;
-  items: readonly OutboxItem[];
-  isFailing: boolean;
-}
-
-function findErrorCause(input: StatusInput): SyncErrorCause | null {
-  const { runtime, session, items, isFailing } = input;
-  if (runtime.hasStorageFailure) {
-    return 'storageFailed';
-  }
-  if (session?.isExpired) {
-    return 'signInRequired';
-  }
-  if (!session || !runtime.isConnected) {
-    return null;
-  }
-  if (isFailing) {
-    return 'serverUnavailable';
-  }
-  return items.find(item => item.parkedCause)?.parkedCause ?? null;
-}
-
-export function computeSyncStatus(input: StatusInput): SyncStatus {
-  const pendingCount = input.items.length;
-  const cause = findErrorCause(input);
-  if (cause) {
-    return { state: 'error', cause, pendingCount };
-  }
-  if (!input.session) {
-    return { state: 'savedLocally', cause, pendingCount };
-  }
-  if (!input.runtime.isConnected) {
-    return { state: 'offline', cause, pendingCount };
-  }
-  return { state: pendingCount > 0 ? 'saving' : 'saved', cause, pendingCount };
 }

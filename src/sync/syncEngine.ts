@@ -32,7 +32,7 @@ export class SyncEngine {
     this.liveUpdates = new LiveUpdates(context);
     this.subscriptions = [
       repository.changes.subscribe(changes => {
-        if (changes.has(repository.files)) {
+        if (changes.listRows(repository.files).length > 0) {
           this.liveUpdates.updateSubscriptions();
         }
       }),
