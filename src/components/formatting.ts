@@ -43,3 +43,10 @@ export function formatConjunction(items: readonly string[]): string {
     .filter(part => part !== '')
     .join(' and ');
 }
+
+/** "5 ideas · 2 min ago". Falsy parts are left out. */
+export function joinDetails(
+  parts: readonly (string | false | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

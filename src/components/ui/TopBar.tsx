@@ -37,7 +37,7 @@ export function TopBar({
           <AppText
             role="heading"
             variant="bar"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
