@@ -18,13 +18,27 @@ test('a database that failed to open has its files after Try again', async () =>
   const app = await renderApp({ files: [createBrainstorm(['Signal Box'])] });
   app.device.setFailing('databaseOpen', true);
   await app.restart();
-  expect(screen.getByText('Your files didn’t open')).toBeOnTheScreen();
+  await screen.findByText('Your files didn’t open');
   app.device.setFailing('databaseOpen', false);
 
   await pressButton('Try again');
 
   await openFile('Café names');
   expect(listIdeas()).toEqual(['Signal Box']);
+});
+
+test('a second Try again during an attempt opens the database once', async () => {
+  const app = await renderApp();
+  app.device.setFailing('databaseOpen', true);
+  await app.restart();
+  const openDatabaseSpy = jest
+    .spyOn(app.device.services, 'openDatabase')
+    .mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Try again');
+  await pressButton('Try again');
+
+  expect(openDatabaseSpy).toHaveBeenCalledTimes(1);
 });
 
 test('a database from a newer version asks for an update', async () => {
@@ -37,7 +51,7 @@ test('a database from a newer version asks for an update', async () => {
   expect(screen.getByText('Update Sparkfold')).toBeOnTheScreen();
 });
 
-test('a render error shows the recovery screen, and Try again returns with the files', async () => {
+test('Try again after a render error returns with the files', async () => {
   await renderEditor(createBrainstorm());
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const ratingSpy = jest
@@ -45,8 +59,8 @@ test('a render error shows the recovery screen, and Try again returns with the f
     .mockImplementation(() => {
       throw new Error('Simulated render error');
     });
-  submitText('Add an idea', 'Signal Box');
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await submitText('Add an idea', 'Signal Box');
+  await screen.findByText('Something went wrong');
   ratingSpy.mockRestore();
 
   await pressButton('Try again');
@@ -59,7 +73,7 @@ describe('a failed write', () => {
   async function addIdeaWhileWritesFail() {
     const app = await renderEditor(createBrainstorm());
     app.device.setFailing('databaseWrite', true);
-    submitText('Add an idea', 'Signal Box');
+    await submitText('Add an idea', 'Signal Box');
     await screen.findByText('This phone couldn’t save your changes');
     return app;
   }

@@ -30,11 +30,13 @@ export type FailureKind = keyof typeof EXPLANATIONS;
 
 interface RecoveryScreenProps {
   failure: FailureKind;
+  isRetrying?: boolean;
   onRetry: () => void;
 }
 
 export function RecoveryScreen({
   failure,
+  isRetrying,
   onRetry,
 }: RecoveryScreenProps): ReactElement {
   const { splashScreen } = useServices();
@@ -45,7 +47,7 @@ export function RecoveryScreen({
         <EmptyState {...EXPLANATIONS[failure]} />
       </ScrollBody>
       <ScreenFooter>
-        <Button label="Try again" onPress={onRetry} />
+        <Button label="Try again" isBusy={isRetrying} onPress={onRetry} />
       </ScreenFooter>
     </Screen>
   );

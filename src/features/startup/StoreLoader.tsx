@@ -6,6 +6,11 @@ import { AppStoreProvider } from '../../store/hooks';
 import { ThemeProvider } from '../../theme';
 import { RecoveryScreen, type FailureKind } from './RecoveryScreen';
 
+interface FailedAttempt {
+  attemptCount: number;
+  failure: FailureKind;
+}
+
 /** Opens the database, then renders its children. The splash screen covers the wait. */
 export function StoreLoader({
   children,
@@ -15,16 +20,20 @@ export function StoreLoader({
   const services = useServices();
   const [attemptCount, setAttemptCount] = useState(1);
   const [appStore, setAppStore] = useState<AppStore | null>(null);
-  const [failure, setFailure] = useState<FailureKind | null>(null);
+  const [failedAttempt, setFailedAttempt] = useState<FailedAttempt | null>(
+    null,
+  );
 
   useEffect(() => {
     const loading = createAppStore(services);
     loading.then(setAppStore, (error: unknown) =>
-      setFailure(
-        error instanceof NewerDatabaseError
-          ? 'databaseNewer'
-          : 'databaseUnavailable',
-      ),
+      setFailedAttempt({
+        attemptCount,
+        failure:
+          error instanceof NewerDatabaseError
+            ? 'databaseNewer'
+            : 'databaseUnavailable',
+      }),
     );
     return () => {
       loading.then(
@@ -38,11 +47,13 @@ export function StoreLoader({
     return <AppStoreProvider appStore={appStore}>{children}</AppStoreProvider>;
   }
   return (
-    failure && (
+    failedAttempt && (
       <ThemeProvider appearance="system">
         <RecoveryScreen
-          failure={failure}
-          onRetry={() => setAttemptCount(count => count + 1)}
+          failure={failedAttempt.failure}
+          // An overlapping attempt would open the database twice and dispose of the first store.
+          isRetrying={attemptCount > failedAttempt.attemptCount}
+          onRetry={() => setAttemptCount(failedAttempt.attemptCount + 1)}
         />
       </ThemeProvider>
     )
