@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { DeviceState } from '../../../dev/standIns/deviceState';
+import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { RoundKind } from '../../../src/domain/types';
 import {
   chooseFromFileMenu,
@@ -7,6 +8,7 @@ import {
   pressButton,
   submitText,
 } from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
 import {
   createBrainstorm,
@@ -45,6 +47,44 @@ test('a guest can’t extend or end a round', async () => {
   expect(screen.queryByRole('button', { name: 'End round' })).toBeNull();
 });
 
+test('a guest isn’t offered more time when the timer ends', async () => {
+  const app = await renderRound('timer');
+
+  await app.endRound();
+
+  expect(
+    await screen.findByText('The owner decides what comes next.'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['timer', 'The others are writing'],
+  ['silent', 'New ideas appear when time is up'],
+] as const)('a viewer of a %s round reads %p', async (kind, expectedText) => {
+  const app = await renderGuestEditor(createBrainstorm(), 'viewer');
+  await app.runAsOwner(actions => actions.setCollaborative(app.fileId, true));
+
+  await app.runAsOwner(actions =>
+    actions.startRound(app.fileId, { kind, durationSeconds: 300 }),
+  );
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('offline, Start is disabled in a collaborative file, with the reason', async () => {
+  const app = await renderApp({
+    user: TEST_LOGINS.owner,
+    files: [{ ...createBrainstorm(), guestRole: 'editor' }],
+  });
+  await openFile('Café names');
+  await app.setDeviceState({ isConnected: false });
+
+  await chooseFromFileMenu('Start a round');
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  expect(screen.getByText(/need a connection/)).toBeOnTheScreen();
+});
+
 describe('a silent round', () => {
   async function renderWithOwnersIdea() {
     const app = await renderRound('silent');
@@ -58,7 +98,7 @@ describe('a silent round', () => {
   test('shows the user’s ideas, and only the count of the others’', async () => {
     await renderWithOwnersIdea();
 
-    submitText('Add an idea', 'Mine');
+    await submitText('Add an idea', 'Mine');
 
     expect(screen.getByText('Mine')).toBeOnTheScreen();
     expect(screen.queryByText('Secret')).toBeNull();
@@ -96,7 +136,10 @@ describe('a silent round', () => {
 
   test('keeps a guest’s draft when it ends', async () => {
     const app = await renderRound('silent');
-    fireEvent.changeText(screen.getByLabelText('Add an idea'), 'Half a thou');
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Add an idea'),
+      'Half a thou',
+    );
 
     await app.endRound();
 
@@ -152,7 +195,7 @@ describe('a vote', () => {
     expect(await screen.findByText('2 votes left')).toBeOnTheScreen();
   });
 
-  test('ends in ranked results, and then returns to the list', async () => {
+  test('ends in ranked results', async () => {
     const app = await renderRound('vote');
     await castVotes(['A', 'C', 'C']);
 
@@ -163,7 +206,16 @@ describe('a vote', () => {
       .getAllByRole('checkbox')
       .map(row => row.props.accessibilityLabel);
     expect(labels).toEqual(['C, 2 votes', 'A, 1 vote']);
+  });
+
+  test('leaves the list in its own order', async () => {
+    const app = await renderRound('vote');
+    await castVotes(['C']);
+    await app.endRound();
+    await screen.findByText('Vote results');
+
     await pressButton('Back to the list');
+
     expect(listIdeas()).toEqual(['A', 'B', 'C']);
   });
 });

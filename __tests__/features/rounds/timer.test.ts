@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as controls from '../../../src/components/ui/Touchable';
 import {
   chooseFromFileMenu,
@@ -15,7 +15,7 @@ async function renderRunningTimer(goalLabel = 'No goal') {
   const app = await renderEditor(createBrainstorm(['Earlier idea']));
   await app.setDeviceState({ isConnected: false });
   await chooseFromFileMenu('Start a round');
-  fireEvent.press(screen.getByRole('radio', { name: goalLabel }));
+  await fireEventAsync.press(screen.getByRole('radio', { name: goalLabel }));
   await pressButton('Start');
   await screen.findByRole('timer');
 
@@ -46,7 +46,7 @@ test('a silent round and a vote are unavailable in a file that isn’t collabora
 test('only ideas from the round count towards its goal', async () => {
   await renderRunningTimer('10');
 
-  submitText('Add an idea', 'One\nTwo');
+  await submitText('Add an idea', 'One\nTwo');
 
   expect(screen.getByText('2 of 10 ideas')).toBeOnTheScreen();
 });
@@ -69,19 +69,30 @@ test('the timer keeps running across a restart', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent(/^(3:00|2:\d\d)$/);
 });
 
-test('time that runs out in the background ends with a haptic and a summary', async () => {
+test('time that runs out in the background ends with a summary', async () => {
   const app = await renderRunningTimer();
-  submitText('Add an idea', 'One');
+  await submitText('Add an idea', 'One');
 
   await app.suspendFor(6 * MINUTE_MS);
 
   expect(await screen.findByText('Time’s up · 1 idea')).toBeOnTheScreen();
+});
+
+test('the end of the time plays a haptic', async () => {
+  const app = await renderRunningTimer();
+
+  await app.suspendFor(6 * MINUTE_MS);
+
+  await screen.findByRole('button', { name: 'Five more?' });
   expect(app.device.getState().playedHaptics).toContain('notification');
 });
 
 test('the end of the time keeps the draft', async () => {
   const app = await renderRunningTimer();
-  fireEvent.changeText(screen.getByLabelText('Add an idea'), 'Half a thou');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Add an idea'),
+    'Half a thou',
+  );
 
   await app.suspendFor(6 * MINUTE_MS);
 

@@ -10,29 +10,29 @@ import {
   Separator,
 } from '../../components/ui';
 import { ArrowBendDownRightIcon } from '../../components/ui/icons';
-import { getTechnique } from '../../techniques/registry';
-import { useEditor } from '../../techniques/common/editorContext';
 import {
   describeContinuation,
   useSelectedIds,
 } from '../../techniques/brainstorm/selection';
+import { useEditor } from '../../techniques/common/editorContext';
+import { getTechnique } from '../../techniques/registry';
 import { useNewFileSheet } from '../picker/useNewFileSheet';
-import { useCanLeadRounds } from './useRound';
+import { useIsFileOwner } from './useRound';
 
 const SUGGESTIONS = [
   { techniqueId: 'sixHats', title: 'Test with Six Hats' },
   { techniqueId: 'scamper', title: 'Rework with SCAMPER' },
 ] as const;
 
-/** Where the winners of a vote can go next. */
+/** Offers to continue the selected ideas of a vote in another technique. */
 export function NextTechniques(): ReactElement {
   const { fileId } = useEditor();
-  const canLead = useCanLeadRounds();
+  const isFileOwner = useIsFileOwner();
   const navigation = useNavigation();
   const openNewFileSheet = useNewFileSheet();
   const entryIds = useSelectedIds();
   const continuation = { fileId, entryIds };
-  if (!canLead) {
+  if (!isFileOwner) {
     return (
       <AppText variant="caption" tone="textTertiary" style={styles.hint}>
         If the owner carries on in a new file with you, you’ll find it on Home.

@@ -7,7 +7,7 @@ import { sizes, useAccent } from '../../theme';
 import { Countdown } from './Countdown';
 import { useIdeaCountText } from './useRound';
 
-/** Keeps a round in the top bar while its card is out of sight. A tap brings the card back. */
+/** Keeps a round in the top bar while its card is off screen. A tap scrolls to the card. */
 export function RoundBadge({ round }: { round: Round }): ReactElement {
   const { technique, viewStore } = useEditor();
   const { color } = useAccent(technique.accent);

@@ -13,7 +13,7 @@ function describeProgress(round: Round, userId: string): string {
   return formatCount(round.entryCounts[userId] ?? 0, 'idea');
 }
 
-/** How far the other writers are, without what they wrote or chose. */
+/** The other writers' progress, without their text or ballots. */
 export function RoundParticipants({
   round,
 }: {

@@ -12,30 +12,36 @@ import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { Round } from '../../domain/types';
 import { useActions } from '../../store/hooks';
 import { useEditor, useEntries } from '../../techniques/common/editorContext';
-import { canCountIdeas } from './roundModel';
-import { useCanLeadRounds, useIdeaCountText } from './useRound';
+import { canCountIdeas, MIN_VOTE_IDEA_COUNT } from './roundModel';
+import { useIsFileOwner, useIdeaCountText } from './useRound';
 import { useStartRound } from './useStartRound';
 
 const EXTRA_ROUND_SECONDS = 5 * 60;
 const EXTRA_IDEA_GOAL = 5;
 const VOTE_SECONDS = 2 * 60;
 
-/** What a timer or a silent round brought, and what could come next. */
+function describeOutcome(round: Round, isFileOwner: boolean): string {
+  if (round.kind === 'silent') {
+    return 'Everyone’s ideas are showing.';
+  }
+  return isFileOwner
+    ? 'The best ideas often come last.'
+    : 'The owner decides what comes next.';
+}
+
+/** The outcome of a timer or a silent round, and the owner's next steps. */
 export function RoundSummary({ round }: { round: Round }): ReactElement {
   const { fileId, technique } = useEditor();
   const actions = useActions();
-  const canLead = useCanLeadRounds();
+  const isFileOwner = useIsFileOwner();
   const ideaCountText = useIdeaCountText(round);
-  const hasChoice = useEntries(entries => entries.length > 1);
-  const [startRound] = useStartRound(fileId);
+  const entryCount = useEntries(entries => entries.length);
+  const [startExtraRound, isStartingExtraRound] = useStartRound(fileId);
+  const [startVote, isStartingVote] = useStartRound(fileId);
   const canVote =
     round.isShared &&
-    hasChoice &&
+    entryCount >= MIN_VOTE_IDEA_COUNT &&
     TECHNIQUE_RULES[technique.id].sharedRoundKinds.includes('vote');
-  const outcome =
-    round.kind === 'silent'
-      ? 'Everyone’s ideas are showing.'
-      : 'The best ones often come last.';
   return (
     <Card accent={technique.accent} style={styles.card}>
       <View style={styles.row}>
@@ -44,9 +50,7 @@ export function RoundSummary({ round }: { round: Round }): ReactElement {
             {ideaCountText ? `Time’s up · ${ideaCountText}` : 'Time’s up'}
           </AppText>
           <AppText variant="caption" tone="textSecondary">
-            {ideaCountText
-              ? outcome
-              : 'Finish your thought, or take five more minutes.'}
+            {describeOutcome(round, isFileOwner)}
           </AppText>
         </View>
         <IconButton
@@ -57,14 +61,16 @@ export function RoundSummary({ round }: { round: Round }): ReactElement {
           style={styles.closeButton}
         />
       </View>
-      {canLead && (
+      {isFileOwner && (
         <ButtonRow>
           <Button
             label="Five more?"
             variant="secondary"
             size="small"
+            disabled={isStartingVote}
+            isBusy={isStartingExtraRound}
             onPress={() =>
-              startRound({
+              startExtraRound({
                 kind: round.kind,
                 durationSeconds: EXTRA_ROUND_SECONDS,
                 ideaGoal: canCountIdeas(technique.id) ? EXTRA_IDEA_GOAL : null,
@@ -76,8 +82,10 @@ export function RoundSummary({ round }: { round: Round }): ReactElement {
               label="Start a vote"
               icon={HandPointingIcon}
               size="small"
+              disabled={isStartingExtraRound}
+              isBusy={isStartingVote}
               onPress={() =>
-                startRound({ kind: 'vote', durationSeconds: VOTE_SECONDS })
+                startVote({ kind: 'vote', durationSeconds: VOTE_SECONDS })
               }
             />
           )}

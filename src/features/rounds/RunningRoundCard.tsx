@@ -9,20 +9,26 @@ import { useEditor } from '../../techniques/common/editorContext';
 import { Countdown, CountdownBar } from './Countdown';
 import { ROUND_NAMES } from './roundModel';
 import { RoundParticipants } from './RoundParticipants';
-import { useCanLeadRounds, useIdeaCountText } from './useRound';
+import { useIsFileOwner, useIdeaCountText } from './useRound';
 
 const INSTRUCTIONS: Record<RoundKind, string> = {
   timer: 'Keep writing until time is up',
   silent: 'Only you see your ideas until time is up',
   vote: 'Totals stay hidden until time is up',
 };
+const VIEWER_INSTRUCTIONS: Record<RoundKind, string> = {
+  ...INSTRUCTIONS,
+  timer: 'The others are writing',
+  silent: 'New ideas appear when time is up',
+};
 const EXTENSION_SECONDS = 60;
 
 export function RunningRoundCard({ round }: { round: Round }): ReactElement {
-  const { technique } = useEditor();
-  const canLead = useCanLeadRounds();
+  const { technique, canEdit } = useEditor();
+  const isFileOwner = useIsFileOwner();
   const ideaCountText = useIdeaCountText(round);
-  const isCutOff = useAppState(state => round.isShared && !state.isConnected);
+  const isOffline = useAppState(state => round.isShared && !state.isConnected);
+  const instructions = canEdit ? INSTRUCTIONS : VIEWER_INSTRUCTIONS;
   return (
     <>
       <Card accent={technique.accent} style={styles.card}>
@@ -32,20 +38,20 @@ export function RunningRoundCard({ round }: { round: Round }): ReactElement {
               {ROUND_NAMES[round.kind]}
             </AppText>
             <AppText variant="caption" tone="textSecondary">
-              {isCutOff
+              {isOffline
                 ? 'You’ll catch up when you’re back online'
-                : INSTRUCTIONS[round.kind]}
+                : instructions[round.kind]}
             </AppText>
           </View>
           <Countdown variant="title" />
         </View>
         <CountdownBar round={round} />
-        {(canLead || ideaCountText) && (
+        {(isFileOwner || ideaCountText) && (
           <View style={[styles.row, styles.controls]}>
             <AppText variant="caption" weight="medium" style={styles.count}>
               {ideaCountText}
             </AppText>
-            {canLead && <RoundControls fileId={round.fileId} />}
+            {isFileOwner && <RoundControls fileId={round.fileId} />}
           </View>
         )}
       </Card>
@@ -56,12 +62,12 @@ export function RunningRoundCard({ round }: { round: Round }): ReactElement {
 
 function RoundControls({ fileId }: { fileId: string }): ReactElement {
   const actions = useActions();
-  const checkResult = useRefusalToast();
+  const reportRefusal = useRefusalToast();
   const [extendRound, isExtending] = useExclusiveAction(() =>
-    actions.extendRound(fileId, EXTENSION_SECONDS).then(checkResult),
+    actions.extendRound(fileId, EXTENSION_SECONDS).then(reportRefusal),
   );
   const [endRound, isEnding] = useExclusiveAction(() =>
-    actions.endRound(fileId).then(checkResult),
+    actions.endRound(fileId).then(reportRefusal),
   );
   return (
     <>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetTitle, useOverlay } from '../../components/overlay';
 import {
+  Banner,
   Button,
   CheckMark,
   IconTile,
@@ -12,6 +13,7 @@ import {
   SegmentedControl,
 } from '../../components/ui';
 import {
+  CloudSlashIcon,
   EyeSlashIcon,
   HandPointingIcon,
   TimerIcon,
@@ -23,10 +25,10 @@ import { useAppState } from '../../store/hooks';
 import { selectEntries, selectFile } from '../../store/selectors';
 import type { Technique } from '../../techniques/types';
 import { sizes } from '../../theme';
-import { canCountIdeas, ROUND_NAMES } from './roundModel';
+import { canCountIdeas, MIN_VOTE_IDEA_COUNT, ROUND_NAMES } from './roundModel';
 import { useStartRound } from './useStartRound';
 
-const KINDS: { kind: RoundKind; icon: Icon; description: string }[] = [
+const KIND_OPTIONS: { kind: RoundKind; icon: Icon; description: string }[] = [
   { kind: 'timer', icon: TimerIcon, description: 'Write against the clock' },
   {
     kind: 'silent',
@@ -62,21 +64,23 @@ export function StartRoundSheet({
   const [kind, setKind] = useState<RoundKind>('timer');
   const [durationSeconds, setDurationSeconds] = useState(5 * 60);
   const [ideaGoal, setIdeaGoal] = useState<number | null>(null);
-  const { isCollaborative, entryCount } = useAppState(state => ({
+  const { isCollaborative, isConnected, entryCount } = useAppState(state => ({
     isCollaborative: selectFile(state, fileId)?.collaborative ?? false,
+    isConnected: state.isConnected,
     entryCount: selectEntries(state, fileId).length,
   }));
   const { sharedRoundKinds } = TECHNIQUE_RULES[technique.id];
-  const offeredKinds = KINDS.filter(
+  const kindOptions = KIND_OPTIONS.filter(
     option => option.kind === 'timer' || sharedRoundKinds.includes(option.kind),
   );
+  const needsConnection = isCollaborative && !isConnected;
   const hasGoal = kind !== 'vote' && canCountIdeas(technique.id);
 
   function findDisabledReason(optionKind: RoundKind): string | undefined {
     if (optionKind !== 'timer' && !isCollaborative) {
-      return 'For groups: switch on Collaborative in Share';
+      return 'Switch on Collaborative in Share first';
     }
-    return optionKind === 'vote' && entryCount < 2
+    return optionKind === 'vote' && entryCount < MIN_VOTE_IDEA_COUNT
       ? 'Add at least two ideas first'
       : undefined;
   }
@@ -86,25 +90,30 @@ export function StartRoundSheet({
       <SheetTitle title="Start a round" />
       <ScrollBody>
         <View role="radiogroup" aria-label="Kind of round">
-          {offeredKinds.map(option => (
-            <ListRow
-              key={option.kind}
-              role="radio"
-              aria-checked={option.kind === kind}
-              title={ROUND_NAMES[option.kind]}
-              subtitle={findDisabledReason(option.kind) ?? option.description}
-              disabled={findDisabledReason(option.kind) !== undefined}
-              leading={
-                <IconTile icon={option.icon} accent={technique.accent} />
-              }
-              trailing={
-                !findDisabledReason(option.kind) && (
-                  <CheckMark isChecked={option.kind === kind} />
-                )
-              }
-              onPress={() => setKind(option.kind)}
-            />
-          ))}
+          {kindOptions.map(option => {
+            const disabledReason = findDisabledReason(option.kind);
+            const isChecked = option.kind === kind;
+            return (
+              <ListRow
+                key={option.kind}
+                role="radio"
+                aria-checked={isChecked}
+                title={ROUND_NAMES[option.kind]}
+                subtitle={disabledReason ?? option.description}
+                disabled={disabledReason !== undefined}
+                leading={
+                  <IconTile
+                    icon={option.icon}
+                    accent={disabledReason ? undefined : technique.accent}
+                  />
+                }
+                trailing={
+                  !disabledReason && <CheckMark isChecked={isChecked} />
+                }
+                onPress={() => setKind(option.kind)}
+              />
+            );
+          })}
         </View>
         <View style={styles.settings}>
           <SectionHeader title="Time" isFlush />
@@ -128,8 +137,16 @@ export function StartRoundSheet({
         </View>
       </ScrollBody>
       <ScreenFooter>
+        {needsConnection && (
+          <Banner
+            severity="warning"
+            icon={CloudSlashIcon}
+            message="You’re offline. Everyone in this file shares its rounds, so they need a connection."
+          />
+        )}
         <Button
           label="Start"
+          disabled={needsConnection}
           isBusy={isStarting}
           onPress={() =>
             startRound({

@@ -37,7 +37,7 @@ function renderRow(entryId: string): ReactElement {
   return <BallotRow entryId={entryId} />;
 }
 
-/** The ideas without their stars and authors, which would sway a vote. */
+/** The ideas without their stars and authors, which would bias a vote. */
 export function VoteBallot(): ReactElement {
   const { canEdit } = useEditor();
   const entryIds = useEntries(entries => entries.map(entry => entry.id));
@@ -94,7 +94,7 @@ const BallotRow = memo(function BallotRowView({
   const { fileId, technique, canEdit } = useEditor();
   const { store, actions } = useAppStore();
   const { haptics } = useServices();
-  const checkResult = useRefusalToast();
+  const reportRefusal = useRefusalToast();
   const idea = useEntry(entryId);
   const voteCount = useAppState(
     state => selectBallot(state, fileId).filter(id => id === entryId).length,
@@ -107,7 +107,7 @@ const BallotRow = memo(function BallotRowView({
     haptics.playImpact();
     actions
       .castVotes(fileId, change(selectBallot(store.getState(), fileId)))
-      .then(checkResult);
+      .then(reportRefusal);
   }
 
   return (
@@ -125,6 +125,7 @@ const BallotRow = memo(function BallotRowView({
           <IconButton
             icon={MinusIcon}
             size={18}
+            disabled={!canEdit}
             label={`Take back a vote for ${idea.text}`}
             onPress={() => changeBallot(ballot => removeVote(ballot, entryId))}
           />

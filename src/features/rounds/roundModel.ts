@@ -14,6 +14,8 @@ export const ROUND_NAMES: Record<RoundKind, string> = {
   vote: 'Vote',
 };
 
+export const MIN_VOTE_IDEA_COUNT = 2;
+
 /** Counting ideas suits the techniques that are open lists: those that have silent rounds. */
 export function canCountIdeas(techniqueId: TechniqueId): boolean {
   return TECHNIQUE_RULES[techniqueId].sharedRoundKinds.includes('silent');

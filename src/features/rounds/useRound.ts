@@ -15,7 +15,8 @@ export function useRound(): Round | undefined {
   return useAppState(state => selectRound(state, fileId));
 }
 
-export function useCanLeadRounds(): boolean {
+/** Only the owner starts, extends and ends rounds. */
+export function useIsFileOwner(): boolean {
   const { fileId } = useEditor();
   return useAppState(state => {
     const file = selectFile(state, fileId);

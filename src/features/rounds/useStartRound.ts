@@ -8,9 +8,9 @@ export function useStartRound(
   onStarted?: () => void,
 ): [startRound: (options: RoundOptions) => Promise<void>, isStarting: boolean] {
   const actions = useActions();
-  const checkResult = useRefusalToast();
+  const reportRefusal = useRefusalToast();
   return useExclusiveAction(async (options: RoundOptions) => {
-    if (checkResult(await actions.startRound(fileId, options))) {
+    if (reportRefusal(await actions.startRound(fileId, options))) {
       onStarted?.();
     }
   });
