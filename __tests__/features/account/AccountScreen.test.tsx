@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { openFile, pressButton, submitText } from '../../support/editorSteps';
@@ -18,7 +18,7 @@ async function signOutWithUnsyncedIdea(choice: string) {
   const app = await renderSignedIn();
   await app.setDeviceState({ isConnected: false });
   await openFile(title);
-  await act(async () => submitText('Add an idea', 'Queued idea'));
+  await submitText('Add an idea', 'Queued idea');
   await pressButton('Back');
   await pressButton('Account');
   await pressButton('Sign out');
@@ -29,7 +29,7 @@ async function signOutWithUnsyncedIdea(choice: string) {
 describe('the sync status', () => {
   async function addIdeaAndOpenAccount() {
     await openFile(title);
-    await act(async () => submitText('Add an idea', 'Queued idea'));
+    await submitText('Add an idea', 'Queued idea');
     await pressButton('Back');
     await pressButton(/^Account/);
   }

@@ -1,4 +1,4 @@
-import { describeUnsynced } from '../../../src/features/account/unsyncedWork';
+import { describeUnsyncedWork } from '../../../src/features/account/unsyncedWork';
 
 test.each([
   [0, 0, 0, ''],
@@ -9,7 +9,7 @@ test.each([
   'describes %i changes, %i drafts and %i recovered texts as %p',
   (changeCount, draftCount, recoveredTextCount, expectedText) => {
     expect(
-      describeUnsynced({ changeCount, draftCount, recoveredTextCount }),
+      describeUnsyncedWork({ changeCount, draftCount, recoveredTextCount }),
     ).toBe(expectedText);
   },
 );

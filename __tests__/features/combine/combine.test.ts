@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import {
   createNumberedBrainstorm,
   SAMPLE_FILES,
@@ -9,6 +14,7 @@ import {
   chooseFromFileMenu,
   openFile,
   pressButton,
+  submitText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
@@ -19,11 +25,13 @@ const { brainstorm, sixHats } = SAMPLE_FILES;
 async function renderMerge(files: SeedFile[]) {
   await renderApp({ files });
   await pressButton(/^Combine files/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Merge entries' }));
+  await fireEventAsync.press(
+    screen.getByRole('radio', { name: 'Merge entries' }),
+  );
 }
 
 async function submitTitleTwice(title: string, buttonName: string) {
-  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  await fireEventAsync.changeText(screen.getByLabelText('Title'), title);
   const button = screen.getByRole('button', { name: buttonName });
   await act(async () => {
     fireEvent.press(button);
@@ -31,15 +39,27 @@ async function submitTitleTwice(title: string, buttonName: string) {
   });
 }
 
-test('a double tap merges once, and each entry names its source', async () => {
+async function openMergeSheet() {
   await renderMerge([brainstorm, sixHats]);
   await pressButton(/^Open on Sundays/);
   await toggleCheckbox(/miss the one quiet day/);
   await pressButton('Merge 1 entry');
+}
+
+test('a merged entry names its source', async () => {
+  await openMergeSheet();
+
+  await submitText('Title', 'Merged');
+
+  expect(await screen.findByText('From Open on Sundays?')).toBeOnTheScreen();
+});
+
+test('a double tap merges once', async () => {
+  await openMergeSheet();
 
   await submitTitleTwice('Merged', 'Create file');
 
-  expect(await screen.findByText('From Open on Sundays?')).toBeOnTheScreen();
+  await screen.findByText('From Open on Sundays?');
   expect(
     screen.queryAllByRole('button', {
       name: 'File menu',
@@ -67,7 +87,9 @@ test('Combine opened from a file starts with that file’s results', async () =>
   await openFile(brainstorm.title);
   await chooseFromFileMenu('Combine');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Merge entries' }));
+  await fireEventAsync.press(
+    screen.getByRole('radio', { name: 'Merge entries' }),
+  );
 
   expect(screen.getByText('2 of 6 chosen')).toBeOnTheScreen();
   expect(
@@ -139,7 +161,7 @@ describe('during a silent round', () => {
     await renderSilentRound();
     await pressButton('Back');
 
-    fireEvent.changeText(
+    await fireEventAsync.changeText(
       screen.getByLabelText('Search files and ideas'),
       'idea',
     );

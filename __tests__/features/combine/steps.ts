@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function toggleCheckbox(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
+  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
 }

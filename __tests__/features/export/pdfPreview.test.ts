@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import {
   chooseFromFileMenu,
   pressButton,
@@ -19,8 +19,8 @@ async function sharePdf(app: Awaited<ReturnType<typeof renderEditor>>) {
   return app.device.getState().sharedItems[0]!;
 }
 
-function toggleOption(name: string) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
+async function toggleOption(name: string) {
+  await fireEventAsync.press(screen.getByRole('checkbox', { name }));
 }
 
 test('Export PDF is disabled with no ideas, and says why', async () => {
@@ -41,7 +41,7 @@ test('an unscored idea shows a dash', async () => {
 
 test('"Selected only" leaves the other ideas out of the PDF', async () => {
   const app = await renderPreview();
-  toggleOption('Selected only');
+  await toggleOption('Selected only');
 
   const { content } = await sharePdf(app);
 
@@ -52,7 +52,7 @@ test('"Selected only" leaves the other ideas out of the PDF', async () => {
 test('"Selected only" with no selection disables sharing', async () => {
   await renderPreview(createBrainstorm(['Steam Room']));
 
-  toggleOption('Selected only');
+  await toggleOption('Selected only');
 
   expect(screen.getByRole('button', { name: 'Share or save' })).toBeDisabled();
   expect(screen.getByText(/No idea is selected yet/)).toBeOnTheScreen();
@@ -60,7 +60,7 @@ test('"Selected only" with no selection disables sharing', async () => {
 
 test('without "Show scores" the PDF has no stars', async () => {
   const app = await renderPreview();
-  toggleOption('Show scores');
+  await toggleOption('Show scores');
 
   const { content } = await sharePdf(app);
 
@@ -69,7 +69,7 @@ test('without "Show scores" the PDF has no stars', async () => {
 
 test('the PDF follows the sort of the editor', async () => {
   const app = await renderEditor(createBrainstorm(IDEAS));
-  fireEvent.press(screen.getByRole('radio', { name: 'Score' }));
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Score' }));
   await chooseFromFileMenu('Export PDF');
 
   const { content } = await sharePdf(app);
@@ -103,3 +103,22 @@ test.each([
     expect(screen.getByRole('button', { name: 'Share or save' })).toBeEnabled();
   },
 );
+
+test('Cancel returns to the editor and shares nothing', async () => {
+  const app = await renderPreview();
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Add an idea')).toBeOnTheScreen();
+  expect(app.device.getState().sharedItems).toEqual([]);
+});
+
+test('a dismissed share sheet leaves the preview open with no error', async () => {
+  const app = await renderPreview();
+  await app.setDeviceState({ shareOutcome: 'dismissed' });
+
+  await pressButton('Share or save');
+
+  expect(screen.getByRole('button', { name: 'Share or save' })).toBeEnabled();
+  expect(screen.queryByText(/couldn’t/)).toBeNull();
+});

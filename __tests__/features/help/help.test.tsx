@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
 import { TECHNIQUES } from '../../../src/techniques/registry';
@@ -30,7 +30,7 @@ test('starts a file whose Back leads to Home', async () => {
   await renderHelpTopic('Brainstorming');
 
   await pressButton('Start with this technique');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Café names');
+  await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Café names');
   await pressButton('Create file');
   await pressButton('Back');
 

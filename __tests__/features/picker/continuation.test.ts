@@ -1,9 +1,7 @@
 import fc from 'fast-check';
 import type { TechniqueId } from '../../../src/domain/types';
-import {
-  buildContinuationPrefill,
-  findContinuationSource,
-} from '../../../src/features/picker/continuation';
+import { findContinuationSource } from '../../../src/features/picker/continuationSource';
+import { buildContinuationPrefill } from '../../../src/features/picker/filePrefill';
 import { validateFileSource } from '../../../src/store/actions/files';
 import { selectEntries } from '../../../src/store/selectors';
 import { getTechnique, TECHNIQUES } from '../../../src/techniques/registry';
@@ -130,14 +128,14 @@ test.each([
 });
 
 test('always produces a file that is within the limits', () => {
-  const anyText = fc
+  const textArbitrary = fc
     .tuple(
       fc.constantFrom('a', 'é\n', '😀', 'two words '),
       fc.integer({ min: 1, max: 200 }),
     )
     .map(([unit, count]) => unit.repeat(count).trim());
   const property = fc.property(
-    fc.array(anyText, { maxLength: 12 }),
+    fc.array(textArbitrary, { maxLength: 12 }),
     fc.constantFrom(...TECHNIQUES.map(({ id }) => id)),
     (texts, technique) => {
       const prefill = buildPrefill({ title: 'T'.repeat(80), texts }, technique);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createRemotePhone } from '../../support/createRemotePhone';
@@ -48,7 +48,7 @@ test('is disabled offline, with the reason', async () => {
 test('opens the editor before the server answers', async () => {
   const { network } = await renderGuestOffer('SCAMPER');
   const releaseResponses = network.holdResponses();
-  fireEvent.press(screen.getByRole('switch'));
+  await fireEventAsync.press(screen.getByRole('switch'));
 
   await pressButton('Create file');
 
@@ -64,7 +64,7 @@ test('opens the editor before the server answers', async () => {
 test('offers Retry after an invitation fails', async () => {
   const { network } = await renderGuestOffer('SCAMPER');
   network.addFault({ kind: 'serverError' }, { path: /guests/ });
-  fireEvent.press(screen.getByRole('switch'));
+  await fireEventAsync.press(screen.getByRole('switch'));
   await pressButton('Create file');
   await screen.findByText(/Your guests weren’t added/);
 

@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TECHNIQUES } from '../../../src/techniques/registry';
 import { chooseFromEntryMenu, pressButton } from '../../support/editorSteps';
@@ -32,7 +37,10 @@ describe('the picker', () => {
 describe('the new-file sheet', () => {
   test('opens an editor whose Back leads to Home', async () => {
     await renderNewFileSheet();
-    fireEvent.changeText(screen.getByLabelText('Title'), '  Café names ');
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Title'),
+      '  Café names ',
+    );
 
     await pressButton('Create file');
     await pressButton('Back');
@@ -42,7 +50,7 @@ describe('the new-file sheet', () => {
 
   test('refuses a blank title', async () => {
     await renderNewFileSheet();
-    fireEvent.changeText(screen.getByLabelText('Title'), '   ');
+    await fireEventAsync.changeText(screen.getByLabelText('Title'), '   ');
 
     await pressButton('Create file');
 
@@ -55,7 +63,10 @@ describe('the new-file sheet', () => {
   ])('keeps and reports a %s of %i characters', async (label, length) => {
     await renderNewFileSheet();
 
-    fireEvent.changeText(screen.getByLabelText(label), 'a'.repeat(length));
+    await fireEventAsync.changeText(
+      screen.getByLabelText(label),
+      'a'.repeat(length),
+    );
 
     expect(screen.getByText(/This has 1 too many/)).toBeVisible();
     expect(screen.getByLabelText(label)).toHaveDisplayValue('a'.repeat(length));
@@ -63,7 +74,10 @@ describe('the new-file sheet', () => {
 
   test('creates one file on a double tap', async () => {
     await renderNewFileSheet();
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Café names');
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Title'),
+      'Café names',
+    );
     const button = screen.getByRole('button', { name: 'Create file' });
 
     await act(async () => {

@@ -66,7 +66,7 @@ test('the QR code encodes the join link', async () => {
   );
 });
 
-test('a technique without collaboration has no switch and admits viewers', async () => {
+test('a technique without collaboration admits viewers', async () => {
   await renderShareScreen({ technique: 'text', title: 'Notes' });
 
   await pressButton('Get a code');
@@ -74,6 +74,13 @@ test('a technique without collaboration has no switch and admits viewers', async
   expect(
     await screen.findByText('People who use it join as viewers'),
   ).toBeOnTheScreen();
+});
+
+test('a technique without collaboration has no switch', async () => {
+  await renderShareScreen({ technique: 'text', title: 'Notes' });
+
+  await findButton('Get a code');
+
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
@@ -161,14 +168,30 @@ test('a fourth invitation is refused and its address is kept', async () => {
   );
 });
 
-test('offline, the code can be copied but not changed', async () => {
+test('offline, the code can be copied', async () => {
   const app = await renderShareScreen({ ...brainstorm, guestRole: 'editor' });
   await app.setDeviceState({ isConnected: false });
 
   await pressButton('Copy');
 
   expect(app.device.getState().clipboardText).toBe(app.files[0]!.joinCode);
+});
+
+test('offline, the code can’t be replaced', async () => {
+  const app = await renderShareScreen({ ...brainstorm, guestRole: 'editor' });
+
+  await app.setDeviceState({ isConnected: false });
+
   expect(await findButton('New code')).toBeDisabled();
+});
+
+test('an expired session is asked to sign in again', async () => {
+  const app = await renderShareScreen({ ...brainstorm, guestRole: 'editor' });
+  app.server.revokeToken(app.device.getState().token!);
+
+  await pressButton('New code');
+
+  expect(await screen.findByText(/Sign in again to see/)).toBeOnTheScreen();
 });
 
 test('a guest who leaves returns to Home without the file', async () => {

@@ -1,13 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createMemoryServer } from '../../../dev/memoryServer';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { parseBackup } from '../../../src/features/backup/readBackup';
-import { FIXTURE_TEXT } from '../backup/fixtureText';
 import { createRemotePhone } from '../../support/createRemotePhone';
 import { openFile, pressButton, submitText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { unwrap } from '../../sync/support/phone';
 import {
   enterText,
   findButton,
@@ -20,13 +17,22 @@ import {
 const { owner, outsider } = TEST_LOGINS;
 
 describe('signing in', () => {
-  test('a code pasted with a space signs in, and a first use asks for a name', async () => {
+  test('a code pasted with a space is accepted', async () => {
     const app = await renderApp();
     await openSignIn();
     await requestCode(' Owner@Example.com ');
     const code = app.server.getSignInCode(owner.email);
 
     await enterText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  test('the name from the first sign-in shows in Account', async () => {
+    const app = await renderApp();
+    await openSignIn();
+    await signIn(app, owner.email);
+
     await submitName('Owner');
 
     expect(await findButton('Sign out')).toBeOnTheScreen();
@@ -107,104 +113,26 @@ describe('signing in', () => {
     expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
   });
 
+  test('a new code can’t be sent during the countdown', async () => {
+    await renderApp();
+    await openSignIn();
+
+    await requestCode(owner.email);
+
+    expect(await findButton(/^Send a new code in 0:/)).toBeDisabled();
+  });
+
   test('a new code can be sent once the countdown ends', async () => {
     const app = await renderApp();
     await openSignIn();
     await requestCode(owner.email);
-    expect(await findButton(/^Send a new code in 0:/)).toBeDisabled();
-
+    await screen.findByLabelText('6-digit code');
     await app.setDeviceState({ clockOffset: 30_000 });
     await findButton('Send a new code');
+
     await pressButton('Send a new code');
 
     expect(app.server.getMail()).toHaveLength(2);
-  });
-});
-
-describe('the upload prompt', () => {
-  async function signInWithLocalFiles(accountFileCount: number) {
-    const server = createMemoryServer();
-    await createRemotePhone(server, {
-      user: owner,
-      files: TEN_SAMPLE_FILES.slice(0, accountFileCount),
-    });
-    const app = await renderApp({
-      server,
-      files: [
-        { technique: 'brainstorm', title: 'Newer draft', ageMinutes: 1 },
-        { technique: 'brainstorm', title: 'Older draft', ageMinutes: 9 },
-      ],
-    });
-    await openSignIn();
-    await signIn(app, owner.email);
-    return app;
-  }
-
-  test('offers every local file when they all fit', async () => {
-    const app = await signInWithLocalFiles(0);
-    await findButton('Upload 2 files');
-
-    await pressButton('Upload 2 files');
-
-    await screen.findByText('Your account is up to date');
-    expect(app.server.saveState()).toContain('Newer draft');
-    expect(app.server.saveState()).toContain('Older draft');
-  });
-
-  test('uploads only the chosen file when one fits', async () => {
-    const app = await signInWithLocalFiles(9);
-    await findButton('Upload 1 file');
-
-    await app.userEvent.press(
-      screen.getByRole('checkbox', { name: /Newer draft/ }),
-    );
-    await app.userEvent.press(
-      screen.getByRole('checkbox', { name: /Older draft/ }),
-    );
-    await pressButton('Upload 1 file');
-
-    await screen.findByText('Your account is up to date');
-    expect(app.server.saveState()).toContain('Older draft');
-    expect(app.server.saveState()).not.toContain('Newer draft');
-  });
-
-  test('says so when the account is full', async () => {
-    await signInWithLocalFiles(10);
-
-    expect(await screen.findByText('Your account is full')).toBeOnTheScreen();
-  });
-
-  test('a full account leads to Make room, which marks the local files', async () => {
-    await signInWithLocalFiles(10);
-    await findButton('Make room');
-
-    await pressButton('Make room');
-
-    expect(await screen.findAllByText(/Only on this phone/)).toHaveLength(2);
-  });
-
-  test('doesn’t preselect restored files that the account already has', async () => {
-    const server = createMemoryServer();
-    const oldPhone = await createRemotePhone(server, { user: owner });
-    const backup = { name: 'backup.json', text: FIXTURE_TEXT };
-    const [firstFile] = unwrap(parseBackup(FIXTURE_TEXT)).files;
-    await oldPhone.run(actions =>
-      actions.importCopies({ files: [firstFile!], projects: [] }),
-    );
-    const app = await renderApp({
-      server,
-      deviceState: { pickedDocument: backup },
-    });
-    await pressButton('Restore a backup');
-    await pressButton('Restore 10 files and 1 project');
-
-    await openSignIn();
-    await signIn(app, owner.email);
-
-    await findButton('Upload 9 files');
-    expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
-      /Already in your account/,
-    );
   });
 });
 
@@ -216,7 +144,7 @@ describe('after the token is revoked', () => {
     });
     await openFile(SAMPLE_FILES.brainstorm.title);
     await app.setDeviceState({ isConnected: false });
-    await act(async () => submitText('Add an idea', 'Queued idea'));
+    await submitText('Add an idea', 'Queued idea');
     app.server.revokeToken(app.device.getState().token!);
     await app.setDeviceState({ isConnected: true });
     await findButton('Sign in again');

@@ -1,7 +1,5 @@
-import {
-  applyCodeInput,
-  parseSignInCode,
-} from '../../../src/features/signIn/codeInput';
+import { applyCodeInput } from '../../../src/features/signIn/codeInput';
+import { parseSignInCode } from '../../../src/features/signIn/signInCodes';
 
 test.each([
   ['482 913', '482913'],

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { pressButton } from '../../support/editorSteps';
 import type { renderApp } from '../../support/renderApp';
 
@@ -6,7 +6,7 @@ export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
 export async function enterText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await fireEventAsync.changeText(input, text);
 }
 
 export async function openSignIn() {

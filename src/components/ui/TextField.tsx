@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, radii } from '../../theme';
 import { AppText } from './AppText';
@@ -11,15 +11,12 @@ interface TextFieldProps extends InputProps {
   /** Shows a counter. Text past the limit is kept, never cut. */
   characterLimit?: number;
   isLabelHidden?: boolean;
-  /** A button beside the input. */
-  accessory?: ReactNode;
 }
 
 export function TextField({
   error,
   characterLimit,
   isLabelHidden = false,
-  accessory,
   onFocus,
   onBlur,
   style,
@@ -39,27 +36,24 @@ export function TextField({
           )}
         </View>
       )}
-      <View style={styles.inputRow}>
-        <Input
-          {...inputProps}
-          onFocus={() => {
-            setIsFocused(true);
-            onFocus?.();
-          }}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            isFocused && styles.focused,
-            error ? styles.invalid : null,
-            style,
-          ]}
-        />
-        {accessory}
-      </View>
+      <Input
+        {...inputProps}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error ? styles.invalid : null,
+          style,
+        ]}
+      />
       {error ? <FieldError message={error} /> : null}
     </View>
   );
@@ -72,10 +66,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'space-between',
     paddingHorizontal: 2,
   },
-  inputRow: { flexDirection: 'row', gap: 8 },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: 48,
     paddingVertical: 12,
     paddingHorizontal: 12,

@@ -24,7 +24,8 @@ import { useActions, useAppState } from '../../store/hooks';
 import { selectOwnFileCount } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { FileCounter } from '../home/FileCounter';
-import { ProfileRow, SignInCard } from './AccountHeader';
+import { ProfileRow } from './ProfileRow';
+import { SignInCard } from './SignInCard';
 import { SyncSection } from './SyncSection';
 import { useSessionDialogs } from './useSessionDialogs';
 

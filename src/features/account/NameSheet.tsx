@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useOverlay } from '../../components/overlay';
 import { FormSheet } from '../../components/forms/FormSheet';
-import { NAME_EXPLANATION, NameField, useNameField } from '../signIn/NameField';
+import { useOverlay } from '../../components/overlay';
+import { NAME_EXPLANATION, NameField } from '../signIn/NameField';
+import { useNameField } from '../signIn/useNameField';
 
 export function NameSheet({ name }: { name: string }): ReactElement {
   const { closeSheet } = useOverlay();

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../components/formatting';
+import { formatCount, joinDetails } from '../../components/formatting';
+import { FormPage } from '../../components/forms/FormPage';
 import { useOverlay } from '../../components/overlay';
 import { Button, Screen, ScreenFooter, TopBar } from '../../components/ui';
 import { LIMITS } from '../../domain/limits';
+import type { IdeaFile } from '../../domain/types';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useSingleSuccess } from '../../hooks/useSingleSuccess';
@@ -12,7 +14,6 @@ import { useActions, useAppState } from '../../store/hooks';
 import { getTechnique } from '../../techniques/registry';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
-import { FormPage } from '../../components/forms/FormPage';
 import { useUploadSelection } from './useUploadSelection';
 
 function describeCapacity(capacity: number, fileCount: number): string {
@@ -30,8 +31,15 @@ export function UploadFilesScreen({
   const actions = useActions();
   const { showToast } = useOverlay();
   const reportRefusal = useRefusalToast();
-  const { files, duplicateIds, capacity, isCounting, selectedIds, toggleFile } =
-    useUploadSelection();
+  const {
+    files,
+    duplicateIds,
+    capacity,
+    isCounting,
+    selectedItems: selectedIds,
+    canToggleItem,
+    toggleItem,
+  } = useUploadSelection();
   const isSignedOut = useAppState(state => state.session === null);
   useCloseWhen(isSignedOut || files.length === 0);
   const selectionLabel = formatCount(selectedIds.length, 'file');
@@ -54,6 +62,15 @@ export function UploadFilesScreen({
       : 'Choose files to upload';
   }
 
+  function describeRow({ id, technique }: IdeaFile): string {
+    return joinDetails([
+      getTechnique(technique).name,
+      duplicateIds.includes(id)
+        ? 'Already in your account'
+        : !canToggleItem(id) && 'No room left',
+    ]);
+  }
+
   return (
     <Screen>
       <TopBar dismissal="close" />
@@ -62,26 +79,16 @@ export function UploadFilesScreen({
         message={describeCapacity(capacity, files.length)}
       >
         <View style={styles.fullWidth}>
-          {files.map(file => {
-            const isSelected = selectedIds.includes(file.id);
-            const hasRoom = isSelected || selectedIds.length < capacity;
-            const details = [
-              getTechnique(file.technique).name,
-              duplicateIds.includes(file.id)
-                ? 'Already in your account'
-                : !hasRoom && 'No room left',
-            ];
-            return (
-              <FileCheckRow
-                key={file.id}
-                file={file}
-                subtitle={details.filter(Boolean).join(' · ')}
-                isChecked={isSelected}
-                disabled={!hasRoom}
-                onToggle={() => toggleFile(file.id)}
-              />
-            );
-          })}
+          {files.map(file => (
+            <FileCheckRow
+              key={file.id}
+              file={file}
+              subtitle={describeRow(file)}
+              isChecked={selectedIds.includes(file.id)}
+              disabled={!canToggleItem(file.id)}
+              onToggle={() => toggleItem(file.id)}
+            />
+          ))}
         </View>
       </FormPage>
       <ScreenFooter>

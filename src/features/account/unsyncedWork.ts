@@ -1,11 +1,10 @@
-import { formatCount } from '../../components/formatting';
+import { formatConjunction, formatCount } from '../../components/formatting';
 import type { Actions } from '../../store/createAppStore';
-import { formatConjunction } from '../../components/formatting';
 
 export type UnsyncedSummary = ReturnType<Actions['getUnsyncedSummary']>;
 
 /** "2 unsynced changes and 1 unsent draft", or '' if there is nothing. */
-export function describeUnsynced(summary: UnsyncedSummary): string {
+export function describeUnsyncedWork(summary: UnsyncedSummary): string {
   const counts = [
     [summary.changeCount, 'unsynced change'],
     [summary.draftCount, 'unsent draft'],

@@ -2,7 +2,7 @@ import { useOverlay } from '../../components/overlay';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { describeUnsynced } from './unsyncedWork';
+import { describeUnsyncedWork } from './unsyncedWork';
 
 interface SessionDialogs {
   confirmSignOut: () => void;
@@ -27,7 +27,7 @@ export function useSessionDialogs(): SessionDialogs {
   });
 
   function confirmSignOut(): void {
-    const unsyncedWork = describeUnsynced(actions.getUnsyncedSummary());
+    const unsyncedWork = describeUnsyncedWork(actions.getUnsyncedSummary());
     if (unsyncedWork === '') {
       openDialog({
         title: 'Sign out?',

@@ -8,16 +8,18 @@ import {
 } from '../../store/selectors';
 import type { AppState } from '../../store/state';
 import { haveSameOrigin } from '../backup/restoreModel';
+import {
+  useLimitedSelection,
+  type LimitedSelection,
+} from '../combine/useLimitedSelection';
 
-interface UploadSelection {
+interface UploadSelection extends LimitedSelection<string> {
   files: IdeaFile[];
   /** The local files that the account already has a version of. */
   duplicateIds: string[];
   capacity: number;
   /** True until the account's own files are counted, and `capacity` is final. */
   isCounting: boolean;
-  selectedIds: string[];
-  toggleFile: (fileId: string) => void;
 }
 
 function selectDuplicateIds(state: AppState): string[] {
@@ -36,27 +38,13 @@ export function useUploadSelection(): UploadSelection {
   const duplicateIds = useAppState(selectDuplicateIds);
   const capacity = useAppState(selectUploadCapacity);
   const [isCounting, setIsCounting] = useState(true);
-  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
 
   useEffect(() => {
     actions.syncNow().then(() => setIsCounting(false));
   }, [actions]);
 
-  const missingIds = files
-    .map(file => file.id)
-    .filter(id => !duplicateIds.includes(id));
-  const selectedIds = (chosenIds ?? missingIds).slice(0, capacity);
-  return {
-    files,
-    duplicateIds,
-    capacity,
-    isCounting,
-    selectedIds,
-    toggleFile: fileId =>
-      setChosenIds(
-        selectedIds.includes(fileId)
-          ? selectedIds.filter(id => id !== fileId)
-          : [...selectedIds, fileId],
-      ),
-  };
+  const fileIds = files.map(file => file.id);
+  const missingIds = fileIds.filter(id => !duplicateIds.includes(id));
+  const selection = useLimitedSelection(fileIds, missingIds, capacity);
+  return { ...selection, files, duplicateIds, capacity, isCounting };
 }

@@ -5,7 +5,12 @@ import { CheckCircleIcon } from '../../components/ui/icons';
 import { brainstorm } from '../../techniques/brainstorm';
 import { Stars } from '../../techniques/brainstorm/Stars';
 import { sizes, themes } from '../../theme';
-import { UNSCORED_MARK, type PdfDocument, type PdfRow } from './pdfDocument';
+import {
+  describeScore,
+  UNSCORED_MARK,
+  type PdfDocument,
+  type PdfRow,
+} from './pdfDocument';
 
 // Paper is white in both themes.
 const { colors } = themes.light;
@@ -100,7 +105,7 @@ function Score({ score }: { score: number }): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={score === 0 ? 'No score' : `${score} of 5 stars`}
+      aria-label={describeScore(score)}
       style={styles.score}
     >
       {score === 0 ? (

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { formatCount } from '../../components/formatting';
+import { formatCount, joinDetails } from '../../components/formatting';
 import { sortByScore } from '../../domain/ordering';
 import type { EntrySort, VoteResult } from '../../domain/types';
 import type { FileContent } from '../../techniques/types';
@@ -38,6 +38,10 @@ export interface PdfDocument {
 
 export const UNSCORED_MARK = '–';
 
+export function describeScore(score: number): string {
+  return score === 0 ? 'No score' : `${score} of 5 stars`;
+}
+
 export function buildPdfDocument(
   source: PdfSource,
   options: PdfOptions,
@@ -59,16 +63,16 @@ export function buildPdfDocument(
   return {
     title: file.title,
     problem: file.problem,
-    summary: joinParts([
+    summary: joinDetails([
       formatCount(ideas.length, 'idea'),
-      selectedCount > 0 ? `${selectedCount} selected` : null,
+      selectedCount > 0 && `${selectedCount} selected`,
       format(source.exportedAt, 'd MMMM yyyy'),
     ]),
     rows: ideas.map((idea, index) => ({
       id: idea.id,
       number: index + 1,
       text: idea.text,
-      note: joinParts([
+      note: joinDetails([
         describeVotes(idea.id),
         idea.sourceFileTitle && `From ${idea.sourceFileTitle}`,
       ]),
@@ -76,8 +80,4 @@ export function buildPdfDocument(
       isSelected: idea.selected,
     })),
   };
-}
-
-function joinParts(parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,7 +1,12 @@
-import { SCORES } from '../../techniques/brainstorm/scores';
 import { brainstorm } from '../../techniques/brainstorm';
+import { SCORES } from '../../techniques/brainstorm/scores';
 import { themes } from '../../theme';
-import { UNSCORED_MARK, type PdfDocument, type PdfRow } from './pdfDocument';
+import {
+  describeScore,
+  UNSCORED_MARK,
+  type PdfDocument,
+  type PdfRow,
+} from './pdfDocument';
 
 const { colors } = themes.light;
 
@@ -48,7 +53,7 @@ function renderScore(score: number): string {
     const fill = value <= score ? colors.star : colors.controlFill;
     return `<svg viewBox="0 0 20 20"><polygon points="${STAR_POINTS}" fill="${fill}"/></svg>`;
   });
-  return `<div class="score" role="img" aria-label="${score} of 5 stars">${stars.join('')}</div>`;
+  return `<div class="score" role="img" aria-label="${describeScore(score)}">${stars.join('')}</div>`;
 }
 
 function renderRow(row: PdfRow): string {

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card } from '../../components/ui';
 import { getTechnique } from '../../techniques/registry';
 import { sizes, useAccent } from '../../theme';
-import type { ContinuationSource } from './continuation';
+import type { ContinuationSource } from './continuationSource';
 
-/** Shows what the new file will carry on from. */
+/** Shows the entries that the new file continues. */
 export function ContinuationSummary({
   source: { file, excerpts },
 }: {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatConjunction } from '../../components/formatting';
-import { getMemberIdentity } from '../../components/members';
 import { SwitchRow } from '../../components/ui';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { IdeaFile, TechniqueId } from '../../domain/types';
 import { useAppState } from '../../store/hooks';
+import { formatGuestNames, listGuests } from '../sharing/guests';
 
 interface GuestOfferProps {
   sourceFile: IdeaFile;
@@ -20,11 +19,7 @@ export function GuestOffer({
   onChange,
 }: GuestOfferProps): ReactElement {
   const isConnected = useAppState(state => state.isConnected);
-  const names = formatConjunction(
-    members
-      .filter(member => member.role !== 'owner')
-      .map(member => getMemberIdentity(members, member.userId).name),
-  );
+  const names = formatGuestNames(listGuests(members));
   const access =
     collaborative && TECHNIQUE_RULES[techniqueId].canCollaborate
       ? `${names} will keep the same access.`

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTitleForm } from '../../components/forms/useTitleForm';
 import { useDiscardConfirmation } from '../../components/overlay';
 import {
   AppText,
@@ -18,9 +19,8 @@ import { InfoIcon } from '../../components/ui/icons';
 import { useActions } from '../../store/hooks';
 import type { Technique } from '../../techniques/types';
 import { sizes } from '../../theme';
-import { useTitleForm } from '../../components/forms/useTitleForm';
-import type { FilePrefill } from './continuation';
 import { createOpenEditorAction } from './editorNavigation';
+import type { FilePrefill } from './filePrefill';
 import { GuestOffer } from './GuestOffer';
 import { useGuestCopy } from './useGuestCopy';
 

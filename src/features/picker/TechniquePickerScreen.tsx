@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { IconButton, Screen, ScrollBody, TopBar } from '../../components/ui';
 import { QuestionIcon } from '../../components/ui/icons';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
-import { findContinuationSource } from './continuation';
+import { findContinuationSource } from './continuationSource';
 import { ContinuationSummary } from './ContinuationSummary';
 import { TechniqueList } from './TechniqueList';
-import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { useNewFileSheet } from './useNewFileSheet';
 
 export function TechniquePickerScreen({

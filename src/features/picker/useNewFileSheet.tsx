@@ -1,16 +1,13 @@
 import { useOverlay } from '../../components/overlay';
 import type { TechniqueId } from '../../domain/types';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import type { Continuation } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { getTechnique } from '../../techniques/registry';
-import {
-  buildContinuationPrefill,
-  findContinuationSource,
-  type FilePrefill,
-} from './continuation';
+import { findContinuationSource } from './continuationSource';
+import { buildContinuationPrefill, type FilePrefill } from './filePrefill';
 import { NewFileSheet } from './NewFileSheet';
-import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 
 /** An explicit value overrides the one that `continuation` supplies. */
 interface NewFileOptions extends Pick<
@@ -37,13 +34,13 @@ export function useNewFileSheet(): (
     const source =
       options.continuation &&
       findContinuationSource(store.getState(), options.continuation);
-    const carried = source ? buildContinuationPrefill(source, technique) : {};
+    const defaults = source ? buildContinuationPrefill(source, technique) : {};
     const prefill = {
-      ...carried,
-      title: options.title ?? carried.title,
-      problem: options.problem ?? carried.problem,
-      projectId: options.projectId ?? carried.projectId,
-      entries: options.entries ?? carried.entries,
+      ...defaults,
+      title: options.title ?? defaults.title,
+      problem: options.problem ?? defaults.problem,
+      projectId: options.projectId ?? defaults.projectId,
+      entries: options.entries ?? defaults.entries,
     };
     openSheet({
       label: 'New file',

@@ -9,11 +9,11 @@ import {
   TrashIcon,
 } from '../../components/ui/icons';
 import type { IdeaFile, Project } from '../../domain/types';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useAppStore } from '../../store/hooks';
 import { selectOwnFiles } from '../../store/selectors';
-import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { ProjectFilesSheet } from './ProjectFilesSheet';
 import { ProjectSheet } from './ProjectSheet';
 
@@ -33,16 +33,16 @@ export function useProjectActions(project: Project): ProjectActions {
   const { id: projectId, title, problem } = project;
 
   function openEditSheet(): void {
-    const previous = { title, problem };
+    const initialFields = { title, problem };
     openSheet({
       label: 'Edit project',
       content: (
         <ProjectSheet
           heading="Edit project"
           submitLabel="Save"
-          initialFields={previous}
+          initialFields={initialFields}
           onSubmit={fields =>
-            actions.updateProject(projectId, fields, previous)
+            actions.updateProject(projectId, fields, initialFields)
           }
         />
       ),
@@ -138,7 +138,7 @@ export function useProjectActions(project: Project): ProjectActions {
   function removeFile(file: IdeaFile): void {
     if (reportRefusal(actions.setFileProject(file.id, null))) {
       showToast({
-        message: `“${file.title}” is out of the project, and still on Home`,
+        message: `“${file.title}” left the project. It’s still on Home.`,
         action: {
           label: 'Undo',
           onPress: () =>

@@ -1,5 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  useFormField,
+  type FormField,
+} from '../../components/forms/useFormField';
 import { useOverlay } from '../../components/overlay';
 import { Button, SectionHeader, SegmentedControl } from '../../components/ui';
 import { SUCCESS } from '../../domain/result';
@@ -8,10 +12,6 @@ import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
 import { sizes } from '../../theme';
 import { EmailField } from '../signIn/EmailField';
-import {
-  useFormField,
-  type FormField,
-} from '../../components/forms/useFormField';
 import { GUEST_ROLES, ROLE_LABELS } from './roles';
 import type { SharedFile } from './useSharedFile';
 
@@ -62,23 +62,25 @@ export function InviteForm({ file, isOffline }: InviteFormProps): ReactElement {
           )
         }
       />
-      <View style={styles.body}>
-        <EmailField
-          label="Guest’s e-mail address"
-          isLabelHidden
-          autoComplete="off"
-          value={field.value}
-          error={field.error}
-          onChangeText={field.setValue}
-          onSubmitEditing={() => field.submit()}
-          accessory={
-            <Button
-              label="Invite"
-              disabled={isOffline}
-              isBusy={field.isSubmitting}
-              onPress={field.submit}
-            />
-          }
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <EmailField
+            label="Guest’s e-mail address"
+            isLabelHidden
+            placeholder="E-mail address"
+            autoComplete="off"
+            value={field.value}
+            error={field.error}
+            onChangeText={field.setValue}
+            onSubmitEditing={() => field.submit()}
+          />
+        </View>
+        <Button
+          label="Invite"
+          disabled={isOffline}
+          isBusy={field.isSubmitting}
+          fillsRow
+          onPress={field.submit}
         />
       </View>
     </>
@@ -86,5 +88,13 @@ export function InviteForm({ file, isOffline }: InviteFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: sizes.pageMargin },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 8,
+    paddingHorizontal: sizes.pageMargin,
+  },
+  // The field takes the free width, and the button wraps where large text leaves it under 180.
+  field: { flexGrow: 1_000, flexBasis: 180 },
 });

@@ -1,115 +1,109 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlay } from '../../components/overlay';
-import { AppText, Button, SectionHeader, Touchable } from '../../components/ui';
-import { ArrowsClockwiseIcon, UsersIcon } from '../../components/ui/icons';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useRefusalToast } from '../../hooks/useRefusalToast';
-import { useActions } from '../../store/hooks';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  SectionHeader,
+  Touchable,
+} from '../../components/ui';
+import {
+  ArrowsClockwiseIcon,
+  CopyIcon,
+  ExportIcon,
+} from '../../components/ui/icons';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useServices } from '../../hooks/useServices';
+import { useShareText } from '../../hooks/useShareText';
 import { sizes } from '../../theme';
-import { JoinCodeCard } from './JoinCodeCard';
-import type { Collaboration } from './useCollaboration';
+import { buildJoinLink, formatInvitation } from './joinCodes';
+import { JoinCodeText } from './JoinCodeText';
+import { QrCode } from './QrCode';
+import { QrCodeSheet } from './QrCodeSheet';
+import { RevokeCodeButton } from './RevokeCodeButton';
+import { useJoinCodeCreation } from './useJoinCodeCreation';
 import type { SharedFile } from './useSharedFile';
 
 interface JoinCodeSectionProps {
   file: SharedFile;
-  collaboration: Collaboration;
+  code: string;
   isOffline: boolean;
+}
+
+function describeCode({ isFull, collaborative }: SharedFile): string {
+  return isFull
+    ? 'Nobody else can join until a place is free'
+    : `People who use it join as ${collaborative ? 'editors' : 'viewers'}`;
 }
 
 export function JoinCodeSection({
   file,
-  collaboration,
+  code,
   isOffline,
 }: JoinCodeSectionProps): ReactElement {
-  const actions = useActions();
-  const { showToast } = useOverlay();
-  const reportRefusal = useRefusalToast();
-
-  const [createCode, isCreating] = useExclusiveAction(async () => {
-    if (reportRefusal(await actions.createJoinCode(file.id)) && file.joinCode) {
-      showToast({ message: 'The old code no longer works.' });
-    }
-  });
-  const [revokeCode, isRevoking] = useExclusiveAction(async () => {
-    if (reportRefusal(await actions.revokeJoinCode(file.id))) {
-      showToast({ message: 'The code is off. Your guests keep their places.' });
-    }
-  });
-  const creationProps = {
-    disabled: isOffline || collaboration.isStarting,
-    isBusy: isCreating,
-    onPress: createCode,
-  };
-
-  if (file.joinCode !== null) {
-    const canRevoke = !isOffline && !isRevoking;
-    return (
-      <>
-        <SectionHeader
-          title="Join code"
-          trailing={
-            <Touchable
-              aria-label="Turn off the join code"
-              disabled={!canRevoke}
-              onPress={revokeCode}
-              style={styles.headerButton}
-            >
-              <AppText
-                variant="caption"
-                weight="medium"
-                tone={canRevoke ? 'textPrimary' : 'textTertiary'}
-              >
-                Turn off
-              </AppText>
-            </Touchable>
-          }
-        />
-        <View style={styles.body}>
-          <JoinCodeCard
-            file={file}
-            code={file.joinCode}
-            renewalButton={
-              <Button
-                {...creationProps}
-                label="New code"
-                icon={ArrowsClockwiseIcon}
-                variant="secondary"
-                size="small"
-                fillsRow
-              />
-            }
-          />
-        </View>
-      </>
-    );
-  }
-
-  const canStart =
-    collaboration.isStarting || (file.canCollaborate && !file.collaborative);
+  const { network } = useServices();
+  const { openSheet } = useOverlay();
+  const copyText = useCopyText();
+  const shareText = useShareText();
+  const [replaceCode, isReplacing] = useJoinCodeCreation(file);
+  const link = buildJoinLink(network.baseUrl, code);
   return (
     <>
-      <SectionHeader title="Join code" />
+      <SectionHeader
+        title="Join code"
+        trailing={<RevokeCodeButton fileId={file.id} isOffline={isOffline} />}
+      />
       <View style={styles.body}>
-        <AppText tone="textSecondary">
-          {file.canCollaborate
-            ? 'A short code, link and QR code that bring people into this file.'
-            : 'A short code, link and QR code that let people read this file. In this technique, only you write.'}
-        </AppText>
-        {canStart && (
+        <View style={styles.codeRow}>
+          <View style={styles.codeColumn}>
+            <JoinCodeText code={code} />
+            <AppText variant="caption" tone="textTertiary">
+              {describeCode(file)}
+            </AppText>
+          </View>
+          <Touchable
+            aria-label="Enlarge the QR code"
+            onPress={() =>
+              openSheet({
+                label: 'Scan to join',
+                content: <QrCodeSheet code={code} link={link} />,
+              })
+            }
+          >
+            <QrCode text={link} size={94} />
+          </Touchable>
+        </View>
+        <ButtonRow>
           <Button
-            label="Collaborate and get a code"
-            icon={UsersIcon}
-            disabled={isOffline || isCreating}
-            isBusy={collaboration.isStarting}
-            onPress={collaboration.startWithCode}
+            label="Copy"
+            icon={CopyIcon}
+            variant="secondary"
+            size="small"
+            fillsRow
+            onPress={() => copyText(code)}
           />
-        )}
-        <Button
-          {...creationProps}
-          label={canStart ? 'Get a code for viewers' : 'Get a code'}
-          variant={canStart ? 'secondary' : 'primary'}
-        />
+          <Button
+            label="Send"
+            icon={ExportIcon}
+            variant="secondary"
+            size="small"
+            fillsRow
+            onPress={() =>
+              shareText(file.title, formatInvitation(file.title, code, link))
+            }
+          />
+          <Button
+            label="New code"
+            icon={ArrowsClockwiseIcon}
+            variant="secondary"
+            size="small"
+            fillsRow
+            disabled={isOffline}
+            isBusy={isReplacing}
+            onPress={replaceCode}
+          />
+        </ButtonRow>
       </View>
     </>
   );
@@ -117,10 +111,11 @@ export function JoinCodeSection({
 
 const styles = StyleSheet.create({
   body: { gap: 10, paddingHorizontal: sizes.pageMargin },
-  headerButton: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    marginVertical: -13,
-    paddingStart: 12,
+  codeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
   },
+  codeColumn: { flexGrow: 1, flexBasis: 0, minWidth: 184, gap: 2 },
 });

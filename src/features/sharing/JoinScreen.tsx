@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button, ButtonRow, Screen, TopBar } from '../../components/ui';
+import { FormPage } from '../../components/forms/FormPage';
+import { Screen, TopBar } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/hooks';
-import { CodeField } from '../signIn/CodeField';
-import { FormPage } from '../../components/forms/FormPage';
-import { PasteButton } from '../signIn/PasteButton';
+import { CodeForm } from '../signIn/CodeForm';
 import { selectActiveUser } from '../signIn/session';
 import { findJoinCode, parseJoinCode } from './joinCodes';
 import { useJoinForm } from './useJoinForm';
@@ -18,7 +17,7 @@ const KEYBOARD_TYPE = Platform.select({
 
 export function JoinScreen(props: ScreenProps<'Join'>): ReactElement {
   const isSignedIn = useAppState(state => selectActiveUser(state) !== null);
-  const form = useJoinForm(props);
+  const field = useJoinForm(props);
 
   return (
     <Screen>
@@ -27,30 +26,17 @@ export function JoinScreen(props: ScreenProps<'Join'>): ReactElement {
         title="Join a file"
         message="Enter the 6-character code from the file’s owner, or paste their link."
       >
-        <CodeField
+        <CodeForm
+          field={field}
           label="Join code"
           autoFocus={!props.route.params?.code}
           autoComplete="off"
           keyboardType={KEYBOARD_TYPE}
-          code={form.value}
-          error={form.error}
           parseCode={parseJoinCode}
-          onChange={form.setValue}
-          onSubmit={form.submit}
+          findCode={findJoinCode}
+          missingCodeMessage="Copy a join code or link first."
+          submitLabel={isSignedIn ? 'Join' : 'Sign in and join'}
         />
-        <ButtonRow>
-          <PasteButton
-            findCode={findJoinCode}
-            missingCodeMessage="Copy a join code or link first."
-            onPaste={form.submit}
-          />
-          <Button
-            label={isSignedIn ? 'Join' : 'Sign in and join'}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-            fillsRow
-          />
-        </ButtonRow>
       </FormPage>
     </Screen>
   );

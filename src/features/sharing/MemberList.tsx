@@ -16,8 +16,9 @@ import { useAppState } from '../../store/hooks';
 import { selectOnlineUserIds, selectUserId } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { GuestControls } from './GuestControls';
+import { listGuests } from './guests';
 import { ROLE_LABELS } from './roles';
-import { listGuests, type SharedFile } from './useSharedFile';
+import type { SharedFile } from './useSharedFile';
 
 interface MemberListProps {
   file: SharedFile;

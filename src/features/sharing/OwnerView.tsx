@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollBody, SwitchRow } from '../../components/ui';
 import { InviteForm } from './InviteForm';
+import { JoinCodeOffer } from './JoinCodeOffer';
 import { JoinCodeSection } from './JoinCodeSection';
 import { MemberList } from './MemberList';
 import { useCollaboration } from './useCollaboration';
@@ -33,11 +34,19 @@ export function OwnerView({
           onChange={collaboration.setIsOn}
         />
       )}
-      <JoinCodeSection
-        file={file}
-        collaboration={collaboration}
-        isOffline={isOffline}
-      />
+      {file.joinCode === null ? (
+        <JoinCodeOffer
+          file={file}
+          collaboration={collaboration}
+          isOffline={isOffline}
+        />
+      ) : (
+        <JoinCodeSection
+          file={file}
+          code={file.joinCode}
+          isOffline={isOffline}
+        />
+      )}
       <InviteForm file={file} isOffline={isOffline} />
       <MemberList
         file={file}

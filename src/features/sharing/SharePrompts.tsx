@@ -10,7 +10,7 @@ import { CloudArrowUpIcon } from '../../components/ui/icons';
 import { LIMITS } from '../../domain/limits';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
-import { useActions } from '../../store/hooks';
+import { useActions, useAppState } from '../../store/hooks';
 
 interface PromptProps {
   title: string;
@@ -31,13 +31,18 @@ function Prompt({ title, message, children }: PromptProps): ReactElement {
 
 export function SignInPrompt(): ReactElement {
   const navigation = useNavigation();
+  const isExpired = useAppState(state => state.session?.isExpired);
   return (
     <Prompt
-      title="Sharing needs an account"
-      message={`Sign in with your e-mail address to bring up to ${LIMITS.guestCount} people into this file.`}
+      title={isExpired ? 'You’ve been signed out' : 'Sharing needs an account'}
+      message={
+        isExpired
+          ? 'Your work is safe on this phone. Sign in again to see who is in this file.'
+          : `Sign in with your e-mail address to bring up to ${LIMITS.guestCount} people into this file.`
+      }
     >
       <Button
-        label="Sign in"
+        label={isExpired ? 'Sign in again' : 'Sign in'}
         onPress={() => navigation.navigate('SignIn', { purpose: 'share' })}
       />
     </Prompt>

@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { getMemberIdentity } from '../../components/members';
 import { useOverlay } from '../../components/overlay';
 import type { GuestRole, Member } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { formatConjunction } from '../../components/formatting';
+import { formatGuestNames } from './guests';
 import type { SharedFile } from './useSharedFile';
 
 export interface Collaboration {
-  /** The switch's position, which leads the server's answer. */
+  /** The requested value while a request is in flight, and otherwise the file's. */
   isOn: boolean;
   setIsOn: (isOn: boolean) => void;
   /** Switches collaboration on and creates a join code. */
@@ -25,12 +24,6 @@ export function useCollaboration(file: SharedFile): Collaboration {
   const editors = file.members.filter(({ role }) => role === 'editor');
   const viewers = file.members.filter(({ role }) => role === 'viewer');
 
-  function formatNames(guests: Member[]): string {
-    return formatConjunction(
-      guests.map(({ userId }) => getMemberIdentity(file.members, userId).name),
-    );
-  }
-
   async function setRoles(guests: Member[], role: GuestRole): Promise<boolean> {
     for (const { userId } of guests) {
       if (!reportRefusal(await actions.setGuestRole(file.id, userId, role))) {
@@ -43,7 +36,7 @@ export function useCollaboration(file: SharedFile): Collaboration {
   function offerPromotion(): void {
     openDialog({
       title: 'Let your viewers edit too?',
-      message: `${formatNames(viewers)} can only read this file at the moment.`,
+      message: `${formatGuestNames(viewers)} can only read this file at the moment.`,
       actions: [
         { label: 'Let them edit', onPress: () => setRoles(viewers, 'editor') },
       ],
@@ -51,7 +44,7 @@ export function useCollaboration(file: SharedFile): Collaboration {
     });
   }
 
-  async function saveSwitch(isOn: boolean): Promise<boolean> {
+  async function saveCollaborative(isOn: boolean): Promise<boolean> {
     setRequestedValue(isOn);
     const isSaved = reportRefusal(
       await actions.setCollaborative(file.id, isOn),
@@ -63,30 +56,30 @@ export function useCollaboration(file: SharedFile): Collaboration {
     return isSaved;
   }
 
-  const [changeSwitch] = useExclusiveAction(saveSwitch);
+  const [setCollaborative] = useExclusiveAction(saveCollaborative);
 
   const [startWithCode, isStarting] = useExclusiveAction(async () => {
-    if (await saveSwitch(true)) {
+    if (await saveCollaborative(true)) {
       reportRefusal(await actions.createJoinCode(file.id));
     }
   });
 
   async function demoteAndSwitchOff(): Promise<void> {
     if (await setRoles(editors, 'viewer')) {
-      await changeSwitch(false);
+      await setCollaborative(false);
     }
   }
 
   function confirmSwitchOff(): void {
     openDialog({
       title: 'Switch collaboration off?',
-      message: `${formatNames(editors)} won’t be able to open this file, unless you let them stay to read it.`,
+      message: `${formatGuestNames(editors)} won’t be able to open this file, unless you let them stay to read it.`,
       actions: [
         { label: 'Switch off and let them read', onPress: demoteAndSwitchOff },
         {
           label: 'Switch off',
           variant: 'secondary',
-          onPress: () => changeSwitch(false),
+          onPress: () => setCollaborative(false),
         },
       ],
     });
@@ -95,7 +88,7 @@ export function useCollaboration(file: SharedFile): Collaboration {
   return {
     isOn: requestedValue ?? file.collaborative,
     setIsOn: isOn =>
-      !isOn && editors.length > 0 ? confirmSwitchOff() : changeSwitch(isOn),
+      !isOn && editors.length > 0 ? confirmSwitchOff() : setCollaborative(isOn),
     startWithCode,
     isStarting,
   };

@@ -4,6 +4,7 @@ import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { Member } from '../../domain/types';
 import { useAppState } from '../../store/hooks';
 import { selectFile } from '../../store/selectors';
+import { listGuests } from './guests';
 
 /** What the sharing screen shows of a file. Edits to its entries leave this unchanged. */
 export interface SharedFile {
@@ -16,10 +17,6 @@ export interface SharedFile {
   joinCode: string | null;
   members: readonly Member[];
   isFull: boolean;
-}
-
-export function listGuests(members: readonly Member[]): Member[] {
-  return members.filter(member => member.role !== 'owner');
 }
 
 export function useSharedFile(fileId: string): SharedFile | undefined {

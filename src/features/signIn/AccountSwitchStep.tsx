@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { FormPage } from '../../components/forms/FormPage';
 import { Button } from '../../components/ui';
 import type { User } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
-import { useActions, useAppState } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
 import {
-  describeUnsynced,
+  describeUnsyncedWork,
   type UnsyncedSummary,
 } from '../account/unsyncedWork';
-import { FormPage } from '../../components/forms/FormPage';
 
 interface AccountSwitchStepProps {
   unsynced: UnsyncedSummary;
@@ -22,12 +22,10 @@ export function AccountSwitchStep({
   onSignedIn,
   onCancel,
 }: AccountSwitchStepProps): ReactElement {
-  const actions = useActions();
+  const { store, actions } = useAppStore();
   const reportRefusal = useRefusalToast();
   // The session changes during the switch, and the message must not change with it.
-  const [previousEmail] = useState(
-    useAppState(state => state.session?.user.email),
-  );
+  const [previousEmail] = useState(() => store.getState().session?.user.email);
   useEffect(() => actions.cancelAccountSwitch, [actions]);
 
   const [switchAccount] = useExclusiveAction(
@@ -44,7 +42,7 @@ export function AccountSwitchStep({
   return (
     <FormPage
       title="Switch accounts?"
-      message={`This phone has ${describeUnsynced(unsynced)} from ${previousEmail}. To sync that work, go back and sign in with that address.`}
+      message={`This phone has ${describeUnsyncedWork(unsynced)} from ${previousEmail}. To sync that work, go back and sign in with that address.`}
     >
       <Button
         label="Keep on this phone and switch"

@@ -4,14 +4,17 @@ import { AppText, FieldError, Input } from '../../components/ui';
 import { createStyleHook, radii } from '../../theme';
 import { applyCodeInput, CODE_LENGTH, type CodeParser } from './codeInput';
 
-interface CodeFieldProps extends Pick<
+export interface CodeInputProps extends Pick<
   TextInputProps,
   'autoFocus' | 'autoComplete' | 'keyboardType' | 'textContentType'
 > {
   label: string;
+  parseCode: CodeParser;
+}
+
+interface CodeFieldProps extends CodeInputProps {
   code: string;
   error: string | null;
-  parseCode: CodeParser;
   onChange: (code: string) => void;
   /** Called when the last box is filled, and on Enter. */
   onSubmit: (code: string) => void;

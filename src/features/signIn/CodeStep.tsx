@@ -1,21 +1,14 @@
-import { useState, type ReactElement } from 'react';
-import { useOverlay } from '../../components/overlay';
-import { AppText, Button, ButtonRow } from '../../components/ui';
-import { createRefusal } from '../../domain/result';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useRefusalToast } from '../../hooks/useRefusalToast';
-import { useServices } from '../../hooks/useServices';
-import type { SignInOutcome } from '../../store/actions/account';
-import { useActions } from '../../store/hooks';
-import { formatCountdown } from '../../components/formatting';
-import { CodeField } from './CodeField';
-import { CODE_LENGTH, findSignInCode, parseSignInCode } from './codeInput';
+import type { ReactElement } from 'react';
 import { FormPage } from '../../components/forms/FormPage';
 import { useFormField } from '../../components/forms/useFormField';
-import { PasteButton } from './PasteButton';
-
-const RESEND_DELAY_MS = 30_000;
+import { AppText } from '../../components/ui';
+import { createRefusal } from '../../domain/result';
+import type { SignInOutcome } from '../../store/actions/account';
+import { useActions } from '../../store/hooks';
+import { CodeForm } from './CodeForm';
+import { CODE_LENGTH } from './codeInput';
+import { ResendButton } from './ResendButton';
+import { findSignInCode, parseSignInCode } from './signInCodes';
 
 interface CodeStepProps {
   email: string;
@@ -44,68 +37,19 @@ export function CodeStep({ email, onVerified }: CodeStepProps): ReactElement {
         </>
       }
     >
-      <CodeField
+      <CodeForm
+        field={field}
         label="6-digit code"
         autoFocus
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
         keyboardType="number-pad"
-        code={field.value}
-        error={field.error}
         parseCode={parseSignInCode}
-        onChange={field.setValue}
-        onSubmit={field.submit}
+        findCode={findSignInCode}
+        missingCodeMessage="Copy the code from the e-mail first."
+        submitLabel="Sign in"
       />
-      <ButtonRow>
-        <PasteButton
-          findCode={findSignInCode}
-          missingCodeMessage="Copy the code from the e-mail first."
-          onPaste={field.submit}
-        />
-        <Button
-          label="Sign in"
-          isBusy={field.isSubmitting}
-          onPress={field.submit}
-          fillsRow
-        />
-      </ButtonRow>
       <ResendButton email={email} onSent={() => field.setValue('')} />
     </FormPage>
-  );
-}
-
-interface ResendButtonProps {
-  email: string;
-  onSent: () => void;
-}
-
-function ResendButton({ email, onSent }: ResendButtonProps): ReactElement {
-  const actions = useActions();
-  const { clock } = useServices();
-  const { showToast } = useOverlay();
-  const reportRefusal = useRefusalToast();
-  const [sentAt, setSentAt] = useState(() => clock.getTime());
-  const remainingMs = sentAt + RESEND_DELAY_MS - useCurrentTime(1_000);
-
-  const [resendCode, isSending] = useExclusiveAction(async () => {
-    if (reportRefusal(await actions.requestSignInCode(email))) {
-      setSentAt(clock.getTime());
-      showToast({ message: 'A new code is on its way.' });
-      onSent();
-    }
-  });
-
-  return (
-    <Button
-      label={
-        remainingMs > 0
-          ? `Send a new code in ${formatCountdown(remainingMs)}`
-          : 'Send a new code'
-      }
-      variant="plain"
-      disabled={remainingMs > 0}
-      isBusy={isSending}
-      onPress={resendCode}
-    />
   );
 }

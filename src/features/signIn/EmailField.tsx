@@ -6,7 +6,7 @@ export function EmailField(
 ): ReactElement {
   return (
     <TextField
-      placeholder="name@example.com"
+      placeholder="you@example.com"
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/ui';
 import { FormPage } from '../../components/forms/FormPage';
-import { NAME_EXPLANATION, NameField, useNameField } from './NameField';
+import { Button } from '../../components/ui';
+import { NAME_EXPLANATION, NameField } from './NameField';
+import { useNameField } from './useNameField';
 
 export function NameStep({ onSaved }: { onSaved: () => void }): ReactElement {
   const field = useNameField('', onSaved);

@@ -4,10 +4,13 @@ import { Button } from '../../components/ui';
 import { ClipboardTextIcon } from '../../components/ui/icons';
 import { useServices } from '../../hooks/useServices';
 
-interface PasteButtonProps {
+export interface CodePasteProps {
   findCode: (text: string) => string | undefined;
   /** The toast for a clipboard that holds no code. */
   missingCodeMessage: string;
+}
+
+interface PasteButtonProps extends CodePasteProps {
   onPaste: (code: string) => void;
 }
 

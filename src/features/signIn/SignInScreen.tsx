@@ -62,7 +62,7 @@ export function SignInScreen({
       navigation.goBack();
     }
   }
-  useBackButton(dismissStep);
+  useBackButton(dismissStep, step.type !== 'email');
 
   return (
     <Screen>

@@ -1,4 +1,4 @@
-import { canOpenFile, isOwner } from '../../domain/access';
+import { isOwner } from '../../domain/access';
 import { LIMITS } from '../../domain/limits';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import {
@@ -7,11 +7,9 @@ import {
   truncateText,
 } from '../../domain/text';
 import type { IdeaFile, NewEntry } from '../../domain/types';
-import type { Continuation } from '../../navigation/routes';
-import { selectEntries, selectFile } from '../../store/selectors';
-import type { AppState } from '../../store/state';
-import { getTechnique } from '../../techniques/registry';
 import type { Excerpt, Technique } from '../../techniques/types';
+import { listGuests } from '../sharing/guests';
+import type { ContinuationSource } from './continuationSource';
 
 /** The values with which the new-file sheet opens. */
 export interface FilePrefill {
@@ -25,43 +23,11 @@ export interface FilePrefill {
   guestSource?: IdeaFile;
 }
 
-export interface ContinuationSource {
-  file: IdeaFile;
-  /** In the order of the continuation's `entryIds`. */
-  excerpts: Excerpt[];
-  /** True if the technique hides one of the entries, or it was deleted. */
-  hasHiddenEntry: boolean;
-}
-
-interface CarriedText extends Pick<FilePrefill, 'entries'> {
+interface InitialContent extends Pick<FilePrefill, 'entries'> {
   title: string;
   problem: string;
-  /** The number of excerpts that are carried over whole. */
+  /** The number of excerpts that are copied without truncation. */
   completeCount: number;
-}
-
-/** Reads only `listExcerpts`, so an entry that its technique hides is absent. */
-export function findContinuationSource(
-  state: AppState,
-  { fileId, entryIds }: Continuation,
-): ContinuationSource | undefined {
-  const file = selectFile(state, fileId);
-  if (!file || !canOpenFile(file)) {
-    return undefined;
-  }
-  const excerpts = getTechnique(file.technique).listExcerpts({
-    file,
-    entries: selectEntries(state, fileId),
-  });
-  return {
-    file,
-    excerpts: entryIds.flatMap(entryId =>
-      excerpts.filter(excerpt => excerpt.entryId === entryId),
-    ),
-    hasHiddenEntry: entryIds.some(entryId =>
-      excerpts.every(excerpt => excerpt.entryId !== entryId),
-    ),
-  };
 }
 
 function deriveTitle(file: IdeaFile, technique: Technique): string {
@@ -73,15 +39,15 @@ function formatExcerpt({ text, context }: Excerpt): string {
   return context ? `${context}: ${text}` : text;
 }
 
-function fitsProblem(text: string): boolean {
+function isWithinProblemLimit(text: string): boolean {
   return countCodePoints(text) <= LIMITS.problemLength;
 }
 
-function carryAsEntries(
+function convertToEntries(
   { file, excerpts }: ContinuationSource,
   technique: Technique,
   initialEntries: readonly NewEntry[],
-): CarriedText {
+): InitialContent {
   const { maxEntryLength } = TECHNIQUE_RULES[technique.id];
   const entries = initialEntries.map(entry => ({
     ...entry,
@@ -97,7 +63,7 @@ function carryAsEntries(
   };
 }
 
-function carrySingleExcerpt(file: IdeaFile, { text }: Excerpt): CarriedText {
+function convertToTitle(file: IdeaFile, { text }: Excerpt): InitialContent {
   const title = truncateText(normalizeSingleLine(text), LIMITS.titleLength);
   return {
     title,
@@ -105,18 +71,18 @@ function carrySingleExcerpt(file: IdeaFile, { text }: Excerpt): CarriedText {
       title === text
         ? file.problem || file.title
         : truncateText(text, LIMITS.problemLength),
-    completeCount: fitsProblem(text) ? 1 : 0,
+    completeCount: isWithinProblemLimit(text) ? 1 : 0,
   };
 }
 
-function carryAsList(
+function convertToProblemList(
   { file, excerpts }: ContinuationSource,
   technique: Technique,
-): CarriedText {
+): InitialContent {
   const lines: string[] = [];
   for (const excerpt of excerpts) {
     const line = `• ${formatExcerpt(excerpt)}`;
-    if (fitsProblem([...lines, line].join('\n'))) {
+    if (isWithinProblemLimit([...lines, line].join('\n'))) {
       lines.push(line);
     }
   }
@@ -127,20 +93,20 @@ function carryAsList(
   };
 }
 
-function carryText(
+function buildInitialContent(
   source: ContinuationSource,
   technique: Technique,
-): CarriedText {
+): InitialContent {
   const { file, excerpts } = source;
   const initialEntries = technique.createInitialEntries?.(
     excerpts.map(({ text }) => text),
   );
   if (initialEntries?.length) {
-    return carryAsEntries(source, technique, initialEntries);
+    return convertToEntries(source, technique, initialEntries);
   }
   return excerpts[0] && excerpts.length === 1
-    ? carrySingleExcerpt(file, excerpts[0])
-    : carryAsList(source, technique);
+    ? convertToTitle(file, excerpts[0])
+    : convertToProblemList(source, technique);
 }
 
 function describeOmission(
@@ -158,16 +124,19 @@ function describeOmission(
     : `There is room for ${completeCount} of your ${excerpts.length} in full. They all stay in “${file.title}”.`;
 }
 
-/** The start of a `technique` file that carries on from `source`, within every limit. */
+/** The initial values of a `technique` file that continues `source`, within every limit. */
 export function buildContinuationPrefill(
   source: ContinuationSource,
   technique: Technique,
 ): FilePrefill {
   const { file } = source;
-  const { completeCount, ...carriedText } = carryText(source, technique);
-  const hasGuests = file.members.some(member => member.role !== 'owner');
+  const { completeCount, ...initialContent } = buildInitialContent(
+    source,
+    technique,
+  );
+  const hasGuests = listGuests(file.members).length > 0;
   return {
-    ...carriedText,
+    ...initialContent,
     projectId: file.projectId ?? undefined,
     warning: describeOmission(source, completeCount),
     guestSource: isOwner(file) && hasGuests ? file : undefined,

@@ -1,19 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getMemberIdentity } from '../../components/members';
 import { useOverlay } from '../../components/overlay';
-import {
-  AppText,
-  Avatar,
-  Button,
-  Card,
-  IconButton,
-  ListRow,
-} from '../../components/ui';
+import { Avatar, IconButton, ListRow } from '../../components/ui';
 import { PencilSimpleIcon } from '../../components/ui/icons';
 import type { User } from '../../domain/types';
-import { sizes } from '../../theme';
 import { NameSheet } from './NameSheet';
 
 export function ProfileRow({ user }: { user: User }): ReactElement {
@@ -40,31 +30,3 @@ export function ProfileRow({ user }: { user: User }): ReactElement {
     />
   );
 }
-
-export function SignInCard(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Card style={styles.card}>
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading">
-          Your ideas on every phone
-        </AppText>
-        <AppText tone="textSecondary">
-          Sign in to save files to the cloud and write with other people. Until
-          then, they stay on this phone.
-        </AppText>
-      </View>
-      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: {
-    gap: 16,
-    marginTop: 8,
-    marginHorizontal: sizes.pageMargin,
-    padding: 16,
-  },
-  text: { gap: 4 },
-});
