@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
 import {
+  StyleSheet,
+  Text,
+  type StyleProp,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
+import {
+  createStyleHook,
   fonts,
   typography,
-  useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -23,14 +29,13 @@ export function useTextStyle({
   weight,
   tone = 'textPrimary',
   color,
-}: TextAppearance): TextStyle {
-  const { colors } = useTheme();
-  const baseStyle = typography[variant];
-  return {
-    ...baseStyle,
-    fontFamily: weight ? fonts[weight] : baseStyle.fontFamily,
-    color: color ?? colors[tone],
-  };
+}: TextAppearance): StyleProp<TextStyle> {
+  const toneStyles = useToneStyles();
+  return [
+    variantStyles[variant],
+    weight && weightStyles[weight],
+    color ? { color } : toneStyles[tone],
+  ];
 }
 
 /** Titles are large already, so they grow less than body text, as on both platforms. */
@@ -60,3 +65,17 @@ export function AppText({
     </Text>
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const weightStyles = StyleSheet.create({
+  regular: { fontFamily: fonts.regular },
+  medium: { fontFamily: fonts.medium },
+  semibold: { fontFamily: fonts.semibold },
+});
+
+const useToneStyles = createStyleHook(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

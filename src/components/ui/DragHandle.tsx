@@ -13,7 +13,7 @@ export interface RowReordering {
   moveDown?: () => void;
 }
 
-/** Null outside a DraggableList, and while the list can't be reordered. */
+/** Null outside a RowList, and while the list can't be reordered. */
 export const RowReorderingContext = createContext<RowReordering | null>(null);
 
 export function DragHandle({ label }: { label: string }): ReactElement | null {

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 import type { Icon, IconWeight } from './icons';
 
@@ -22,12 +21,11 @@ export const Glyph = memo(function GlyphView({
 }: GlyphProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <IconComponent
-        size={size}
-        weight={weight}
-        color={color ?? colors[tone]}
-      />
-    </View>
+    <IconComponent
+      aria-hidden
+      size={size}
+      weight={weight}
+      color={color ?? colors[tone]}
+    />
   );
 });

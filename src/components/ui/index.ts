@@ -7,11 +7,7 @@ export { CharacterCount } from './CharacterCount';
 export { CheckMark } from './CheckMark';
 export { Chip, ChipGroup } from './Chip';
 export { Composer } from './Composer';
-export {
-  DraggableList,
-  type DraggableListHandle,
-  type DraggableListProps,
-} from './DraggableList';
+export { RowList, type RowListHandle, type RowListProps } from './RowList';
 export { DragHandle, RowReorderingContext } from './DragHandle';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';

@@ -10,8 +10,8 @@ interface VirtualizedRows {
   scrollIntoView: (view: View, alignment?: ScrollAlignment) => void;
 }
 
-const RETRY_DELAY_MS = 40;
-const MAX_ATTEMPT_COUNT = 100;
+const RETRY_DELAY_MS = 20;
+const MAX_ATTEMPT_COUNT = 200;
 
 /** Scrolls to a row of a virtualized list, waiting until the list has mounted it. */
 export function useScrollToRow(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import type { SyncStatus } from '../../domain/syncStatus';
 import { useAppState } from '../../store/hooks';
 import { selectFileSyncStatus } from '../../store/selectors';
@@ -14,7 +14,9 @@ function useFileSyncStatus(): SyncStatus {
 }
 
 export function FileSyncLabel(): ReactElement {
-  return <SyncStatusLabel state={useFileSyncStatus().state} />;
+  // Deferred, so that the frame which shows an edit doesn't lay out the top bar too.
+  const state = useDeferredValue(useFileSyncStatus().state);
+  return <SyncStatusLabel state={state} />;
 }
 
 export function FileSyncBanner(): ReactElement {

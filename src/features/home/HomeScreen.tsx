@@ -35,9 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen>
       <HomeHeader syncState={state.session && state.syncStatus.state} />
-      {(hasFiles || query !== '') && (
-        <SearchField query={query} onChange={setQuery} />
-      )}
+      {(hasFiles || query !== '') && <SearchField onChange={setQuery} />}
       {isBlank(query) ? (
         <>
           <HomeList state={state} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Glyph, IconButton, Input } from '../../components/ui';
 import { MagnifyingGlassIcon, XIcon } from '../../components/ui/icons';
@@ -6,17 +6,20 @@ import { useBackButton } from '../../navigation/useBackButton';
 import { createStyleHook, radii, sizes } from '../../theme';
 
 interface SearchFieldProps {
-  query: string;
+  /** Called in a transition, so that the field echoes each keystroke before the results render. */
   onChange: (query: string) => void;
 }
 
-export function SearchField({
-  query,
-  onChange,
-}: SearchFieldProps): ReactElement {
+export function SearchField({ onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const [query, setQuery] = useState('');
   const hasQuery = query !== '';
-  useBackButton(() => onChange(''), hasQuery);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    startTransition(() => onChange(nextQuery));
+  }
+  useBackButton(() => changeQuery(''), hasQuery);
 
   return (
     <View style={styles.field}>
@@ -26,7 +29,7 @@ export function SearchField({
         label="Search files and ideas"
         placeholder="Search your ideas"
         value={query}
-        onChangeText={onChange}
+        onChangeText={changeQuery}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -37,7 +40,7 @@ export function SearchField({
           icon={XIcon}
           label="Clear search"
           size={18}
-          onPress={() => onChange('')}
+          onPress={() => changeQuery('')}
         />
       )}
     </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 import { formatCount } from '../../components/formatting';
 import { EmptyState, SectionHeader } from '../../components/ui';
@@ -21,15 +21,7 @@ interface SearchResultsProps {
   query: string;
 }
 
-/** Renders at low priority, so that the field echoes each keystroke first. */
 export function SearchResults({
-  state,
-  query,
-}: SearchResultsProps): ReactElement {
-  return <ResultList state={state} query={useDeferredValue(query)} />;
-}
-
-const ResultList = memo(function ResultListView({
   state,
   query,
 }: SearchResultsProps): ReactElement {
@@ -60,7 +52,8 @@ const ResultList = memo(function ResultListView({
       renderItem={({ item }) => (
         <SearchRow item={item} terms={terms} onPress={() => selectItem(item)} />
       )}
-      initialNumToRender={14}
+      initialNumToRender={10}
+      maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -75,4 +68,4 @@ const ResultList = memo(function ResultListView({
       }
     />
   );
-});
+}

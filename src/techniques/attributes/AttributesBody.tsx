@@ -44,6 +44,7 @@ export function AttributesBody(): ReactElement {
         rowKeys={partIds}
         renderRow={renderRow}
         onMove={moveEntry}
+        initialRowCount={3}
         emptyState={
           <EmptyState
             title="No parts yet"

@@ -85,7 +85,8 @@ export function BrainstormBody(): ReactElement {
       <EditorList
         rowKeys={displayedIds}
         renderRow={renderRow}
-        onMove={sort === 'order' && !isWritingPrivately ? moveIdea : undefined}
+        onMove={moveIdea}
+        isOrderLocked={sort === 'score' || isWritingPrivately}
         toolbar={
           sortedIds.length > 0 &&
           (isWritingPrivately ? (

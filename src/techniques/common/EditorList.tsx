@@ -7,9 +7,9 @@ import {
   type ReactNode,
 } from 'react';
 import {
-  DraggableList,
-  type DraggableListHandle,
-  type DraggableListProps,
+  RowList,
+  type RowListHandle,
+  type RowListProps,
 } from '../../components/ui';
 import type { Entry } from '../../domain/types';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
@@ -18,7 +18,7 @@ import { selectEntry } from '../../store/selectors';
 import { useEditor, useEditorView, useIsComposing } from './editorContext';
 
 interface EditorListProps extends Omit<
-  DraggableListProps,
+  RowListProps,
   'header' | 'onScrollOffsetChange'
 > {
   /** Between the file's title and the rows. */
@@ -41,8 +41,8 @@ export function EditorList({
   const { store } = useAppStore();
   const isComposing = useIsComposing();
   const scrollTarget = useEditorView(state => state.scrollTarget);
-  const listRef = useRef<DraggableListHandle>(null);
-  useImperativeHandle<DraggableListHandle | null, DraggableListHandle | null>(
+  const listRef = useRef<RowListHandle>(null);
+  useImperativeHandle<RowListHandle | null, RowListHandle | null>(
     ref,
     () => listRef.current,
     [],
@@ -70,7 +70,7 @@ export function EditorList({
   );
 
   const list = (
-    <DraggableList
+    <RowList
       {...listProps}
       ref={listRef}
       onMove={canEdit ? onMove : undefined}

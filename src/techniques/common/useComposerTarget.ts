@@ -6,7 +6,7 @@ import {
   type RefObject,
 } from 'react';
 import type { TextInput } from 'react-native';
-import type { DraggableListHandle } from '../../components/ui';
+import type { RowListHandle } from '../../components/ui';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useAppStore } from '../../store/hooks';
 import { selectDraft } from '../../store/selectors';
@@ -26,7 +26,7 @@ interface ComposerTarget {
   selectTarget: (targetId: string) => void;
   clearTarget: () => void;
   inputRef: RefObject<TextInput | null>;
-  listRef: RefObject<DraggableListHandle | null>;
+  listRef: RefObject<RowListHandle | null>;
 }
 
 /** Where the composer adds entries. It starts at the first target that has an unsent draft. */
@@ -39,7 +39,7 @@ export function useComposerTarget({
   const { store } = useAppStore();
   const isComposing = useIsComposing();
   const inputRef = useRef<TextInput>(null);
-  const listRef = useRef<DraggableListHandle>(null);
+  const listRef = useRef<RowListHandle>(null);
   const [selection, setSelection] = useState(() => ({
     targetId: targetIds.find(
       id => selectDraft(store.getState(), fileId, getDraftKey(id)) !== '',

@@ -39,6 +39,7 @@ export function QaBody(): ReactElement {
       <EditorList
         rowKeys={displayedIds}
         renderRow={renderQuestion}
+        initialRowCount={4}
         anchorsScrollPosition
         toolbar={
           questionCount > 0 && (

@@ -5,7 +5,7 @@ import {
   EmptyState,
   ScreenFooter,
   SectionHeader,
-  type DraggableListHandle,
+  type RowListHandle,
 } from '../../components/ui';
 import { IntersectIcon, ShuffleIcon } from '../../components/ui/icons';
 import { useEditor, useEntries } from '../common/editorContext';
@@ -24,7 +24,7 @@ export function RandomWordsBody(): ReactElement {
   const generator = useWordGenerator();
   const linkWords = useLinkWords();
   const hasKeptWords = useEntries(entries => entries.length > 0);
-  const listRef = useRef<DraggableListHandle>(null);
+  const listRef = useRef<RowListHandle>(null);
 
   useEffect(() => {
     if (generator.generatedWords.length > 0) {

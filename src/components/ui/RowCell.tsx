@@ -11,7 +11,7 @@ import Animated from 'react-native-reanimated';
 import { slideInAnimation } from '../../animations/motion';
 import { RowReorderingContext, type RowReordering } from './DragHandle';
 
-interface DraggableRowProps {
+interface RowCellProps {
   rowKey: string;
   index: number;
   isLast: boolean;
@@ -20,12 +20,12 @@ interface DraggableRowProps {
   isInserted: (rowKey: string) => boolean;
   /** The list's mounted rows, in which this one registers. */
   rowViews: Map<string, View>;
-  startDrag: () => void;
+  startDrag?: () => void;
   onMove?: (rowKey: string, toIndex: number) => void;
   renderRow: (rowKey: string, index: number, isLast: boolean) => ReactNode;
 }
 
-export const DraggableRow = memo(function DraggableRowView({
+export const RowCell = memo(function RowCellView({
   rowKey,
   index,
   isLast,
@@ -35,11 +35,11 @@ export const DraggableRow = memo(function DraggableRowView({
   startDrag,
   onMove,
   renderRow,
-}: DraggableRowProps): ReactElement {
+}: RowCellProps): ReactElement {
   const [shouldSlideIn] = useState(() => isInserted(rowKey));
 
   const reordering = useMemo((): RowReordering | null => {
-    if (!onMove) {
+    if (!onMove || !startDrag) {
       return null;
     }
     return {
