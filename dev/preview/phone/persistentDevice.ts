@@ -31,12 +31,9 @@ function readBytes(key: string): Uint8Array | undefined {
   return bytes;
 }
 
-function saveState(key: string, state: DeviceState): void {
+function serializeState(state: DeviceState): string {
   const { token, isConnected, clockOffset, failingOperations } = state;
-  localStorage.setItem(
-    key,
-    JSON.stringify({ token, isConnected, clockOffset, failingOperations }),
-  );
+  return JSON.stringify({ token, isConnected, clockOffset, failingOperations });
 }
 
 interface PersistentDeviceOptions {
@@ -94,7 +91,12 @@ export function createPersistentDevice({
     saveDatabase();
   }
 
-  const stopSavingState = device.subscribe(state => saveState(stateKey, state));
+  const stopSavingState = device.subscribe((state, previousState) => {
+    const savedState = serializeState(state);
+    if (savedState !== serializeState(previousState)) {
+      localStorage.setItem(stateKey, savedState);
+    }
+  });
   window.addEventListener('pagehide', () => setForeground(false));
   document.addEventListener('visibilitychange', () =>
     setForeground(!document.hidden),
