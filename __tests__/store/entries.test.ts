@@ -71,7 +71,9 @@ test('a move counts its index among the entries of its section', async () => {
 
   phone.actions.moveEntry(fileId, entryIds[1]!, 1);
 
-  const stages = phone.getEntries(fileId).filter(e => e.section === 'stage');
+  const stages = phone
+    .getEntries(fileId)
+    .filter(({ section }) => section === 'stage');
   expect(stages.map(stage => stage.text)).toEqual(['B', 'A']);
 });
 

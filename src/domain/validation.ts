@@ -130,3 +130,9 @@ export function validateSourceTexts(source: FileSource): Result<FileSource> {
   }
   return createSuccess({ ...source, ...fileText.value, entries });
 }
+
+export function validateFileSource(source: FileSource): Result<FileSource> {
+  return (source.entries?.length ?? 0) > LIMITS.entryCount
+    ? createRefusal('entryLimit')
+    : validateSourceTexts(source);
+}

@@ -162,7 +162,10 @@ export function projectState(
       previous.onlineUserIdsByFileId,
       runtime.onlineUserIdsByFileId,
     ),
-    downloadProgress: runtime.downloadProgress,
+    downloadProgress: reuseIfEqual(
+      previous.downloadProgress,
+      runtime.downloadProgress,
+    ),
     ...projectStatuses(previous, input),
   };
   return shallow(previous, next) ? previous : next;

@@ -1,12 +1,12 @@
 import type { IdeaFile } from '../domain/types';
+import { purgeFile } from '../storage/purge';
 import {
   isInUnconfirmedProject,
   listAccountFiles,
   listProjectFiles,
-  purgeFile,
 } from '../storage/queries';
 import type { LocalContext } from './context';
-import { insertLocalCopy } from './fileLoss';
+import { insertLocalCopy } from './fileRemoval';
 import { replaceWithLocalProject } from './localWrites';
 import { listDraftTexts, storeRecoveredTexts } from './recovery';
 

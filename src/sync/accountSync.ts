@@ -9,7 +9,8 @@ import {
   listAccountFiles,
 } from '../storage/queries';
 import type { ApiCall, Reply, RuntimeContext, SyncContext } from './context';
-import { replaceWithLocalFile } from './fileLoss';
+import { DownloadTracker } from './downloadTracker';
+import { replaceWithLocalFile } from './fileRemoval';
 import { FileSync } from './fileSync';
 import { SyncInterruption } from './interruption';
 import { unparkItems } from './outbox';
@@ -24,7 +25,7 @@ export class AccountSync {
   private readonly context: SyncContext;
   private readonly queue: SyncQueue;
   private readonly fileSyncs = new Map<string, FileSync>();
-  private readonly downloadIds = new Set<string>();
+  private readonly downloads: DownloadTracker;
   private readonly unsubscribe: () => void;
   private isListingDue = false;
   private isStopped = false;
@@ -37,6 +38,7 @@ export class AccountSync {
     const { repository, runtime } = context;
     this.context = { ...context, sendRequest: call => this.sendRequest(call) };
     this.queue = new SyncQueue(ACCOUNT_QUEUE_ID, runtime, () => this.runSync());
+    this.downloads = new DownloadTracker(runtime);
     this.unsubscribe = repository.changes.subscribe(changes =>
       changes.listRows(repository.outbox).forEach(({ fileId }) => {
         const queue =
@@ -127,7 +129,7 @@ export class AccountSync {
     this.unsubscribe();
     this.queue.stop();
     this.fileSyncs.forEach(fileSync => fileSync.queue.stop());
-    this.context.runtime.setState({ downloadProgress: null });
+    this.downloads.stop();
   }
 
   private async sendRequest<Value>(
@@ -191,7 +193,7 @@ export class AccountSync {
     )) {
       const pull = this.pullListedFile(listed);
       if (!repository.files.get(listed.id)) {
-        this.trackDownload(listed.id, pull);
+        this.downloads.trackDownload(listed.id, pull);
       }
     }
   }
@@ -202,33 +204,6 @@ export class AccountSync {
     const round = getRound(repository, fileId);
     const serverTime = clock.getTime() + repository.getSetting('clockOffsetMs');
     return !!round?.isShared && !round.hasEnded && round.endsAt <= serverTime;
-  }
-
-  private async trackDownload(
-    fileId: string,
-    pull: Promise<void>,
-  ): Promise<void> {
-    if (this.downloadIds.has(fileId)) {
-      return;
-    }
-    this.downloadIds.add(fileId);
-    this.updateDownloadProgress(1);
-    await pull;
-    this.downloadIds.delete(fileId);
-    this.updateDownloadProgress(0);
-  }
-
-  private updateDownloadProgress(addedCount: number): void {
-    const { runtime } = this.context;
-    const totalCount =
-      (runtime.getState().downloadProgress?.totalCount ?? 0) + addedCount;
-    const completedCount = totalCount - this.downloadIds.size;
-    if (!this.isStopped) {
-      runtime.setState({
-        downloadProgress:
-          completedCount < totalCount ? { completedCount, totalCount } : null,
-      });
-    }
   }
 
   /** The server needs a file's project first, and a new file needs the room that deletions make. */

@@ -8,13 +8,8 @@ import type {
   Project,
   ProjectFields,
 } from '../domain/types';
-import {
-  getUserId,
-  listProjectFiles,
-  purgeEntry,
-  purgeFile,
-  purgeProject,
-} from '../storage/queries';
+import { purgeEntry, purgeFile, purgeProject } from '../storage/purge';
+import { getUserId, listProjectFiles } from '../storage/queries';
 import type { LocalContext } from './context';
 import {
   enqueueChange,

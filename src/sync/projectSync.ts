@@ -1,6 +1,7 @@
 import type { ApiProject, ProjectWrite } from '../api/types';
 import type { Project, ProjectFields } from '../domain/types';
-import { listProjectFiles, purgeProject } from '../storage/queries';
+import { purgeProject } from '../storage/purge';
+import { listProjectFiles } from '../storage/queries';
 import type { OutboxItem, SentChange } from '../storage/rows';
 import type { SyncContext } from './context';
 import { persistOutbox, SyncInterruption } from './interruption';
@@ -17,7 +18,7 @@ import {
   requeueSent,
   unparkItems,
 } from './outbox';
-import { listFieldTexts, recoverTexts } from './recovery';
+import { recoverProjectTexts } from './recovery';
 import { getParkedCause } from './refusals';
 
 /** Files that were sent while the server refused their project are in none there. */
@@ -49,8 +50,7 @@ function applyRemoteProject(context: SyncContext, remote: ApiProject): void {
   const item = repository.outbox.get(remote.id);
   if (item) {
     const lost = rebaseItem(context, item, pickProjectFields(remote), true);
-    const origin = { ...remote, id: null };
-    recoverTexts(context, origin, 'conflict', listFieldTexts(lost));
+    recoverProjectTexts(context, remote, 'conflict', lost);
   }
   if (!item?.isDeletion) {
     repository.projects.put({
@@ -67,8 +67,7 @@ function removeDeletedProject(context: SyncContext, projectId: string): void {
   const project = repository.projects.get(projectId);
   if (project) {
     const pendingFields = getPendingFields(repository.outbox.get(projectId));
-    const origin = { ...project, id: null };
-    recoverTexts(context, origin, 'fileGone', listFieldTexts(pendingFields));
+    recoverProjectTexts(context, project, 'fileGone', pendingFields);
   }
   purgeProject(repository, projectId);
   repository.outbox.delete(projectId);

@@ -1,10 +1,7 @@
+import { applyAccessLoss, isAccessLoss } from './accessLoss';
 import type { SyncContext } from './context';
 import type { FileCursor } from './fileCursor';
-import {
-  applyAccessLoss,
-  isAccessLoss,
-  removeRolledBackFile,
-} from './fileLoss';
+import { removeRolledBackFile } from './fileRemoval';
 import { SyncInterruption } from './interruption';
 import { applySnapshot } from './remoteFiles';
 import { isSnapshotRolledBack } from './rollback';

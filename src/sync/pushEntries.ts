@@ -6,19 +6,16 @@ import type {
 import { getLinkedIds } from '../domain/entries';
 import { LIMITS } from '../domain/limits';
 import type { Entry, IdeaFile, RecoveryCause } from '../domain/types';
-import { purgeEntry } from '../storage/queries';
+import { purgeEntry } from '../storage/purge';
 import type { OutboxItem, SentChange } from '../storage/rows';
+import { applyAccessLoss, isAccessLoss } from './accessLoss';
 import type { SyncContext } from './context';
 import type { FileCursor } from './fileCursor';
-import {
-  applyAccessLoss,
-  isAccessLoss,
-  removeRolledBackFile,
-} from './fileLoss';
+import { removeRolledBackFile } from './fileRemoval';
 import { persistOutbox } from './interruption';
 import { acknowledgeSent, markSent, requeueSent, unparkItems } from './outbox';
 import { recoverTexts } from './recovery';
-import { getParkedCause } from './refusals';
+import { emitUndoNotice, getParkedCause } from './refusals';
 import {
   applyRemoteEntry,
   removeEntry,
@@ -90,19 +87,6 @@ export function prepareBatch(
   return writes;
 }
 
-function notifyOfUndo(
-  context: SyncContext,
-  file: IdeaFile,
-  cause: RecoveryCause,
-): void {
-  context.emitNotice({
-    type: 'changeUndone',
-    cause,
-    fileId: file.id,
-    fileTitle: file.title,
-  });
-}
-
 function applyRefusals(
   context: SyncContext,
   cursor: FileCursor,
@@ -127,7 +111,7 @@ function applyRefusals(
           : undoEntryChanges(context, id);
       const isRecovered = recoverTexts(context, file, cause, lostTexts);
       if (!isRecovered && entry.deletedAt === null) {
-        notifyOfUndo(context, file, cause);
+        emitUndoNotice(context, file, cause);
       }
       cursor.requestSnapshot();
     }
@@ -227,7 +211,7 @@ export async function pushEntryDeletion(
       return;
     } else {
       undoEntryChanges(context, entryId);
-      notifyOfUndo(context, file, UNDO_CAUSE_BY_CODE[code] ?? 'refused');
+      emitUndoNotice(context, file, UNDO_CAUSE_BY_CODE[code] ?? 'refused');
     }
     if (code !== undefined) {
       cursor.requestSnapshot();

@@ -3,14 +3,10 @@ import type { ApiFile, FileWrite } from '../api/types';
 import type { IdeaFile } from '../domain/types';
 import { FILE_TEXT_FIELDS } from '../domain/validation';
 import type { OutboxItem, SentChange } from '../storage/rows';
+import { applyAccessLoss, isAccessLoss } from './accessLoss';
 import type { SyncContext } from './context';
 import type { FileCursor } from './fileCursor';
-import {
-  applyAccessLoss,
-  isAccessLoss,
-  removeFile,
-  removeRolledBackFile,
-} from './fileLoss';
+import { removeFile, removeRolledBackFile } from './fileRemoval';
 import { persistOutbox } from './interruption';
 import {
   acknowledgeSent,
@@ -18,7 +14,7 @@ import {
   markSent,
   requeueSent,
 } from './outbox';
-import { getParkedCause } from './refusals';
+import { emitUndoNotice, getParkedCause } from './refusals';
 import { applyRemoteFile } from './remoteFiles';
 
 function buildFileWrite(file: IdeaFile, sent: SentChange): FileWrite {
@@ -117,11 +113,6 @@ export async function pushFileDeletion(
     }
     cancelDeletion(context, file.id);
     repository.files.update(file.id, { deletedAt: null });
-    context.emitNotice({
-      type: 'changeUndone',
-      cause: 'refused',
-      fileId: file.id,
-      fileTitle: file.title,
-    });
+    emitUndoNotice(context, file, 'refused');
   });
 }

@@ -1,6 +1,11 @@
 import { createId } from '../domain/ids';
 import { isBlank } from '../domain/text';
-import type { Entry, RecoveredText, RecoveryCause } from '../domain/types';
+import type {
+  Entry,
+  Project,
+  RecoveredText,
+  RecoveryCause,
+} from '../domain/types';
 import { FILE_TEXT_FIELDS } from '../domain/validation';
 import { getUserId } from '../storage/queries';
 import type { Draft, FieldValues } from '../storage/rows';
@@ -67,6 +72,17 @@ export function recoverTexts(
     });
   }
   return isStored;
+}
+
+/** As `recoverTexts`, for the title and problem among a project's `fields`. */
+export function recoverProjectTexts(
+  context: LocalContext,
+  { title, ownerId }: Pick<Project, 'title' | 'ownerId'>,
+  cause: RecoveryCause,
+  fields: FieldValues,
+): void {
+  const origin = { id: null, title, ownerId };
+  recoverTexts(context, origin, cause, listFieldTexts(fields));
 }
 
 /** Keeps text that was being typed when its file left the phone. `fileId` is null for a project. */

@@ -7,7 +7,8 @@ import {
   type Result,
 } from '../domain/result';
 import type { ParkedCause } from '../domain/syncStatus';
-import type { Reply } from './context';
+import type { IdeaFile, RecoveryCause } from '../domain/types';
+import type { LocalContext, Reply } from './context';
 import { SyncInterruption } from './interruption';
 
 const REASON_BY_CODE: Partial<Record<ApiErrorCode, RefusalReason>> = {
@@ -67,4 +68,17 @@ export async function catchInterruption<Value>(
       ? toRefusal(error.failure)
       : createRefusal('serverUnavailable');
   }
+}
+
+export function emitUndoNotice(
+  context: LocalContext,
+  file: IdeaFile,
+  cause: RecoveryCause,
+): void {
+  context.emitNotice({
+    type: 'changeUndone',
+    cause,
+    fileId: file.id,
+    fileTitle: file.title,
+  });
 }

@@ -1,10 +1,7 @@
 import type { ApiEntry } from '../api/types';
 import type { Entry, RecoveryCause } from '../domain/types';
-import {
-  deleteEntryDrafts,
-  listWithDependents,
-  purgeEntry,
-} from '../storage/queries';
+import { deleteEntryDrafts, purgeEntry } from '../storage/purge';
+import { listWithDependents } from '../storage/queries';
 import type { LocalContext } from './context';
 import {
   getPendingFields,

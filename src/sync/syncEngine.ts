@@ -1,12 +1,12 @@
 import { createApiClient, type ApiClient } from '../api/client';
-import type { ApiErrorCode, ApiSession } from '../api/types';
+import type { ApiErrorCode, ApiSession, ApiUser } from '../api/types';
 import {
   createRefusal,
   createSuccess,
   SUCCESS,
   type Result,
 } from '../domain/result';
-import type { User } from '../domain/types';
+import type { Session, User } from '../domain/types';
 import type { Unsubscribe } from '../services/device';
 import type { Services } from '../services/services';
 import { removeAccountData } from './accountData';
@@ -111,12 +111,17 @@ export class SyncEngine {
     } catch {
       return createRefusal('storageFailed');
     }
-    const { id, email, displayName } = user;
-    const session = { user: { id, email, displayName }, isExpired: false };
-    repository.setSetting('session', session);
+    const session = this.storeSession(user);
     this.startSync(token);
     this.syncNow();
     return createSuccess(session.user);
+  }
+
+  /** Stores the user of a token that the server has just accepted. */
+  storeSession({ id, email, displayName }: ApiUser): Session {
+    const session = { user: { id, email, displayName }, isExpired: false };
+    this.context.repository.setSetting('session', session);
+    return session;
   }
 
   /** Signs out on this phone, and asks the server to revoke the token without waiting for it. */

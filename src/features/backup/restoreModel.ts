@@ -1,10 +1,9 @@
-import { formatCount } from '../../components/formatting';
+import { formatConjunction, formatCount } from '../../components/formatting';
 import { buildFileCopy } from '../../domain/copies';
 import { discardValue, type Result } from '../../domain/result';
 import type { AppStore } from '../../store/createAppStore';
 import { selectOwnFiles, selectProjects } from '../../store/selectors';
 import type { AppState } from '../../store/state';
-import { formatConjunction } from '../../components/formatting';
 import { describeFile } from '../home/homeModel';
 import type { Backup, BackupFile } from './backupSchema';
 

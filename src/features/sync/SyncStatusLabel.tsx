@@ -39,7 +39,6 @@ export function SyncStatusLabel({ state }: SyncStatusLabelProps): ReactElement {
   return (
     <View accessible role="status" aria-label={label} style={styles.row}>
       <Glyph icon={icon} size={17} tone={tone} />
-
       <AppText
         variant="caption"
         tone={tone}

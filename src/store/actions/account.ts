@@ -1,4 +1,3 @@
-import { LIMITS } from '../../domain/limits';
 import {
   createRefusal,
   createSuccess,
@@ -11,19 +10,12 @@ import {
   validateDisplayName,
   validateEmail,
 } from '../../domain/validation';
-import type { Unsubscribe } from '../../services/device';
-import {
-  getUserId,
-  listFileEntries,
-  listOwnFiles,
-} from '../../storage/queries';
+import { getUserId } from '../../storage/queries';
 import {
   summarizeUnsynced,
   type UnsyncedSummary,
 } from '../../sync/accountData';
 import type { ApiCall } from '../../sync/context';
-import { uploadProject } from '../../sync/localWrites';
-import { enqueueFileCreation } from '../../sync/outbox';
 import { toRefusal } from '../../sync/refusals';
 import type { ActionContext } from './context';
 
@@ -46,19 +38,6 @@ async function sendAnonymousRequest<Value>(
   }
   const result = await call(engine.createClient(null));
   return result.ok ? result : toRefusal(result.failure);
-}
-
-/** Also retries a failed local write, and the rows that the server refused. */
-export function syncNow({ engine }: ActionContext): Promise<void> {
-  return engine.syncNow();
-}
-
-/** Receives live updates for a synced file until the returned function is called. */
-export function watchFile(
-  { engine }: ActionContext,
-  fileId: string,
-): Unsubscribe {
-  return engine.liveUpdates.watchFile(fileId);
 }
 
 export async function requestSignInCode(
@@ -128,7 +107,7 @@ export function cancelAccountSwitch({ engine }: ActionContext): void {
 }
 
 export async function updateDisplayName(
-  { engine, repository }: ActionContext,
+  { engine }: ActionContext,
   nameInput: string,
 ): Promise<Result> {
   const name = validateDisplayName(nameInput);
@@ -145,9 +124,7 @@ export async function updateDisplayName(
   if (!user.ok) {
     return user;
   }
-  const { id, email, displayName } = user.value;
-  const session = { user: { id, email, displayName }, isExpired: false };
-  repository.setSetting('session', session);
+  engine.storeSession(user.value);
   return SUCCESS;
 }
 
@@ -169,32 +146,4 @@ export async function signOut(
 /** Nothing leaves the phone until the server confirms. */
 export function deleteAccount({ engine }: ActionContext): Promise<Result> {
   return engine.deleteAccount();
-}
-
-/** Moves local files, with their projects, into the account: all of them, or none. */
-export function uploadLocalFiles(
-  context: ActionContext,
-  fileIds: readonly string[],
-): Result {
-  const { repository, undoWindow } = context;
-  const ownerId = getUserId(repository);
-  if (ownerId === null) {
-    return createRefusal('signInRequired');
-  }
-  const ownFiles = listOwnFiles(repository);
-  const accountFiles = ownFiles.filter(file => file.ownerId !== null);
-  const files = ownFiles.filter(
-    file => file.ownerId === null && fileIds.includes(file.id),
-  );
-  if (accountFiles.length + files.length > LIMITS.fileCount) {
-    return createRefusal('fileLimit');
-  }
-  undoWindow.commitAll();
-  for (const file of files) {
-    const entries = listFileEntries(repository, file.id);
-    repository.files.update(file.id, { ownerId });
-    uploadProject(context, file.projectId);
-    enqueueFileCreation(context, file, entries);
-  }
-  return SUCCESS;
 }

@@ -28,7 +28,7 @@ import {
   findDeletableEntry,
   findEditableEntry,
   findEditableFile,
-} from './entryLookup';
+} from './lookups';
 
 export type EntryChanges = Partial<Omit<EntryFields, 'order'>>;
 

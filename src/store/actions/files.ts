@@ -1,4 +1,4 @@
-import { canOpenFile, isOwner } from '../../domain/access';
+import { isOwner } from '../../domain/access';
 import type { FileSource } from '../../domain/copies';
 import { LIMITS } from '../../domain/limits';
 import {
@@ -9,46 +9,21 @@ import {
 } from '../../domain/result';
 import { truncateText } from '../../domain/text';
 import { resolveTextEdit } from '../../domain/textEdits';
-import { validateSourceTexts, type FileText } from '../../domain/validation';
-import {
-  getUserId,
-  getVisibleFile,
-  listFileEntries,
-  listOwnFiles,
-} from '../../storage/queries';
+import { validateFileSource, type FileText } from '../../domain/validation';
+import { getUserId, listFileEntries } from '../../storage/queries';
 import { editFile, insertFileCopy } from '../../sync/localWrites';
 import {
   listFieldTexts,
   recoverOrphanedTexts,
   recoverTexts,
 } from '../../sync/recovery';
-import { findOwnFile, type ActionContext } from './context';
+import type { ActionContext } from './context';
+import { reserveFileSlots } from './fileSlots';
+import { findOwnFile, findReadableFile } from './lookups';
 
 const COPY_SUFFIX = ' (copy)';
 
-export function validateFileSource(source: FileSource): Result<FileSource> {
-  return (source.entries?.length ?? 0) > LIMITS.entryCount
-    ? createRefusal('entryLimit')
-    : validateSourceTexts(source);
-}
-
-/** Checks that `fileCount` more files fit, ending the Undo of deleted files if they need the room. */
-export function reserveFileSlots(
-  { repository, undoWindow }: ActionContext,
-  fileCount: number,
-): Result {
-  if (
-    fileCount > 0 &&
-    listOwnFiles(repository).length + fileCount > LIMITS.fileCount
-  ) {
-    return createRefusal('fileLimit');
-  }
-  const storedFiles = repository.files.listAll().filter(isOwner);
-  if (storedFiles.length + fileCount > LIMITS.fileCount) {
-    undoWindow.commitHidden(storedFiles);
-  }
-  return SUCCESS;
-}
+export { validateFileSource };
 
 function insertOwnFile(
   context: ActionContext,
@@ -82,13 +57,11 @@ export function duplicateFile(
   context: ActionContext,
   fileId: string,
 ): Result<string> {
-  const file = getVisibleFile(context.repository, fileId);
-  if (!file) {
-    return createRefusal('notFound');
+  const found = findReadableFile(context, fileId);
+  if (!found.ok) {
+    return found;
   }
-  if (!canOpenFile(file)) {
-    return createRefusal('collaborationOff');
-  }
+  const file = found.value;
   const maxLength = LIMITS.titleLength - COPY_SUFFIX.length;
   return insertOwnFile(context, {
     ...file,

@@ -1,5 +1,6 @@
 import * as account from './account';
 import type { ActionContext } from './context';
+import * as drafts from './drafts';
 import * as entries from './entries';
 import {
   createFile,
@@ -8,11 +9,13 @@ import {
   undoDeleteFile,
   updateFile,
 } from './files';
+import * as imports from './imports';
 import * as preferences from './preferences';
 import * as projects from './projects';
 import * as recoveredText from './recoveredText';
 import * as rounds from './rounds';
 import * as sharing from './sharing';
+import * as sync from './sync';
 
 const ACTION_FUNCTIONS = {
   createFile,
@@ -22,8 +25,11 @@ const ACTION_FUNCTIONS = {
   updateFile,
   ...entries,
   ...projects,
+  ...imports,
+  ...drafts,
   ...preferences,
   ...account,
+  ...sync,
   ...recoveredText,
   ...sharing,
   ...rounds,

@@ -1,6 +1,5 @@
-import type { FileSource } from '../../domain/copies';
-import { createId } from '../../domain/ids';
 import { LIMITS } from '../../domain/limits';
+import { buildProject, type ProjectSource } from '../../domain/projects';
 import {
   createRefusal,
   createSuccess,
@@ -8,64 +7,33 @@ import {
   type Result,
 } from '../../domain/result';
 import { resolveTextEdit } from '../../domain/textEdits';
-import type { Project, ProjectFields } from '../../domain/types';
-import { validateFileText, validateSourceTexts } from '../../domain/validation';
+import type { ProjectFields } from '../../domain/types';
 import { getUserId } from '../../storage/queries';
 import {
   commitProjectDeletion,
   editFile,
   editProject,
-  insertFileCopy,
   insertProject,
 } from '../../sync/localWrites';
 import {
   listFieldTexts,
   recoverOrphanedTexts,
-  recoverTexts,
+  recoverProjectTexts,
 } from '../../sync/recovery';
-import { findOwnFile, type ActionContext } from './context';
-import { reserveFileSlots } from './files';
-
-export interface ProjectSource {
-  title: string;
-  problem?: string;
-  createdAt?: number;
-}
-
-export interface ImportSource {
-  /** A file's `projectId` refers to the `id` of one of `projects`. */
-  files: readonly FileSource[];
-  projects: readonly (ProjectSource & { id: string })[];
-}
-
-function buildProject(
-  { repository, clock }: ActionContext,
-  source: ProjectSource,
-): Result<Project> {
-  const text = validateFileText(source);
-  if (!text.ok) {
-    return text;
-  }
-  return createSuccess({
-    id: createId(),
-    ownerId: getUserId(repository),
-    title: text.value.title ?? source.title,
-    problem: text.value.problem ?? '',
-    createdAt: source.createdAt ?? clock.getTime(),
-    isOnServer: false,
-  });
-}
+import type { ActionContext } from './context';
+import { findOwnFile } from './lookups';
 
 /** Returns the new project's id. */
 export function createProject(
   context: ActionContext,
   input: ProjectSource & { fileIds?: readonly string[] },
 ): Result<string> {
-  const project = buildProject(context, input);
+  const { repository, clock } = context;
+  const project = buildProject(input, getUserId(repository), clock.getTime());
   if (!project.ok) {
     return project;
   }
-  if (context.repository.projects.listAll().length >= LIMITS.projectCount) {
+  if (repository.projects.countRows() >= LIMITS.projectCount) {
     return createRefusal('projectLimit');
   }
   const fileIds = input.fileIds ?? [];
@@ -97,8 +65,7 @@ export function updateProject(
     recoverOrphanedTexts(context, null, listFieldTexts(fields));
     return createRefusal('notFound');
   }
-  const origin = { ...project, id: null };
-  recoverTexts(context, origin, 'conflict', listFieldTexts(unseenTexts));
+  recoverProjectTexts(context, project, 'conflict', unseenTexts);
   editProject(context, project, fields);
   return SUCCESS;
 }
@@ -131,46 +98,4 @@ export function setFileProject(
   }
   editFile(context, file.value, { projectId });
   return SUCCESS;
-}
-
-/**
- * Adds copies of all the files and projects, or of none, and returns the new
- * file ids. Only the file limit refuses an import. Entries and projects over
- * their limits are stored, and are parked if the server refuses them.
- */
-export function importCopies(
-  context: ActionContext,
-  input: ImportSource,
-): Result<string[]> {
-  const projectsBySourceId = new Map<string, Project>();
-  for (const source of input.projects) {
-    const project = buildProject(context, source);
-    if (!project.ok) {
-      return project;
-    }
-    projectsBySourceId.set(source.id, project.value);
-  }
-  const sources: FileSource[] = [];
-  for (const file of input.files) {
-    const source = validateSourceTexts(file);
-    if (!source.ok) {
-      return source;
-    }
-    const projectId = projectsBySourceId.get(file.projectId ?? '')?.id ?? null;
-    sources.push({ ...source.value, projectId });
-  }
-  const slots = reserveFileSlots(context, sources.length);
-  if (!slots.ok) {
-    return slots;
-  }
-  projectsBySourceId.forEach(project => insertProject(context, project));
-  const ownerId = getUserId(context.repository);
-  // Files are listed newest first, so descending times keep the order of `input.files`.
-  const time = context.clock.getTime();
-  return createSuccess(
-    sources.map(
-      (source, index) =>
-        insertFileCopy(context, source, ownerId, time - index).id,
-    ),
-  );
 }

@@ -12,7 +12,8 @@ import type { Round, RoundKind } from '../../domain/types';
 import { getRound, getVisibleFile } from '../../storage/queries';
 import type { ApiCall } from '../../sync/context';
 import { applyRemoteRound } from '../../sync/remoteRounds';
-import { runFileRequest, type ActionContext } from './context';
+import type { ActionContext } from './context';
+import { runFileRequest } from './fileRequest';
 
 export interface RoundOptions {
   kind: RoundKind;

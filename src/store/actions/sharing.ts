@@ -9,8 +9,10 @@ import { isKnownTechnique, TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type { GuestRole } from '../../domain/types';
 import { normalizeCode, validateEmail } from '../../domain/validation';
 import { getUserId } from '../../storage/queries';
-import { removeFileKeepingText } from '../../sync/fileLoss';
-import { findOwnFile, runFileRequest, type ActionContext } from './context';
+import { removeFileKeepingText } from '../../sync/fileRemoval';
+import type { ActionContext } from './context';
+import { runFileRequest } from './fileRequest';
+import { findOwnFile } from './lookups';
 
 const JOIN_CODE_PATTERN = /^[A-HJ-NP-Z2-9]{6}$/;
 

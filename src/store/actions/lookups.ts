@@ -1,18 +1,51 @@
-import { canDeleteEntry, canEditEntries } from '../../domain/access';
-import { createRefusal, createSuccess, type Result } from '../../domain/result';
+import {
+  canDeleteEntry,
+  canEditEntries,
+  canOpenFile,
+  isOwner,
+} from '../../domain/access';
+import {
+  createRefusal,
+  createSuccess,
+  type RefusalReason,
+  type Result,
+} from '../../domain/result';
 import type { Entry, IdeaFile } from '../../domain/types';
 import { getUserId, getVisibleFile } from '../../storage/queries';
 import type { ActionContext } from './context';
 
-export function findEditableFile(
+function findFile(
   { repository }: ActionContext,
   fileId: string,
+  isAllowed: (file: IdeaFile) => boolean,
+  refusalReason: RefusalReason,
 ): Result<IdeaFile> {
   const file = getVisibleFile(repository, fileId);
   if (!file) {
     return createRefusal('notFound');
   }
-  return canEditEntries(file) ? createSuccess(file) : createRefusal('readOnly');
+  return isAllowed(file) ? createSuccess(file) : createRefusal(refusalReason);
+}
+
+export function findReadableFile(
+  context: ActionContext,
+  fileId: string,
+): Result<IdeaFile> {
+  return findFile(context, fileId, canOpenFile, 'collaborationOff');
+}
+
+export function findEditableFile(
+  context: ActionContext,
+  fileId: string,
+): Result<IdeaFile> {
+  return findFile(context, fileId, canEditEntries, 'readOnly');
+}
+
+export function findOwnFile(
+  context: ActionContext,
+  fileId: string,
+): Result<IdeaFile> {
+  return findFile(context, fileId, isOwner, 'notOwner');
 }
 
 export function findEditableEntry(
