@@ -9,6 +9,7 @@ interface AboutFile {
 export type Notice =
   /** SQLite refused a write. The data stays in memory until `retrySync` stores it. */
   | { type: 'storageFailed' }
+  /** `fileTitle` is empty if the file had already left the phone. */
   | { type: 'textRecovered'; cause: RecoveryCause; fileTitle: string }
   /** The server refused a change with no text in it, and it was undone. */
   | ({ type: 'changeUndone'; cause: RecoveryCause } & AboutFile)
@@ -25,5 +26,4 @@ export type Notice =
   /** The server lost the file or has an older version. `copyId` is the local copy. */
   | ({ type: 'keptAsLocalCopy'; copyId: string } & AboutFile)
   | { type: 'roundEnded'; fileId: string; roundId: string }
-  | { type: 'sessionExpired' }
   | { type: 'accountDeleted' };

@@ -1,7 +1,7 @@
 import { LIMITS } from './limits';
 
 const REFUSAL_MESSAGES = {
-  fileLimit: `The basic edition holds ${LIMITS.fileCount} files. Delete one to make room.`,
+  fileLimit: `The basic edition holds ${LIMITS.fileCount} files, and they’re all in use.`,
   entryLimit: `A file holds ${LIMITS.entryCount} entries. Delete one to make room.`,
   projectLimit: `You can have ${LIMITS.projectCount} projects. Delete one to make room.`,
   guestLimit: 'This file has no free guest places',

@@ -166,7 +166,6 @@ export class SyncEngine {
       this.stopSync();
       repository.setSetting('session', { ...session, isExpired: true });
       this.clearToken();
-      emitNotice({ type: 'sessionExpired' });
     }
   }
 

@@ -28,6 +28,16 @@ test.each([
   },
 );
 
+test('text from a file that has left the phone is reported without an empty title', () => {
+  const description = describeNotice({
+    type: 'textRecovered',
+    cause: 'fileGone',
+    fileTitle: '',
+  });
+
+  expect(description?.message).toMatch(/^What you were typing is in/);
+});
+
 test('an ended round has no toast', () => {
   expect(
     describeNotice({ type: 'roundEnded', fileId: 'file', roundId: 'round' }),

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
+  Banner,
   Button,
-  FieldError,
   Screen,
   ScrollBody,
   TopBar,
@@ -88,8 +88,10 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
           message="See what a backup holds, then add copies of the files you choose. Nothing is replaced."
         >
           {pickedBackup && (
-            <FieldError
-              message={`${pickedBackup.message} Nothing has changed.`}
+            <Banner
+              severity="danger"
+              title="Nothing was restored"
+              message={pickedBackup.message}
             />
           )}
           <Button

@@ -1,6 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatRelativeTime } from '../../components/formatting';
+import {
+  formatCount,
+  formatRelativeTime,
+  joinDetails,
+} from '../../components/formatting';
+import { FormPage } from '../../components/forms/FormPage';
 import {
   Button,
   Screen,
@@ -10,6 +15,7 @@ import {
 } from '../../components/ui';
 import { ExportIcon } from '../../components/ui/icons';
 import type { IdeaFile } from '../../domain/types';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import { useServices } from '../../hooks/useServices';
 import { useActions } from '../../store/hooks';
 import { selectEntries, selectOwnFiles } from '../../store/selectors';
@@ -19,10 +25,9 @@ import { FileCheckRow } from '../combine/FileCheckRow';
 import { useSelection } from '../combine/useSelection';
 import { FileCounter } from '../home/FileCounter';
 import { describeFile } from '../home/homeModel';
-import { useFocusedState } from '../../hooks/useFocusedState';
-import { FormPage } from '../../components/forms/FormPage';
+import { listGuests } from '../sharing/guests';
 import { SyncWarning } from './SyncWarning';
-import { countGuests, useMakeRoom } from './useMakeRoom';
+import { useMakeRoom } from './useMakeRoom';
 
 export function MakeRoomScreen(): ReactElement {
   const actions = useActions();
@@ -43,15 +48,15 @@ export function MakeRoomScreen(): ReactElement {
   }, [actions]);
 
   function describeRow(file: IdeaFile): string {
-    const guestCount = countGuests(file);
-    return [
+    const guestCount = listGuests(file.members).length;
+    return joinDetails([
       describeFile({ file, entries: selectEntries(state, file.id) }),
-      ...(state.session && file.ownerId === null ? ['Only on this phone'] : []),
-      ...(guestCount > 0 ? [formatCount(guestCount, 'guest')] : []),
+      state.session && file.ownerId === null && 'Only on this phone',
+      guestCount > 0 && formatCount(guestCount, 'guest'),
       canCopyFile(file)
         ? formatRelativeTime(file.updatedAt, clock.getTime())
         : 'A silent round is running',
-    ].join(' · ');
+    ]);
   }
 
   return (
@@ -59,7 +64,7 @@ export function MakeRoomScreen(): ReactElement {
       <TopBar dismissal="close" />
       <FormPage
         title="Make room"
-        message="Save a copy of files you’ve finished with, then delete them. You can bring them back with Back up and restore, in Account."
+        message="Save a copy of files you’ve finished with, then delete them. You can restore them from Account at any time."
       >
         <SyncWarning />
         <View style={styles.list}>

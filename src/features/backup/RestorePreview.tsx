@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../components/formatting';
+import { formatCount, joinDetails } from '../../components/formatting';
+import { FormPage } from '../../components/forms/FormPage';
 import { useOverlay } from '../../components/overlay';
 import {
   Banner,
@@ -23,7 +24,7 @@ import { useAppStore } from '../../store/hooks';
 import { selectFreeFileCount } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { FileCheckRow } from '../combine/FileCheckRow';
-import { FormPage } from '../../components/forms/FormPage';
+import { useLimitedSelection } from '../combine/useLimitedSelection';
 import type { Backup, BackupFile } from './backupSchema';
 import {
   describeBackupFile,
@@ -38,10 +39,19 @@ interface RestorePreviewProps {
   onCancel: () => void;
 }
 
-function describeCapacity(capacity: number): string {
+function describeCapacity(capacity: number): {
+  title: string;
+  message: string;
+} {
   return capacity === 0
-    ? `All ${LIMITS.fileCount} of your files are in use.`
-    : `There’s room for ${formatCount(capacity, 'more file')}. Choose which to restore. The rest stay in the backup.`;
+    ? {
+        title: 'There’s no room left',
+        message: `All ${LIMITS.fileCount} of your files are in use.`,
+      }
+    : {
+        title: `There’s room for ${formatCount(capacity, 'more file')}`,
+        message: 'The rest stay in the backup.',
+      };
 }
 
 export function RestorePreview({
@@ -58,11 +68,13 @@ export function RestorePreview({
     () => backup.files.map(describeBackupFile),
     [backup],
   );
-  // Until the user chooses, the selection follows the capacity, which Make room can raise.
-  const [chosenFiles, setChosenFiles] = useState<BackupFile[] | null>(null);
   const capacity = selectFreeFileCount(state);
   const missingFiles = backup.files.filter(file => !isOnPhone(state, file));
-  const selectedFiles = (chosenFiles ?? missingFiles).slice(0, capacity);
+  const {
+    selectedItems: selectedFiles,
+    canToggleItem,
+    toggleItem,
+  } = useLimitedSelection(backup.files, missingFiles, capacity);
   const newProjects = listNewProjects(state, backup, selectedFiles);
   const selectionLabel = describeContents(
     selectedFiles.length,
@@ -84,27 +96,19 @@ export function RestorePreview({
   });
 
   function renderFile(file: BackupFile, index: number): ReactElement {
-    const isChecked = selectedFiles.includes(file);
-    const hasRoom = isChecked || selectedFiles.length < capacity;
-    const details = [
-      sizeLabels[index],
-      !missingFiles.includes(file) && 'Already on this phone',
-      !hasRoom && 'No room left',
-    ];
+    const canToggle = canToggleItem(file);
     return (
       <FileCheckRow
         key={index}
         file={file}
-        subtitle={details.filter(Boolean).join(' · ')}
-        isChecked={isChecked}
-        disabled={!hasRoom}
-        onToggle={() =>
-          setChosenFiles(
-            isChecked
-              ? selectedFiles.filter(other => other !== file)
-              : [...selectedFiles, file],
-          )
-        }
+        subtitle={joinDetails([
+          sizeLabels[index],
+          !missingFiles.includes(file) && 'Already on this phone',
+          !canToggle && 'No room left',
+        ])}
+        isChecked={selectedFiles.includes(file)}
+        disabled={!canToggle}
+        onToggle={() => toggleItem(file)}
       />
     );
   }
@@ -114,12 +118,12 @@ export function RestorePreview({
       <TopBar dismissal="close" onDismiss={onCancel} />
       <FormPage
         title="Restore this backup?"
-        message={`It holds ${describeContents(backup.files.length, backup.projects.length)} from ${format(backup.createdAt, 'd MMMM yyyy, HH:mm')}. You get copies, and nothing on this phone is replaced.`}
+        message={`${describeContents(backup.files.length, backup.projects.length)}, saved on ${format(backup.createdAt, "d MMMM yyyy 'at' HH:mm")}. You get copies, so nothing is replaced.`}
       >
         {isShortOfRoom && (
           <Banner
             severity="warning"
-            message={describeCapacity(capacity)}
+            {...describeCapacity(capacity)}
             action={
               capacity < LIMITS.fileCount
                 ? {

@@ -25,7 +25,7 @@ const REFUSAL_MESSAGES = {
   notBackup:
     'That file isn’t a Sparkfold backup. Look for one whose name starts with “Sparkfold backup”.',
   truncated:
-    'That backup is cut short or garbled. Download or send it again, or try another copy.',
+    'That backup is cut short or damaged. Download it again, or try another copy.',
   newerVersion:
     'That backup is from a newer version of Sparkfold. Update the app, then try again.',
   noContent: 'That backup holds no files or projects.',

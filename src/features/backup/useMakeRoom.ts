@@ -5,11 +5,8 @@ import type { IdeaFile } from '../../domain/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
+import { listGuests } from '../sharing/guests';
 import { useShareBackup, type SharedBackup } from './useShareBackup';
-
-export function countGuests(file: IdeaFile): number {
-  return file.members.filter(({ role }) => role !== 'owner').length;
-}
 
 function describeDeletion(files: readonly IdeaFile[]): string {
   const subject =
@@ -17,10 +14,10 @@ function describeDeletion(files: readonly IdeaFile[]): string {
   const location = files.some(file => file.ownerId !== null)
     ? 'your account'
     : 'this phone';
-  const guestNote = files.some(file => countGuests(file) > 0)
+  const guestNote = files.some(file => listGuests(file.members).length > 0)
     ? ' Guests lose access too.'
     : '';
-  return `The next step deletes ${subject} from ${location}.${guestNote}`;
+  return `Then you can delete ${subject} from ${location}.${guestNote}`;
 }
 
 /** Returns a function that offers a backup of `files`, and deletes them once the user says that it is saved. */
@@ -62,7 +59,7 @@ export function useMakeRoom(): [
     if (backup) {
       openDialog({
         title: 'Did you save the copy?',
-        message: `Check that “${backup.fileName}” is where you sent it. ${describeDeletion(files)}`,
+        message: `Check that “${backup.fileName}” is where you sent it.\n\n${describeDeletion(files)}`,
         actions: [
           {
             label: `Yes, delete ${formatCount(files.length, 'file')}`,

@@ -74,7 +74,7 @@ export function RecoveredTextCard({
             numberOfLines={1}
             style={styles.title}
           >
-            {recovered.fileTitle}
+            {recovered.fileTitle || 'Unsaved text'}
           </AppText>
           <AppText variant="caption" tone="textTertiary">
             {formatRelativeTime(recovered.createdAt, currentTime)}

@@ -23,7 +23,8 @@ export function RecoveredTextScreen(): ReactElement {
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <AppText tone="textSecondary">
-              Text that couldn’t stay in its file is kept here.
+              These words didn’t make it into their files, so we kept them for
+              you.
             </AppText>
           }
           renderItem={({ item }) => (

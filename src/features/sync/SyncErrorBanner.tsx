@@ -7,14 +7,14 @@ import type { SyncErrorCause, SyncStatus } from '../../domain/syncStatus';
 import { useActions } from '../../store/hooks';
 
 const MESSAGES: Record<SyncErrorCause, string> = {
-  serverUnavailable: 'Your work is safe on this phone.',
-  signInRequired:
-    'Your work is safe on this phone. Sign in to carry on syncing.',
+  serverUnavailable:
+    'We can’t reach the server. Your work is safe on this phone.',
+  signInRequired: 'You were signed out. Your work is safe on this phone.',
   storageFailed: 'Keep the app open, free some space, then retry.',
-  fileLimit: `Your account already holds ${LIMITS.fileCount} files. This stays on your phone until you delete one.`,
+  fileLimit: `Your account already holds ${LIMITS.fileCount} files. New ones stay on this phone until you delete one.`,
   entryLimit: `The file already holds ${LIMITS.entryCount} entries. Yours stay on this phone until there is room.`,
-  projectLimit: `Your account already holds ${LIMITS.projectCount} projects. This stays on your phone until you delete one.`,
-  refused: 'The server refused a change. It is safe on this phone.',
+  projectLimit: `Your account already holds ${LIMITS.projectCount} projects. New ones stay on this phone until you delete one.`,
+  refused: 'The server didn’t accept a change. It’s safe on this phone.',
 };
 
 function describeFailure({ cause, pendingCount }: SyncStatus): string {

@@ -14,7 +14,7 @@ export const RECOVERY_EXPLANATIONS: Record<RecoveryCause, string> = {
 
 export interface NoticeMessage {
   message: string;
-  action?: 'retry' | 'viewRecoveredText' | 'signIn';
+  action?: 'retry' | 'viewRecoveredText';
 }
 
 function describeAccessLoss(
@@ -38,11 +38,15 @@ export function describeNotice(notice: Notice): NoticeMessage | null {
           'This phone couldn’t save your last change. It is still on screen.',
         action: 'retry',
       };
-    case 'textRecovered':
+    case 'textRecovered': {
+      const subject = notice.fileTitle
+        ? `Some text from “${notice.fileTitle}”`
+        : 'What you were typing';
       return {
-        message: `Some text from “${notice.fileTitle}” is in Recovered text. ${RECOVERY_EXPLANATIONS[notice.cause]}`,
+        message: `${subject} is in Recovered text. ${RECOVERY_EXPLANATIONS[notice.cause]}`,
         action: 'viewRecoveredText',
       };
+    }
     case 'changeUndone':
       return {
         message: `A change to “${notice.fileTitle}” was undone. ${RECOVERY_EXPLANATIONS[notice.cause]}`,
@@ -64,11 +68,6 @@ export function describeNotice(notice: Notice): NoticeMessage | null {
     case 'keptAsLocalCopy':
       return {
         message: `The server didn’t have your latest “${notice.fileTitle}”, so we kept a copy on this phone.`,
-      };
-    case 'sessionExpired':
-      return {
-        message: 'Sign in again to keep syncing. Your work is safe.',
-        action: 'signIn',
       };
     case 'accountDeleted':
       return { message: 'Your account was deleted, so you’re signed out.' };

@@ -11,17 +11,15 @@ export function useNoticeToasts(): void {
   const navigation = useNavigation();
 
   useEffect(() => {
-    function openScreen(name: 'RecoveredText' | 'SignIn'): void {
-      dismissSheet();
-      navigation.navigate(name);
-    }
     const toastActions = {
       retry: { label: 'Retry', onPress: actions.syncNow },
       viewRecoveredText: {
         label: 'View',
-        onPress: () => openScreen('RecoveredText'),
+        onPress: () => {
+          dismissSheet();
+          navigation.navigate('RecoveredText');
+        },
       },
-      signIn: { label: 'Sign in', onPress: () => openScreen('SignIn') },
     };
     return subscribeToNotices(notice => {
       const description = describeNotice(notice);
