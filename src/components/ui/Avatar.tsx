@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, radii, useAccent, type Accent } from '../../theme';
+import {
+  createStyleHook,
+  radii,
+  useAccent,
+  useTheme,
+  type ColorName,
+  type Accent,
+} from '../../theme';
 import { AppText } from './AppText';
 
 interface AvatarProps {
@@ -32,7 +39,7 @@ export function Avatar({
       <AppText
         weight="semibold"
         color={color}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize: size * 0.43, lineHeight: size * 0.6 }}
       >
         {initial.toUpperCase()}
@@ -42,16 +49,29 @@ export function Avatar({
   );
 }
 
+interface AvatarGroupProps {
+  avatars: readonly (AvatarProps & { id: string })[];
+  /** The colour behind the group, which separates overlapping avatars. */
+  background?: ColorName;
+}
+
 export function AvatarGroup({
   avatars,
-}: {
-  avatars: readonly (AvatarProps & { id: string })[];
-}): ReactElement {
+  background = 'background',
+}: AvatarGroupProps): ReactElement {
   const styles = useStyles();
+  const backgroundColor = useTheme().colors[background];
   return (
     <View style={styles.group}>
-      {avatars.map(({ id, ...avatar }) => (
-        <View key={id} style={styles.ring}>
+      {avatars.map(({ id, ...avatar }, index) => (
+        <View
+          key={id}
+          // Each avatar covers the next, so that its dot stays visible.
+          style={[
+            styles.ring,
+            { backgroundColor, zIndex: avatars.length - index },
+          ]}
+        >
           <Avatar {...avatar} />
         </View>
       ))}
@@ -67,7 +87,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   onlineDot: {
     position: 'absolute',
-    bottom: -4,
+    bottom: -2,
+    end: -2,
     width: 11,
     height: 11,
     backgroundColor: colors.success,
@@ -79,7 +100,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   ring: {
     marginStart: -8,
     padding: 1.5,
-    backgroundColor: colors.background,
     borderRadius: radii.pill,
   },
 }));

@@ -55,6 +55,7 @@ export function ListRow({
           weight="medium"
           tone={contentTone}
           numberOfLines={titleLineCount}
+          style={styles.title}
         >
           {title}
         </AppText>
@@ -102,5 +103,7 @@ const styles = StyleSheet.create({
   },
   beforeAccessory: { paddingEnd: 4 },
   text: { flex: 1, gap: 1 },
+  // Keeps a short right-to-left title beside its tile and above its subtitle.
+  title: { alignSelf: 'flex-start' },
   accessory: { flexDirection: 'row', alignItems: 'center', paddingEnd: 6 },
 });

@@ -16,6 +16,7 @@ import type { FlatList as GestureFlatList } from 'react-native-gesture-handler';
 import { sheetSpring } from '../../animations/motion';
 import { sizes } from '../../theme';
 import { RowCell } from './RowCell';
+import { useScrollEdgeProps } from './screenSurface';
 import {
   ScrollContainerContext,
   useScrollIntoView,
@@ -73,6 +74,7 @@ export function RowList({
   onScrollOffsetChange,
 }: RowListProps): ReactElement {
   const listRef = useRef<GestureFlatList<RowItem>>(null);
+  const edgeProps = useScrollEdgeProps();
   const [rowViews] = useState(() => new Map<string, View>());
   const [knownKeys] = useState(() => new Set(rowKeys));
   // The library cancels a drag when its data changes, so remote edits wait for the drop.
@@ -148,12 +150,12 @@ export function RowList({
     updateCellsBatchingPeriod: FRAME_DURATION_MS,
     windowSize: 5,
     strictMode: true,
-    keyboardShouldPersistTaps: 'handled',
+    keyboardShouldPersistTaps: 'handled' as const,
     onScrollToIndexFailed: () =>
       listRef.current?.scrollToEnd({ animated: false }),
-    style: styles.fill,
-    contentContainerStyle: styles.content,
-  } as const;
+    style: [styles.fill, edgeProps.style],
+    contentContainerStyle: [styles.content, edgeProps.contentContainerStyle],
+  };
 
   return (
     <ScrollContainerContext value={container}>
@@ -194,9 +196,5 @@ export function RowList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    paddingBottom: 12,
-    paddingHorizontal: sizes.pageMargin,
-  },
+  content: { flexGrow: 1, paddingHorizontal: sizes.pageMargin },
 });

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, sizes, useTheme } from '../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { ScreenSurfaceContext } from './screenSurface';
 
 interface ScreenProps {
   background?: 'background' | 'editorBackground';
@@ -14,8 +15,12 @@ export function Screen({
   background = 'background',
   children,
 }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const backgroundColor = useTheme().colors[background];
   const insets = useSafeAreaInsets();
+  const surface = useMemo(
+    () => ({ backgroundColor, bottomInset: insets.bottom }),
+    [backgroundColor, insets.bottom],
+  );
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -23,9 +28,13 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <KeyboardSafeView style={{ backgroundColor: colors[background] }}>
+    <KeyboardSafeView style={{ backgroundColor }}>
       <View style={[styles.fill, safeAreaPadding]}>
-        <View style={[styles.fill, contentColumn]}>{children}</View>
+        <View style={[styles.fill, contentColumn]}>
+          <ScreenSurfaceContext value={surface}>
+            {children}
+          </ScreenSurfaceContext>
+        </View>
       </View>
     </KeyboardSafeView>
   );
@@ -37,7 +46,8 @@ export function ScreenFooter({
 }: {
   children: ReactNode;
 }): ReactElement {
-  return <View style={styles.footer}>{children}</View>;
+  const { backgroundColor } = useContext(ScreenSurfaceContext);
+  return <View style={[styles.footer, { backgroundColor }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

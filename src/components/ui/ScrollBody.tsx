@@ -6,6 +6,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { sizes } from '../../theme';
+import { useScrollEdgeProps } from './screenSurface';
 import { ScrollContainerContext, useScrollIntoView } from './useScrollIntoView';
 
 interface ScrollBodyProps extends ScrollViewProps {
@@ -20,6 +21,7 @@ export function ScrollBody({
   onScroll,
   ...scrollViewProps
 }: ScrollBodyProps): ReactElement {
+  const edgeProps = useScrollEdgeProps();
   const scrollViewRef = useRef<ScrollView>(null);
   const { container, viewportProps, trackOffset } = useScrollIntoView(y =>
     scrollViewRef.current?.scrollTo({ y, animated: false }),
@@ -31,6 +33,7 @@ export function ScrollBody({
           ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
+          style={edgeProps.style}
           {...scrollViewProps}
           onScroll={event => {
             trackOffset(event.nativeEvent.contentOffset.y);
@@ -38,6 +41,7 @@ export function ScrollBody({
           }}
           contentContainerStyle={[
             styles.content,
+            edgeProps.contentContainerStyle,
             hasMargin && styles.margin,
             contentContainerStyle,
           ]}
@@ -49,6 +53,6 @@ export function ScrollBody({
 
 const styles = StyleSheet.create({
   viewport: { flexGrow: 1, flexShrink: 1 },
-  content: { flexGrow: 1, paddingBottom: 8 },
+  content: { flexGrow: 1 },
   margin: { paddingHorizontal: sizes.pageMargin },
 });

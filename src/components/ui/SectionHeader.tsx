@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
+    rowGap: 6,
     paddingTop: 20,
     paddingBottom: 8,
     paddingHorizontal: sizes.pageMargin,

@@ -39,7 +39,13 @@ export function SwitchRow({
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View style={[styles.track, isOn && styles.trackOn]}>
+        <View
+          style={[
+            styles.track,
+            isOn && styles.trackOn,
+            rowProps.disabled && styles.disabled,
+          ]}
+        >
           <Animated.View
             style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]}
           />
@@ -57,6 +63,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.pill,
   },
   trackOn: { backgroundColor: colors.textPrimary },
+  disabled: { opacity: 0.45 },
   thumb: {
     width: 24,
     height: 24,

@@ -8,7 +8,6 @@ export { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 export { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 export { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 export { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
-export { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 export { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 export { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 export { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
@@ -42,7 +41,8 @@ export { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 export { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 export { IntersectIcon } from 'phosphor-react-native/src/icons/Intersect';
 export { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
-export { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+export { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+export { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 export { MagicWandIcon } from 'phosphor-react-native/src/icons/MagicWand';
 export { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 export { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';

@@ -19,6 +19,7 @@ export { ListRow } from './ListRow';
 export { NumberBadge } from './NumberBadge';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenFooter } from './Screen';
+export { useScrollEdgeProps } from './screenSurface';
 export { ScrollBody } from './ScrollBody';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';

@@ -16,10 +16,10 @@ import { RoundPanel } from '../rounds/RoundPanel';
 import { FileSyncBanner } from './FileSyncStatus';
 
 /** What stands above every technique's content. It collapses while the user types. */
-export function EditorHeader(): ReactElement | null {
+export function EditorHeader(): ReactElement {
   const { canEdit } = useEditor();
   if (useIsComposing()) {
-    return null;
+    return <View style={styles.collapsed} />;
   }
   return (
     <View style={styles.header}>
@@ -53,6 +53,7 @@ function FileHeading(): ReactElement {
           variant="caption"
           weight="semibold"
           color={color}
+          maxFontSizeMultiplier={1.4}
           style={styles.techniqueName}
         >
           {technique.name}
@@ -93,7 +94,8 @@ function FileHeading(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8, paddingBottom: 8 },
+  header: { gap: 8, paddingBottom: 10 },
+  collapsed: { height: 8 },
   heading: { paddingHorizontal: 4 },
   techniqueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   techniqueName: { flexShrink: 1 },

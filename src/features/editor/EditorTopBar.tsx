@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getMemberIdentity } from '../../components/members';
 import {
   AppText,
@@ -22,13 +22,14 @@ import {
   useIsComposing,
 } from '../../techniques/common/editorContext';
 import { EntryLimitCount } from './EntryLimitCount';
-import { sizes } from '../../theme';
+import { createStyleHook, sizes } from '../../theme';
 import { RoundBadge } from '../rounds/RoundBadge';
 import { useRound } from '../rounds/useRound';
 import { FileSyncLabel } from './FileSyncStatus';
 import { useEditorMenu } from './useEditorMenu';
 
 export function EditorTopBar(): ReactElement {
+  const styles = useStyles();
   const { fileId } = useEditor();
   const openEditorMenu = useEditorMenu();
   const round = useRound();
@@ -37,37 +38,44 @@ export function EditorTopBar(): ReactElement {
     useEditorView(state => state.isTitleScrolledAway) || isComposing;
   const title = useAppState(state => selectFile(state, fileId)?.title);
   return (
-    <TopBar
-      trailing={
-        <>
-          <EntryLimitCount />
-          {isTitleShown && round ? (
-            <RoundBadge round={round} />
-          ) : (
-            <MemberAvatars />
+    <View style={[styles.bar, isTitleShown && styles.dividedBar]}>
+      <TopBar
+        trailing={
+          <>
+            <EntryLimitCount />
+            {isTitleShown && round ? (
+              <RoundBadge round={round} />
+            ) : (
+              <MemberAvatars />
+            )}
+            <IconButton
+              icon={DotsThreeIcon}
+              label="File menu"
+              tone="textPrimary"
+              onPress={openEditorMenu}
+            />
+          </>
+        }
+      >
+        <View style={isTitleShown && styles.twoLines}>
+          {isTitleShown && (
+            <AppText
+              variant="bar"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {title}
+            </AppText>
           )}
-          <IconButton
-            icon={DotsThreeIcon}
-            label="File menu"
-            tone="textPrimary"
-            onPress={openEditorMenu}
-          />
-        </>
-      }
-    >
-      <View style={isTitleShown && styles.twoLines}>
-        {isTitleShown && (
-          <AppText variant="bar" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {title}
-          </AppText>
-        )}
-        <FileSyncLabel />
-      </View>
-    </TopBar>
+          <FileSyncLabel />
+        </View>
+      </TopBar>
+    </View>
   );
 }
 
 function MemberAvatars(): ReactElement | null {
+  const styles = useStyles();
   const { fileId } = useEditor();
   const navigation = useNavigation();
   const members = useAppState(state => selectMembers(state, fileId));
@@ -92,16 +100,18 @@ function MemberAvatars(): ReactElement | null {
       }
       style={styles.avatars}
     >
-      <AvatarGroup avatars={avatars} />
+      <AvatarGroup avatars={avatars} background="editorBackground" />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: { borderBottomWidth: 1, borderColor: 'transparent' },
+  dividedBar: { borderColor: colors.separator },
   twoLines: { paddingBottom: 4 },
   avatars: {
     height: sizes.touchTarget,
     justifyContent: 'center',
     paddingStart: 4,
   },
-});
+}));

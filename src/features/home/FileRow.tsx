@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getMemberIdentity } from '../../components/members';
 import { AvatarGroup, Glyph, IconTile, ListRow } from '../../components/ui';
-import { LockSimpleIcon } from '../../components/ui/icons';
+import { LockKeyIcon } from '../../components/ui/icons';
 import { canOpenFile } from '../../domain/access';
 import type { SyncStatus } from '../../domain/syncStatus';
 import { getTechnique } from '../../techniques/registry';
@@ -49,7 +49,7 @@ export const FileRow = memo(function FileRowView({
             {avatars.length > 0 && <AvatarGroup avatars={avatars} />}
           </>
         ) : (
-          <Glyph icon={LockSimpleIcon} tone="textTertiary" />
+          <Glyph icon={LockKeyIcon} tone="textTertiary" />
         )
       }
       onPress={openFile}

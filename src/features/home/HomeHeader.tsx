@@ -8,7 +8,6 @@ import { sizes } from '../../theme';
 import { SyncStatusLabel } from '../sync/SyncStatusLabel';
 
 interface HomeHeaderProps {
-  /** Null while signed out. */
   syncState: SyncStatus['state'] | null;
 }
 
@@ -53,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
-    paddingVertical: 4,
+    paddingVertical: 8,
     paddingEnd: 8,
   },
 });

@@ -4,14 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Button, ButtonRow, Screen, ScreenFooter } from '../../components/ui';
 import { PlusIcon, UsersIcon } from '../../components/ui/icons';
 import { isBlank } from '../../domain/text';
+import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions } from '../../store/hooks';
-import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { SearchField } from '../search/SearchField';
 import { SearchResults } from '../search/SearchResults';
 import { HomeHeader } from './HomeHeader';
 import { HomeList } from './HomeList';
-import { useFocusedState } from '../../hooks/useFocusedState';
+import { selectHeaderSyncState } from './homeModel';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const state = useFocusedState();
@@ -34,7 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen>
-      <HomeHeader syncState={state.session && state.syncStatus.state} />
+      <HomeHeader syncState={selectHeaderSyncState(state)} />
       {(hasFiles || query !== '') && <SearchField onChange={setQuery} />}
       {isBlank(query) ? (
         <>

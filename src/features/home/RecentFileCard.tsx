@@ -54,7 +54,10 @@ export const RecentFileCard = memo(function RecentFileCardView(
         ) : (
           <View style={[styles.row, styles.results]}>
             {shownResults.map((text, index) => (
-              <View key={index} style={[styles.chip, styles.result]}>
+              <View
+                key={index}
+                style={[styles.chip, hiddenCount > 0 && styles.result]}
+              >
                 <AppText variant="caption" weight="medium" numberOfLines={1}>
                   {text}
                 </AppText>
@@ -86,6 +89,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   results: { flexWrap: 'wrap' },
   heading: { flex: 1, gap: 2 },
   chip: {
+    maxWidth: '100%',
     paddingVertical: 6,
     paddingHorizontal: 11,
     backgroundColor: colors.card,

@@ -35,6 +35,16 @@ export function selectRecentFile(state: AppState): IdeaFile | undefined {
   );
 }
 
+/** Null while signed out, and where "Saved" would contradict a running download. */
+export function selectHeaderSyncState({
+  session,
+  syncStatus,
+  downloadProgress,
+}: AppState): SyncStatus['state'] | null {
+  const isDownloading = downloadProgress && syncStatus.state === 'saved';
+  return session && !isDownloading ? syncStatus.state : null;
+}
+
 /** Null where a mark would say nothing new: the file is synced, or every file is local. */
 export function selectSyncMark(
   state: AppState,

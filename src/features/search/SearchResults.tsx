@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 import { formatCount } from '../../components/formatting';
-import { EmptyState, SectionHeader } from '../../components/ui';
+import {
+  EmptyState,
+  SectionHeader,
+  useScrollEdgeProps,
+} from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AppState } from '../../store/state';
 import {
@@ -26,6 +30,7 @@ export function SearchResults({
   query,
 }: SearchResultsProps): ReactElement {
   const navigation = useNavigation();
+  const edgeProps = useScrollEdgeProps();
   const [expandedFileIds, setExpandedFileIds] = useState<string[]>([]);
   const terms = parseQuery(query);
   const matches = searchFiles(state, terms);
@@ -48,6 +53,7 @@ export function SearchResults({
 
   return (
     <FlatList
+      {...edgeProps}
       data={listSearchItems(matches, expandedFileIds)}
       renderItem={({ item }) => (
         <SearchRow item={item} terms={terms} onPress={() => selectItem(item)} />

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: sizes.pageMargin,
   },
-  fileText: { flex: 1, gap: 1 },
+  fileText: { flex: 1, alignItems: 'flex-start', gap: 1 },
   excerpt: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

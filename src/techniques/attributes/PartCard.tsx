@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   card: { marginBottom: 10 },
   improvement: { flexDirection: 'row' },
   arrow: { width: SYMBOL_COLUMN_WIDTH, alignItems: 'center', paddingTop: 14.5 },
-  addButton: { gap: 16, paddingHorizontal: 16 },
+  addButton: { gap: 16 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { formatCount } from '../../components/formatting';
+import { formatCount, joinDetails } from '../../components/formatting';
 import {
   Button,
   EmptyState,
@@ -11,7 +11,11 @@ import { ArrowBendDownRightIcon } from '../../components/ui/icons';
 import { sortByScore } from '../../domain/ordering';
 import type { Entry, EntrySort } from '../../domain/types';
 import { useActions, useAppState } from '../../store/hooks';
-import { selectEntries, selectEntrySort } from '../../store/selectors';
+import {
+  selectEntries,
+  selectEntrySort,
+  selectMembers,
+} from '../../store/selectors';
 import { usePromptCard } from '../prompts/usePromptCard';
 import { useEditor, useEntries, useIsComposing } from '../common/editorContext';
 import { EditorList } from '../common/EditorList';
@@ -44,6 +48,12 @@ export function BrainstormBody(): ReactElement {
   const sort = useAppState(state => selectEntrySort(state, fileId));
   const isWritingPrivately = useAppState(
     state => canEdit && selectIsSilentRoundRunning(state, fileId),
+  );
+  // With guests, the problem must stay in view instead: typing collapses it.
+  const isNewSoloFile = useAppState(
+    state =>
+      selectEntries(state, fileId).length === 0 &&
+      selectMembers(state, fileId).length < 2,
   );
   const sortedIds = useAppState(state => {
     const ideas = selectEntries(state, fileId);
@@ -101,13 +111,18 @@ export function BrainstormBody(): ReactElement {
             title={isWritingPrivately ? 'Your ideas go here' : 'No ideas yet'}
             message={
               canEdit
-                ? 'Type the first thing that comes to mind and press Enter. Judge them later.'
+                ? 'Add the first thing that comes to mind. Go for quantity, and judge later.'
                 : 'Ideas appear here as they are added.'
             }
           />
         }
       />
-      <EntryComposer {...promptCardProps} label="Add an idea" draftKey="idea" />
+      <EntryComposer
+        {...promptCardProps}
+        label="Add an idea"
+        draftKey="idea"
+        autoFocus={isNewSoloFile}
+      />
     </>
   );
 }
@@ -120,9 +135,12 @@ interface IdeaToolbarProps {
 function IdeaToolbar({ sort, onSortChange }: IdeaToolbarProps): ReactElement {
   const ideaCount = useEntries(entries => entries.length);
   const selectedCount = useSelectedIds().length;
-  const selectedText = selectedCount > 0 ? ` · ${selectedCount} selected` : '';
+  const summary = joinDetails([
+    formatCount(ideaCount, 'idea'),
+    selectedCount > 0 && `${selectedCount} selected`,
+  ]);
   return (
-    <ListToolbar summary={formatCount(ideaCount, 'idea') + selectedText}>
+    <ListToolbar summary={summary}>
       <SegmentedControl
         label="Sort by"
         options={SORT_OPTIONS}

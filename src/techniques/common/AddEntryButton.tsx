@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: 46,
     paddingVertical: 8,
-    paddingHorizontal: 14,
+    paddingHorizontal: 16,
   },
   texts: { flex: 1 },
 });

@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: 14,
+    paddingStart: 12,
     paddingEnd: 3,
   },
-  title: { flex: 1, paddingStart: 8 },
+  title: { flex: 1, paddingStart: 12 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
+import { joinDetails } from '../../components/formatting';
 import { getMemberIdentity } from '../../components/members';
 import { AppText } from '../../components/ui';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
@@ -32,13 +33,13 @@ export function EntryCaption({
       isParked: entry.id in state.parkedCauses,
     };
   });
-  const parts = [
+  const caption = joinDetails([
     isParked && 'Not synced',
     isPrivate && 'Only you, for now',
     entry.sourceFileTitle && `From ${entry.sourceFileTitle}`,
     authorName,
-  ].filter(Boolean);
-  if (parts.length === 0) {
+  ]);
+  if (caption === '') {
     return null;
   }
   return (
@@ -48,7 +49,7 @@ export function EntryCaption({
       numberOfLines={1}
       style={style}
     >
-      {parts.join(' · ')}
+      {caption}
     </AppText>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../components/formatting';
 import { AppText, Avatar } from '../../components/ui';
 import type { AuthorIdentity } from './useAuthorIdentity';
 
@@ -13,7 +14,7 @@ export function AuthorLine({ author, detail }: AuthorLineProps): ReactElement {
     <View style={styles.row}>
       {author && <Avatar name={author.name} accent={author.accent} />}
       <AppText variant="caption" tone="textTertiary" style={styles.text}>
-        {[author?.label, detail].filter(Boolean).join(' · ')}
+        {joinDetails([author?.label, detail])}
       </AppText>
     </View>
   );

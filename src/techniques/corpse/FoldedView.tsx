@@ -41,7 +41,7 @@ export function FoldedView({
             title="A blank sheet"
             message={
               canEdit
-                ? 'Write an opening and stop in mid-sentence. Whoever comes next sees only the last segment.'
+                ? 'Write an opening and stop mid-sentence. The next writer sees only your last words.'
                 : 'The latest segment appears here once the story begins.'
             }
           />

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.control,
   },
   card: { padding: 22 },
-  compactCard: { marginTop: 8, paddingTop: 12, paddingHorizontal: 16 },
+  compactCard: { paddingTop: 12, paddingHorizontal: 16 },
   text: { paddingVertical: 20 },
   compactText: { paddingTop: 6, paddingBottom: 12 },
 });

@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import { HourglassMediumIcon } from '../../components/ui/icons';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
-import { isBlank } from '../../domain/text';
+import { isBlank, normalizeText } from '../../domain/text';
 import { validateEntryText } from '../../domain/validation';
 import { useAppState } from '../../store/hooks';
 import {
@@ -85,7 +85,7 @@ export function SegmentComposer({ label }: { label: string }): ReactElement {
         />
         <View style={styles.frameFooter}>
           <CharacterCount
-            text={draft.text}
+            text={normalizeText(draft.text)}
             limit={TECHNIQUE_RULES.corpse.maxEntryLength}
           />
           {isComposing && addButton}
@@ -120,15 +120,15 @@ function InvitationBanner(): ReactElement | null {
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: {
+    paddingTop: 12,
     backgroundColor: colors.card,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radii.control,
   },
   input: {
-    minHeight: 56,
-    maxHeight: 104,
-    paddingTop: 12,
+    minHeight: 44,
+    maxHeight: 92,
     paddingHorizontal: 12,
   },
   frameFooter: {

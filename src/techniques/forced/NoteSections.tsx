@@ -34,7 +34,7 @@ export function LinksHeader(): ReactElement {
           icon={ArrowsLeftRightIcon}
           message={
             canEdit
-              ? 'Add at least two words, then note what links each pair.'
+              ? 'Add at least two words to start linking.'
               : 'Pairs appear here once there are two words.'
           }
         />

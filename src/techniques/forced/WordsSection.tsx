@@ -33,6 +33,7 @@ export function WordsSection({ onTypeWord }: WordsSectionProps): ReactElement {
         title="Words"
         detail={`${words.length} of ${MAX_WORD_COUNT}`}
         isFlush
+        isFirst
       />
       <View style={styles.content}>
         {/* Above the words, so that a new word never moves these from under a finger. */}
@@ -41,9 +42,7 @@ export function WordsSection({ onTypeWord }: WordsSectionProps): ReactElement {
           <WordChips label="Words" words={words} />
         ) : (
           <AppText tone="textTertiary" style={styles.hint}>
-            {canEdit
-              ? 'Start with words that have nothing to do with each other.'
-              : 'No words yet'}
+            {canEdit ? 'Start with words that seem unrelated.' : 'No words yet'}
           </AppText>
         )}
         {canEdit && isFull && (
@@ -109,7 +108,7 @@ function WordSources({
       showToast({
         message:
           'No kept words to add. Keep some in a Random words file first.',
-        action: { label: 'Draw one', onPress: drawWord },
+        action: { label: 'Pick one', onPress: drawWord },
       });
       return;
     }
@@ -140,8 +139,8 @@ function WordSources({
         onPress={onTypeWord}
       />
       <Chip
-        label="Draw"
-        aria-label="Draw a word"
+        label="Pick one"
+        aria-label="Pick one at random"
         icon={ShuffleIcon}
         disabled={isFull}
         onPress={drawWord}

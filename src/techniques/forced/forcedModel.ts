@@ -6,8 +6,7 @@ import { filterBySection } from '../common/entryQueries';
 export const MIN_WORD_COUNT = 2;
 export const MAX_WORD_COUNT = 6;
 
-export const WORD_LIMIT_MESSAGE =
-  'Six words is the most. Remove one to add another.';
+export const WORD_LIMIT_MESSAGE = 'That’s all six. Remove one to add another.';
 
 export interface WordPair {
   first: Entry;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Glyph, IconButton } from '../../components/ui';
 import {
   ArrowsClockwiseIcon,
-  CardsIcon,
+  LightningIcon,
   XIcon,
 } from '../../components/ui/icons';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -26,7 +26,7 @@ export function PromptCard({
   useAnnouncement(prompt);
   return (
     <Card role="group" aria-label="Prompt" accent={accent} style={styles.card}>
-      <Glyph icon={CardsIcon} weight="duotone" color={color} />
+      <Glyph icon={LightningIcon} weight="duotone" color={color} />
       <AppText weight="medium" maxFontSizeMultiplier={1.2} style={styles.text}>
         {prompt}
       </AppText>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/ui';
-import { CardsIcon } from '../../components/ui/icons';
+import { LightningIcon } from '../../components/ui/icons';
 import { GENERAL_PROMPTS } from './generalPrompts';
 import { PromptCard } from './PromptCard';
 import { appendRandomPrompt } from './promptHistory';
@@ -35,7 +35,7 @@ export function usePromptCard(prompts = GENERAL_PROMPTS): PromptCardSlots {
   return {
     inputAction: (
       <IconButton
-        icon={CardsIcon}
+        icon={LightningIcon}
         label="Show a prompt"
         tone="textTertiary"
         onPress={drawPrompt}

@@ -9,8 +9,8 @@ export const STARTERS = [
   'How',
   'When',
   'What if',
-  'What',
   'Where',
+  'What',
 ] as const;
 
 // "What if" precedes "What" in STARTERS, so the longer one matches first.

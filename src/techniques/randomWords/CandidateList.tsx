@@ -31,8 +31,12 @@ export function CandidateList({
   generator,
 }: {
   generator: WordGenerator;
-}): ReactElement {
+}): ReactElement | null {
   const { mode, candidates, generatedWords, discardWord } = generator;
+  const hasKeptWords = useEntries(entries => entries.length > 0);
+  if (generatedWords.length === 0 && hasKeptWords) {
+    return null;
+  }
   if (candidates.length === 0) {
     return generatedWords.length === 0 ? (
       <EmptyState title="Five words at a time" message={EMPTY_MESSAGES[mode]} />

@@ -1,4 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { joinDetails } from '../../components/formatting';
 import { SheetTitle, useOverlay } from '../../components/overlay';
 import {
   Button,
@@ -27,6 +28,13 @@ interface WordChoiceSheetProps {
   onConfirm: (words: Entry[]) => void;
 }
 
+function formatRange(minCount: number, maxCount: number): string {
+  if (minCount === maxCount) {
+    return String(maxCount);
+  }
+  return minCount === 1 ? `up to ${maxCount}` : `${minCount} to ${maxCount}`;
+}
+
 export function WordChoiceSheet({
   title,
   groups,
@@ -38,7 +46,10 @@ export function WordChoiceSheet({
   const { closeSheet } = useOverlay();
   const [chosenWords, setChosenWords] = useState<Entry[]>([]);
   const isFull = chosenWords.length >= maxCount;
-  const range = minCount === maxCount ? minCount : `${minCount} to ${maxCount}`;
+  const message = joinDetails([
+    `Choose ${formatRange(minCount, maxCount)}`,
+    chosenWords.length > 0 && `${chosenWords.length} chosen`,
+  ]);
 
   function toggleWord(word: Entry): void {
     setChosenWords(words =>
@@ -56,14 +67,17 @@ export function WordChoiceSheet({
 
   return (
     <>
-      <SheetTitle
-        title={title}
-        message={`Choose ${range} · ${chosenWords.length} chosen`}
-      />
+      <SheetTitle title={title} message={message} />
       <ScrollBody hasMargin>
-        {groups.map(group => (
+        {groups.map((group, index) => (
           <Fragment key={group.id}>
-            {group.title ? <SectionHeader title={group.title} isFlush /> : null}
+            {group.title ? (
+              <SectionHeader
+                title={group.title}
+                isFlush
+                isFirst={index === 0}
+              />
+            ) : null}
             <ChipGroup>
               {group.words.map(word => (
                 <Chip

@@ -72,5 +72,5 @@ export const NoteRow = memo(function NoteRowView({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingStart: 14 },
+  row: { flexDirection: 'row', paddingStart: 16 },
 });

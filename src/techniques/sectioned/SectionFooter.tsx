@@ -47,5 +47,5 @@ export const SectionFooter = memo(function SectionFooterView({
 
 const styles = StyleSheet.create({
   footer: { paddingBottom: 10 },
-  emptyText: { paddingVertical: 12, paddingHorizontal: 14 },
+  emptyText: { paddingVertical: 12, paddingHorizontal: 16 },
 });

@@ -69,7 +69,7 @@ export const HATS: readonly Hat[] = [
     question: 'What could go wrong?',
     color: BLACK,
     iconColor: WHITE,
-    accent: { light: BLACK, dark: '#000000' },
+    accent: { light: BLACK, dark: '#8A8A8A' },
     prompts: [
       'A year on, it has failed. What went wrong?',
       'What would be hard to undo?',

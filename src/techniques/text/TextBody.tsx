@@ -35,7 +35,11 @@ export function TextBody(): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <ScrollBody hasMargin contentContainerStyle={styles.headerContent}>
+        <ScrollBody
+          hasMargin
+          style={styles.headerScrollView}
+          contentContainerStyle={styles.headerContent}
+        >
           {header}
         </ScrollBody>
       </View>
@@ -136,7 +140,9 @@ const TextFooter = memo(function TextFooterView({
 });
 
 const styles = StyleSheet.create({
-  header: { minHeight: 8, maxHeight: '45%' },
+  header: { maxHeight: '45%' },
+  // The input follows the header, so it must not extend to the screen's edge.
+  headerScrollView: { marginBottom: 0 },
   headerContent: { paddingBottom: 0 },
   editorCard: { flex: 1, marginHorizontal: sizes.pageMargin },
   input: { flex: 1, paddingVertical: 16, paddingHorizontal: 18 },
