@@ -29,6 +29,17 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testRegex: `/__tests__/(?!(${LOGIC_DIRECTORIES}|${SERVER_DIRECTORIES})/).*[.]test[.]tsx?$`,
+      // A real timer would update a component outside act(), at a time that
+      // depends on the machine's load. findBy and waitFor advance the fake ones.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+      },
+      moduleNameMapper: {
+        // Metro bundles this package's source, which is what the patch changes.
+        '^react-native-draggable-flatlist$':
+          'react-native-draggable-flatlist/src',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpAppTests.ts'],
       transformIgnorePatterns: [

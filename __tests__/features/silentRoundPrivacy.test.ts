@@ -1,8 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { chooseFromFileMenu, pressButton } from '../support/editorSteps';
+import { screen } from '@testing-library/react-native';
+import {
+  chooseFromFileMenu,
+  pressButton,
+  pressRadio,
+  typeText,
+} from '../support/editorSteps';
 import { renderGuestEditor } from '../support/sharedEditor';
 import { createBrainstorm } from '../techniques/brainstorm/ideaQueries';
-import { enterText } from './signIn/steps';
 
 async function renderSilentRound() {
   const { fileId, runAsOwner } = await renderGuestEditor(
@@ -21,7 +25,7 @@ test('search doesn’t find an idea that a silent round withholds', async () => 
   await renderSilentRound();
   await pressButton('Back');
 
-  await enterText('Search files and ideas', 'idea');
+  await typeText('Search files and ideas', 'idea');
 
   expect(await screen.findByText('1 match in 1 file')).toBeOnTheScreen();
   expect(screen.queryByText(/Secret/)).toBeNull();
@@ -31,7 +35,7 @@ test('Combine doesn’t offer an idea that a silent round withholds', async () =
   await renderSilentRound();
 
   await chooseFromFileMenu('Combine');
-  fireEvent.press(screen.getByRole('radio', { name: 'Merge entries' }));
+  await pressRadio('Merge entries');
 
   expect(await screen.findByText('Earlier idea')).toBeOnTheScreen();
   expect(screen.queryByText(/Secret/)).toBeNull();

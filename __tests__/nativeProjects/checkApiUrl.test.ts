@@ -29,7 +29,7 @@ function runBuildPhase(configuration: 'Debug' | 'Release') {
 }
 
 describe('the "Check API_URL" build phase', () => {
-  it.each(['API_URL=https://example.com', 'API_URL="https://example.com"'])(
+  test.each(['API_URL=https://example.com', 'API_URL="https://example.com"'])(
     'passes a release build with %s',
     line => {
       writeEnvFile(line);
@@ -38,7 +38,7 @@ describe('the "Check API_URL" build phase', () => {
     },
   );
 
-  it.each([
+  test.each([
     'API_URL=',
     'API_URL=http://example.com',
     '# API_URL=https://example.com',
@@ -51,11 +51,11 @@ describe('the "Check API_URL" build phase', () => {
     });
   });
 
-  it('fails a release build with no .env file', () => {
+  test('fails a release build with no .env file', () => {
     expect(runBuildPhase('Release').status).toBe(1);
   });
 
-  it('passes a debug build with no .env file', () => {
+  test('passes a debug build with no .env file', () => {
     expect(runBuildPhase('Debug').status).toBe(0);
   });
 });

@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { FIXTURE_TEXT } from '../features/backup/fixtureText';
-import {
-  enterText,
-  findButton,
-  openSignIn,
-  requestCode,
-} from '../features/signIn/steps';
+import { findButton, openSignIn, requestCode } from '../features/signIn/steps';
 import { setUpBackButton } from '../support/backButton';
-import { pressButton } from '../support/editorSteps';
+import { pressButton, typeText } from '../support/editorSteps';
 import { renderApp } from '../support/renderApp';
 
 const pressBackButton = setUpBackButton();
@@ -54,7 +49,7 @@ test('Back on the restore preview returns to the backup screen', async () => {
 
 test('Back on search results returns to the file list', async () => {
   await renderApp({ files: [SAMPLE_FILES.brainstorm] });
-  await enterText('Search files and ideas', 'zeppelin');
+  await typeText('Search files and ideas', 'zeppelin');
 
   await pressBackButton();
 

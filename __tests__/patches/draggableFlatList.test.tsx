@@ -2,23 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-} from 'react-native-reanimated';
-
-// Metro bundles the package's source, which is what the patch changes.
-jest.mock('react-native-draggable-flatlist', () =>
-  jest.requireActual('react-native-draggable-flatlist/src'),
-);
-
-// The library passes dependency arrays, and Reanimated warns about each.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error, strict: false });
 
 const createPanGesture = jest.spyOn(Gesture, 'Pan');
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function renderList() {
   const onDragEnd = jest.fn();
@@ -53,7 +38,7 @@ async function pressHandle() {
   await runAnimationFrames();
 }
 
-it('ends the drag when the scroll view cancels the touch', async () => {
+test('ends the drag when the scroll view cancels the touch', async () => {
   const onDragEnd = renderList();
   await pressHandle();
 
@@ -62,7 +47,7 @@ it('ends the drag when the scroll view cancels the touch', async () => {
   expect(onDragEnd).toHaveBeenCalledTimes(1);
 });
 
-it('ends the drag on a tap that follows a pan with no active row', async () => {
+test('ends the drag on a tap that follows a pan with no active row', async () => {
   const onDragEnd = renderList();
   await emitPanEvent('onUpdate', 40);
   await emitPanEvent('onEnd', 40);
@@ -73,7 +58,7 @@ it('ends the drag on a tap that follows a pan with no active row', async () => {
   expect(onDragEnd).toHaveBeenCalledTimes(1);
 });
 
-it('has no active row after a drop at the same index', async () => {
+test('has no active row after a drop at the same index', async () => {
   const onDragEnd = renderList();
   await pressHandle();
   await emitPanEvent('onTouchesUp');

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { PROJECT_DIRECTORY } from '../../scripts/support/environment';
 
-function findBrokenRules(filePath: string, source: string) {
+function listViolatedRuleIds(filePath: string, source: string) {
   const { stdout } = spawnSync(
     'node_modules/.bin/eslint',
     ['--format', 'json', '--stdin', '--stdin-filename', filePath],
@@ -17,7 +17,7 @@ test.each([
   ['src/features/example.ts', '../services/native/nativeServices'],
   ['src/store/example.ts', '../../dev/mail'],
 ])('%s cannot import %s', (filePath, modulePath) => {
-  const ruleIds = findBrokenRules(filePath, `import '${modulePath}';`);
+  const ruleIds = listViolatedRuleIds(filePath, `import '${modulePath}';`);
 
   expect(ruleIds).toEqual(['import/no-restricted-paths']);
 });
@@ -25,7 +25,7 @@ test.each([
 test.each(['react-native-keychain', 'phosphor-react-native/src/icons/X'])(
   'a feature cannot import %s',
   modulePath => {
-    const ruleIds = findBrokenRules(
+    const ruleIds = listViolatedRuleIds(
       'src/features/example.ts',
       `import '${modulePath}';`,
     );

@@ -1,12 +1,62 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { SeedFile } from '../../dev/seeds/seedTypes';
 import { renderApp } from './renderApp';
+
+// Each step uses fireEventAsync, whose act() scope also covers the database
+// write and the sync that follow an event.
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(getButton(name));
+}
+
+export async function longPressButton(name: string) {
+  await fireEventAsync(getButton(name), 'longPress');
+}
+
+export async function performAccessibilityAction(
+  buttonName: string,
+  actionName: string,
+) {
+  await fireEventAsync(getButton(buttonName), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+export async function pressRadio(name: string) {
+  await fireEventAsync.press(screen.getByRole('radio', { name }));
+}
+
+export async function toggleCheckbox(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function typeText(label: string, text: string) {
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+export async function blurInput(label: string) {
+  await fireEventAsync(screen.getByLabelText(label), 'blur');
+}
+
+export async function typeAndBlur(label: string, text: string) {
+  await typeText(label, text);
+  await blurInput(label);
+}
+
+export async function submitText(label: string, text: string) {
+  await typeText(label, text);
+  await fireEventAsync(screen.getByLabelText(label), 'submitEditing');
+}
 
 export async function openFile(title: string) {
   const rows = await screen.findAllByRole('button', {
     name: new RegExp(title),
   });
-  fireEvent.press(rows[rows.length - 1]!);
+  await fireEventAsync.press(rows[rows.length - 1]!);
   await screen.findByRole('button', { name: 'File menu' });
 }
 
@@ -17,21 +67,12 @@ export async function renderEditor(file: SeedFile) {
   return app;
 }
 
-export function pressButton(name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 export async function chooseFromFileMenu(label: string) {
   await pressButton('File menu');
   await pressButton(label);
 }
 
 export async function chooseFromEntryMenu(entryText: string, label: string) {
-  fireEvent(screen.getByRole('button', { name: entryText }), 'longPress');
+  await longPressButton(entryText);
   await pressButton(label);
-}
-
-export function submitText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  fireEvent(screen.getByLabelText(label), 'submitEditing');
 }

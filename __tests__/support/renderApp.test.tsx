@@ -1,9 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { createMemoryServer } from '../../dev/memoryServer';
+import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { createRemotePhone } from './createRemotePhone';
 import { renderApp } from './renderApp';
+import { renderGuestHome } from './sharedEditor';
 
 test('the server accepts the sample file of every technique', async () => {
   const app = await renderApp({
@@ -11,26 +10,18 @@ test('the server accepts the sample file of every technique', async () => {
     files: TEN_SAMPLE_FILES,
   });
 
-  const responses = JSON.stringify(app.network.getRequestLog());
+  const responses = JSON.stringify(
+    app.network.getRequestLog().map(request => request.responseBody),
+  );
 
   expect(responses).toContain('Give the free drink first');
   expect(responses).not.toContain('validation_error');
 });
 
-test('a restart picks up a change made on a remote phone', async () => {
-  const server = createMemoryServer();
-  const owner = await createRemotePhone(server, {
-    user: TEST_LOGINS.owner,
-    files: [{ ...SAMPLE_FILES.brainstorm, guestRole: 'viewer' }],
-  });
-  const { id, joinCode } = owner.files[0]!;
-  const app = await renderApp({
-    server,
-    user: TEST_LOGINS.viewer,
-    joinCodes: [joinCode],
-  });
-  await act(() =>
-    owner.run(actions => actions.updateFile(id, { title: 'Renamed' })),
+test('a restart downloads a change made on a remote phone', async () => {
+  const app = await renderGuestHome(SAMPLE_FILES.brainstorm, 'viewer');
+  await app.runAsOwner(actions =>
+    actions.updateFile(app.fileId, { title: 'Renamed' }),
   );
 
   await app.restart();

@@ -5,10 +5,6 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-} from 'react-native-reanimated';
 import { createMemoryServer, type MemoryServer } from '../../dev/memoryServer';
 import { applySeed } from '../../dev/seeds/applySeed';
 import type { Seed } from '../../dev/seeds/seedTypes';
@@ -18,9 +14,6 @@ import {
   type StandInDevice,
 } from '../../dev/standIns/standInDevice';
 import { App } from '../../src/App';
-
-// draggable-flatlist passes dependency arrays, and Reanimated warns about each.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error, strict: false });
 
 interface RenderAppOptions extends Seed {
   /** Pass one to share it with `createRemotePhone`. */

@@ -9,8 +9,8 @@ import { createRemotePhone } from './createRemotePhone';
 import { openFile } from './editorSteps';
 import { renderApp } from './renderApp';
 
-/** Opens `file` as a guest. `runAsOwner` acts on the owner's phone. */
-export async function renderGuestEditor(
+/** Launches the app as a guest of `file`. `runAsOwner` acts on the owner's phone. */
+export async function renderGuestHome(
   file: SeedFile,
   guestRole: GuestRole = 'editor',
   deviceState: Partial<DeviceState> = {},
@@ -27,16 +27,22 @@ export async function renderGuestEditor(
     user: TEST_LOGINS[guestRole],
     joinCodes: [joinCode],
   });
-  await openFile(file.title);
 
   async function runAsOwner<Value>(
     callback: (actions: Actions) => Value | Promise<Value>,
-  ) {
-    let value: Value;
-    await act(async () => {
-      value = await owner.run(callback);
-    });
-    return value!;
+  ): Promise<Value> {
+    return act(() => owner.run(callback));
   }
   return { ...app, fileId, runAsOwner };
+}
+
+/** As `renderGuestHome`, and opens the file. */
+export async function renderGuestEditor(
+  file: SeedFile,
+  guestRole?: GuestRole,
+  deviceState?: Partial<DeviceState>,
+) {
+  const app = await renderGuestHome(file, guestRole, deviceState);
+  await openFile(file.title);
+  return app;
 }

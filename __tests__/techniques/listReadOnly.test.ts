@@ -1,25 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createMemoryServer } from '../../dev/memoryServer';
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
-import type { SeedFile } from '../../dev/seeds/seedTypes';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { createRemotePhone } from '../support/createRemotePhone';
-import { openFile } from '../support/editorSteps';
-import { renderApp } from '../support/renderApp';
-
-async function renderAsViewer(file: SeedFile) {
-  const server = createMemoryServer();
-  const owner = await createRemotePhone(server, {
-    user: TEST_LOGINS.owner,
-    files: [{ ...file, guestRole: 'viewer' }],
-  });
-  await renderApp({
-    server,
-    user: TEST_LOGINS.viewer,
-    joinCodes: [owner.files[0]!.joinCode],
-  });
-  await openFile(file.title);
-}
+import { renderGuestEditor } from '../support/sharedEditor';
 
 test.each([
   ['sixHats', 'A Sunday shift costs £260 in wages'],
@@ -30,7 +12,7 @@ test.each([
 ] as const)(
   'a viewer of %s can read, but not add or reorder',
   async (technique, expectedText) => {
-    await renderAsViewer(SAMPLE_FILES[technique]);
+    await renderGuestEditor(SAMPLE_FILES[technique], 'viewer');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryAllByLabelText(/^(Add|Ask|Reorder) /)).toEqual([]);
@@ -39,7 +21,7 @@ test.each([
 );
 
 test('a viewer can’t resolve a question', async () => {
-  await renderAsViewer(SAMPLE_FILES.qa);
+  await renderGuestEditor(SAMPLE_FILES.qa, 'viewer');
 
   expect(screen.getByRole('checkbox', { name: /regulars/ })).toBeDisabled();
 });
@@ -47,7 +29,7 @@ test('a viewer can’t resolve a question', async () => {
 test('an entry shows the name of its author to others', async () => {
   const entries = [{ section: 'red', text: 'Uneasy' }];
 
-  await renderAsViewer({ ...SAMPLE_FILES.sixHats, entries });
+  await renderGuestEditor({ ...SAMPLE_FILES.sixHats, entries }, 'viewer');
 
   expect(screen.getByText(TEST_LOGINS.owner.displayName)).toBeOnTheScreen();
 });

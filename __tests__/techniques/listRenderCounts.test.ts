@@ -1,8 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import * as entryText from '../../src/techniques/common/EntryText';
-import { pressButton, renderEditor } from '../support/editorSteps';
-import { fillSlot, typeText } from './listSteps';
+import {
+  pressButton,
+  renderEditor,
+  typeAndBlur,
+  typeText,
+} from '../support/editorSteps';
 
 // Each render of an entry renders its EntryText exactly once.
 const entryTextSpy = jest.spyOn(entryText, 'EntryText');
@@ -22,15 +25,10 @@ function renderFullFile({ technique, section }: (typeof CASES)[number]) {
   return renderEditor({ ...SAMPLE_FILES[technique], entries });
 }
 
-/** The list mounts further rows on a timer, so only rows that were mounted count. */
-async function listRerenderedTexts(action: () => void) {
-  const mountedIds = entryTextSpy.mock.calls.map(([{ entry }]) => entry.id);
+async function listRenderedTexts(action: () => Promise<void>) {
   entryTextSpy.mockClear();
-  action();
-  await act(async () => undefined);
-  return entryTextSpy.mock.calls
-    .filter(([{ entry }]) => mountedIds.includes(entry.id))
-    .map(([{ entry }]) => entry.text);
+  await action();
+  return entryTextSpy.mock.calls.map(([{ entry }]) => entry.text);
 }
 
 test.each(CASES)(
@@ -39,8 +37,8 @@ test.each(CASES)(
     await renderFullFile(testCase);
     await pressButton('Entry 2');
 
-    const texts = await listRerenderedTexts(() =>
-      fillSlot(testCase.label, 'Edited'),
+    const texts = await listRenderedTexts(() =>
+      typeAndBlur(testCase.label, 'Edited'),
     );
 
     expect(texts).toEqual(['Edited']);
@@ -50,7 +48,7 @@ test.each(CASES)(
 test('typing a question renders no entry', async () => {
   await renderFullFile(CASES[2]);
 
-  const texts = await listRerenderedTexts(() =>
+  const texts = await listRenderedTexts(() =>
     typeText('Ask a question', 'Why'),
   );
 
@@ -60,8 +58,8 @@ test('typing a question renders no entry', async () => {
 test('opening the composer of a section renders no note', async () => {
   await renderEditor(SAMPLE_FILES.sixHats);
 
-  const texts = await listRerenderedTexts(() =>
-    fireEvent.press(screen.getByLabelText('Add a note to White')),
+  const texts = await listRenderedTexts(() =>
+    pressButton('Add a note to White'),
   );
 
   expect(texts).toEqual([]);

@@ -57,7 +57,7 @@ describe.each(TECHNIQUES)('$name', technique => {
   });
 
   test.each(Object.values(themes))(
-    'has an accent that keeps 4.5:1 on its fill and the ground, $scheme',
+    'has an accent that keeps 4.5:1 on its fill and the background, $scheme',
     ({ resolveAccent, colors }) => {
       const { color, fill } = resolveAccent(technique.accent);
 

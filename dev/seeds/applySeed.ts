@@ -14,7 +14,8 @@ const MINUTE_MS = 60_000;
 
 type ReadMail = () => MailMessage[] | Promise<MailMessage[]>;
 
-function getValue<Value>(result: Result<Value>): Value {
+/** Throws the message of a refusal. */
+export function getValue<Value>(result: Result<Value>): Value {
   if (!result.ok) {
     throw new Error(result.message);
   }

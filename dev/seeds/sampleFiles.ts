@@ -1,8 +1,8 @@
 import type { TechniqueId } from '../../src/domain/types';
 import type { SeedEntry, SeedFile } from './seedTypes';
 
-const HOUR = 60;
-const DAY = 24 * HOUR;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 function createNotes(textsBySection: Record<string, string[]>): SeedEntry[] {
   return Object.entries(textsBySection).flatMap(([section, texts]) =>
@@ -28,7 +28,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
   brainstorm: {
     technique: 'brainstorm',
     title: 'Café names',
-    problem: 'A short, warm name for the café by the old railway bridge.',
+    problem: 'A short, warm name for the railway bridge café.',
     ageMinutes: 2,
     entries: [
       { text: 'Signal Box', score: 5, selected: true },
@@ -42,7 +42,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
   sixHats: {
     technique: 'sixHats',
     title: 'Open on Sundays?',
-    problem: 'Decide whether a seventh day is worth it before spring.',
+    problem: 'Decide whether a seventh day is worth it.',
     ageMinutes: 45,
     entries: createNotes({
       white: [
@@ -60,7 +60,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     technique: 'corpse',
     title: 'The night ferry',
     problem: 'A story for the back of the menu.',
-    ageMinutes: 3 * HOUR,
+    ageMinutes: 3 * MINUTES_PER_HOUR,
     entries: [
       'The night ferry left without its captain,',
       'steered by a heron who had read the manual twice',
@@ -71,7 +71,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
   text: {
     technique: 'text',
     title: 'Morning pages',
-    ageMinutes: 7 * HOUR,
+    ageMinutes: 7 * MINUTES_PER_HOUR,
     body: [
       'People do not come in for the coffee. They come in because it is the only place between the station and the office where nobody needs anything from them.',
       'So the job is to protect those ten minutes. Fewer choices on the board. Somewhere to put a wet coat. A clock that is easy to see, so that no one has to look at a phone.',
@@ -82,14 +82,14 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     technique: 'randomWords',
     title: 'Autumn menu themes',
     problem: 'Find a theme that is not pumpkin.',
-    ageMinutes: DAY + HOUR,
+    ageMinutes: MINUTES_PER_DAY + MINUTES_PER_HOUR,
     entries: ['lantern', 'orchard', 'blanket', 'compass'],
   },
   forced: {
     technique: 'forced',
     title: 'Fill the quiet afternoons',
     problem: 'The room is empty between two and five.',
-    ageMinutes: 2 * DAY,
+    ageMinutes: 2 * MINUTES_PER_DAY,
     entries: [
       {
         section: 'word',
@@ -109,7 +109,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     technique: 'attributes',
     title: 'A better takeaway cup',
     problem: 'Half of our reusable cups never come back.',
-    ageMinutes: 3 * DAY,
+    ageMinutes: 3 * MINUTES_PER_DAY,
     entries: [
       createPart('Lid', ['Hinge it to the cup', 'Seal well enough for a bag']),
       createPart('Sleeve', ['Print the nearest return points on it']),
@@ -120,7 +120,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     technique: 'qa',
     title: 'Why is the queue so slow?',
     problem: 'At half past eight, people give up and walk on.',
-    ageMinutes: 5 * DAY,
+    ageMinutes: 5 * MINUTES_PER_DAY,
     entries: [
       {
         ...createQuestion('Where do people wait longest?', [
@@ -138,7 +138,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     technique: 'transformation',
     title: 'From yard to garden',
     problem: 'Make the back yard somewhere to sit by June.',
-    ageMinutes: 9 * DAY,
+    ageMinutes: 9 * MINUTES_PER_DAY,
     entries: createNotes({
       start: ['A concrete yard full of bins and crates'],
       end: ['Twelve seats in the shade, with herbs for the kitchen'],
@@ -153,7 +153,7 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     technique: 'scamper',
     title: 'Rethink the loyalty card',
     problem: 'Most cards are lost before the fourth stamp.',
-    ageMinutes: 20 * DAY,
+    ageMinutes: 20 * MINUTES_PER_DAY,
     entries: createNotes({
       S: ['Swap stamps for a jar of buttons'],
       C: ['Share one card with the bookshop next door'],

@@ -1,5 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../support/editorSteps';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getValue } from '../../../dev/seeds/applySeed';
+import {
+  getButton,
+  longPressButton,
+  pressButton,
+  typeText,
+} from '../../support/editorSteps';
 import { renderGuestEditor } from '../../support/sharedEditor';
 import {
   createBrainstorm,
@@ -9,11 +15,11 @@ import {
 
 async function renderOwnersIdea(text: string) {
   const app = await renderGuestEditor(createBrainstorm());
-  const added = await app.runAsOwner(actions =>
+  const result = await app.runAsOwner(actions =>
     actions.addEntry(app.fileId, { text }),
   );
   await screen.findByRole('button', { name: text });
-  const entryId = added.ok ? added.value : '';
+  const entryId = getValue(result);
   return {
     changeAsOwner: (nextText: string) =>
       app.runAsOwner(actions =>
@@ -28,7 +34,7 @@ test('another member’s idea appears with its author', async () => {
   expect(screen.getByText('Owner')).toBeOnTheScreen();
 });
 
-test('an open field with no typing takes a remote change', async () => {
+test('an unmodified open field shows a remote change', async () => {
   const { changeAsOwner } = await renderOwnersIdea('Signal');
   await pressButton('Signal');
 
@@ -39,10 +45,10 @@ test('an open field with no typing takes a remote change', async () => {
   );
 });
 
-test('a field with unsaved typing keeps it when a remote change arrives', async () => {
+test('a field with unsaved text keeps it when a remote change arrives', async () => {
   const { changeAsOwner } = await renderOwnersIdea('Signal');
   await pressButton('Signal');
-  fireEvent.changeText(screen.getByLabelText('Idea'), 'Signal House');
+  await typeText('Idea', 'Signal House');
 
   await changeAsOwner('Signal Box');
 
@@ -53,18 +59,23 @@ test('a field with unsaved typing keeps it when a remote change arrives', async 
 test('an editor is not offered Delete on another member’s idea', async () => {
   await renderOwnersIdea('Signal Box');
 
-  fireEvent(screen.getByRole('button', { name: 'Signal Box' }), 'longPress');
+  await longPressButton('Signal Box');
 
-  expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+  expect(getButton('Copy')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
-test('a viewer has no composer, handles or working stars', async () => {
-  await renderGuestEditor(createBrainstorm(['A', 'B']), 'viewer');
+test('a viewer is told that the file is read-only', async () => {
+  await renderGuestEditor(createBrainstorm(['A']), 'viewer');
 
   expect(
     screen.getByText('You can read this file but not change it.'),
   ).toBeOnTheScreen();
+});
+
+test('a viewer can’t add, reorder or score', async () => {
+  await renderGuestEditor(createBrainstorm(['A', 'B']), 'viewer');
+
   expect(screen.queryByLabelText('Add an idea')).toBeNull();
   expect(screen.queryByRole('button', { name: /^Reorder/ })).toBeNull();
   expect(getStar('A', '1 star')).toBeDisabled();

@@ -1,9 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
+  blurInput,
   chooseFromEntryMenu,
+  getButton,
   openFile,
+  performAccessibilityAction,
   pressButton,
   renderEditor,
+  typeText,
 } from '../../support/editorSteps';
 import {
   createBrainstorm,
@@ -12,11 +16,7 @@ import {
 
 async function typeInPlace(currentText: string, label: string, text: string) {
   await pressButton(currentText);
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function blurInput(label: string) {
-  fireEvent(screen.getByLabelText(label), 'blur');
+  await typeText(label, text);
 }
 
 describe('an entry', () => {
@@ -24,12 +24,20 @@ describe('an entry', () => {
     await renderEditor(createBrainstorm(['Signal']));
     await typeInPlace('Signal', 'Idea', 'Signal Box');
 
-    blurInput('Idea');
+    await blurInput('Idea');
 
     expect(listIdeas()).toEqual(['Signal Box']);
   });
 
-  test('is saved after a pause, and keeps the space before the caret', async () => {
+  test('is saved after the debounce delay', async () => {
+    await renderEditor(createBrainstorm(['Signal']));
+
+    await typeInPlace('Signal', 'Idea', 'Signal Box');
+
+    await waitFor(() => expect(listIdeas()).toEqual(['Signal Box']));
+  });
+
+  test('keeps the space before the caret when it is saved', async () => {
     await renderEditor(createBrainstorm(['Signal']));
 
     await typeInPlace('Signal', 'Idea', 'Signal Box ');
@@ -40,7 +48,7 @@ describe('an entry', () => {
     });
   });
 
-  test('keeps its typing when the user goes back at once', async () => {
+  test('keeps unsaved text when the user goes back at once', async () => {
     await renderEditor(createBrainstorm(['Signal']));
     await typeInPlace('Signal', 'Idea', 'Signal Box');
 
@@ -50,7 +58,7 @@ describe('an entry', () => {
     expect(listIdeas()).toEqual(['Signal Box']);
   });
 
-  test('keeps its typing when the app is backgrounded and killed at once', async () => {
+  test('keeps unsaved text when the app is backgrounded and killed at once', async () => {
     const app = await renderEditor(createBrainstorm(['Signal']));
     await typeInPlace('Signal', 'Idea', 'Signal Box');
 
@@ -93,8 +101,8 @@ describe('an entry', () => {
     await renderEditor(createBrainstorm(['Signal Box']));
     await typeInPlace('Signal Box', 'Idea', 'Sig');
     await waitFor(() => expect(listIdeas()).toEqual(['Sig']));
-    fireEvent.changeText(screen.getByLabelText('Idea'), '');
-    blurInput('Idea');
+    await typeText('Idea', '');
+    await blurInput('Idea');
 
     await pressButton('Undo');
 
@@ -112,15 +120,9 @@ describe('an entry', () => {
   test('offers its menu to a screen reader', async () => {
     await renderEditor(createBrainstorm(['Signal Box']));
 
-    fireEvent(
-      screen.getByRole('button', { name: 'Signal Box' }),
-      'accessibilityAction',
-      {
-        nativeEvent: { actionName: 'longpress' },
-      },
-    );
+    await performAccessibilityAction('Signal Box', 'longpress');
 
-    expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+    expect(getButton('Delete')).toBeOnTheScreen();
   });
 });
 
@@ -129,32 +131,26 @@ describe('the heading', () => {
     await renderEditor(createBrainstorm());
     await typeInPlace('Café names', 'Title', '  Bakery names ');
 
-    blurInput('Title');
+    await blurInput('Title');
 
-    expect(
-      screen.getByRole('button', { name: 'Bakery names' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Bakery names')).toBeOnTheScreen();
   });
 
   test('restores a title that was left blank', async () => {
     await renderEditor(createBrainstorm());
     await typeInPlace('Café names', 'Title', ' ');
 
-    blurInput('Title');
+    await blurInput('Title');
 
-    expect(
-      screen.getByRole('button', { name: 'Café names' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Café names')).toBeOnTheScreen();
   });
 
   test('adds a problem', async () => {
     await renderEditor(createBrainstorm());
     await typeInPlace('Add a problem', 'Problem', 'Short and warm');
 
-    blurInput('Problem');
+    await blurInput('Problem');
 
-    expect(
-      screen.getByRole('button', { name: 'Short and warm' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Short and warm')).toBeOnTheScreen();
   });
 });

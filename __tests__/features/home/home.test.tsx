@@ -1,16 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { brainstorm } from '../../../src/techniques/brainstorm';
-import { pressButton, submitText } from '../../support/editorSteps';
+import {
+  getButton,
+  longPressButton,
+  pressButton,
+  submitText,
+  typeText,
+} from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 
 function getRecentFileCard() {
-  return screen.getByRole('button', { name: 'Pick up where you left off' });
+  return getButton('Pick up where you left off');
 }
 
 async function renderFileMenu() {
   await renderApp({ files: [SAMPLE_FILES.brainstorm] });
-  fireEvent(screen.getByRole('button', { name: 'Café names' }), 'longPress');
+  await longPressButton('Café names');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -30,14 +36,14 @@ describe('the list', () => {
     expect(screen.getByText('6 ideas · 2 min ago')).toBeVisible();
   });
 
-  test('does no work for an edit made in a covering editor', async () => {
+  test('is not recomputed for an edit while the editor covers it', async () => {
     await renderApp({
       files: [{ ...SAMPLE_FILES.brainstorm, entries: ['Signal Box'] }],
     });
     await pressButton('Café names');
     const listResults = jest.spyOn(brainstorm, 'listResults');
 
-    submitText('Add an idea', 'Last Stop');
+    await submitText('Add an idea', 'Last Stop');
 
     expect(await screen.findByText('Last Stop')).toBeVisible();
     expect(listResults).not.toHaveBeenCalled();
@@ -46,7 +52,7 @@ describe('the list', () => {
   test('shows an edit after going back', async () => {
     await renderApp({ files: [SAMPLE_FILES.brainstorm] });
     await pressButton('Café names');
-    submitText('Add an idea', 'Last Stop');
+    await submitText('Add an idea', 'Last Stop');
 
     await pressButton('Back');
 
@@ -54,7 +60,7 @@ describe('the list', () => {
   });
 });
 
-describe('the card', () => {
+describe('the recent file card', () => {
   test('shows the best results of the most recent file', async () => {
     await renderApp({ files: [SAMPLE_FILES.sixHats, SAMPLE_FILES.brainstorm] });
 
@@ -77,17 +83,17 @@ describe('the file menu', () => {
     await renderFileMenu();
 
     await pressButton('Rename');
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Bakery names');
+    await typeText('Title', 'Bakery names');
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: 'Bakery names' })).toBeVisible();
+    expect(getButton('Bakery names')).toBeVisible();
   });
 
   test('refuses a blank title', async () => {
     await renderFileMenu();
 
     await pressButton('Rename');
-    fireEvent.changeText(screen.getByLabelText('Title'), ' ');
+    await typeText('Title', ' ');
     await pressButton('Save');
 
     expect(screen.getByText('Give it a title.')).toBeVisible();
@@ -98,9 +104,7 @@ describe('the file menu', () => {
 
     await pressButton('Duplicate');
 
-    expect(
-      screen.getByRole('button', { name: 'Café names (copy)' }),
-    ).toBeVisible();
+    expect(getButton('Café names (copy)')).toBeVisible();
   });
 
   test('deletes a file', async () => {
@@ -117,6 +121,6 @@ describe('the file menu', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByRole('button', { name: 'Café names' })).toBeVisible();
+    expect(getButton('Café names')).toBeVisible();
   });
 });

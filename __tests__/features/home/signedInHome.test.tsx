@@ -1,55 +1,38 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { createMemoryServer } from '../../../dev/memoryServer';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
-import { TEST_LOGINS } from '../../../dev/testLogins';
-import { createRemotePhone } from '../../support/createRemotePhone';
-import { pressButton, submitText } from '../../support/editorSteps';
-import { renderApp } from '../../support/renderApp';
+import {
+  getButton,
+  longPressButton,
+  pressButton,
+  submitText,
+} from '../../support/editorSteps';
+import { renderGuestHome } from '../../support/sharedEditor';
 
-async function renderGuestHome() {
-  const server = createMemoryServer();
-  const owner = await createRemotePhone(server, {
-    user: TEST_LOGINS.owner,
-    files: [{ ...SAMPLE_FILES.brainstorm, guestRole: 'editor' }],
-  });
-  const { id: fileId, joinCode } = owner.files[0]!;
-  const app = await renderApp({
-    server,
-    user: TEST_LOGINS.editor,
-    joinCodes: [joinCode],
-  });
-  return { app, owner, fileId };
-}
+const FILE = SAMPLE_FILES.brainstorm;
 
 function pullToRefresh() {
   return act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
-function openFileMenu() {
-  fireEvent(screen.getByRole('button', { name: 'Café names' }), 'longPress');
-}
-
 test('names the owner of a shared file', async () => {
-  await renderGuestHome();
+  await renderGuestHome(FILE);
 
-  expect(screen.getByRole('button', { name: 'Café names' })).toHaveTextContent(
-    /From Owner/,
-  );
+  expect(getButton('Café names')).toHaveTextContent(/From Owner/);
 });
 
 test('offers a guest neither Rename nor Delete', async () => {
-  await renderGuestHome();
+  await renderGuestHome(FILE);
 
-  openFileMenu();
+  await longPressButton('Café names');
 
-  expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen();
+  expect(getButton('Leave')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Rename|Delete/ })).toBeNull();
 });
 
 test('removes a file that the guest leaves', async () => {
-  await renderGuestHome();
-  openFileMenu();
+  await renderGuestHome(FILE);
+  await longPressButton('Café names');
   await pressButton('Leave');
 
   await pressButton('Leave');
@@ -58,8 +41,8 @@ test('removes a file that the guest leaves', async () => {
 });
 
 test('syncs on pull-to-refresh', async () => {
-  const { owner, fileId } = await renderGuestHome();
-  await owner.run(actions => actions.updateFile(fileId, { title: 'Bakery' }));
+  const { runAsOwner, fileId } = await renderGuestHome(FILE);
+  await runAsOwner(actions => actions.updateFile(fileId, { title: 'Bakery' }));
 
   await pullToRefresh();
 
@@ -67,9 +50,9 @@ test('syncs on pull-to-refresh', async () => {
 });
 
 test('syncs on regaining focus', async () => {
-  const { owner, fileId } = await renderGuestHome();
+  const { runAsOwner, fileId } = await renderGuestHome(FILE);
   await pressButton('Help');
-  await owner.run(actions => actions.updateFile(fileId, { title: 'Bakery' }));
+  await runAsOwner(actions => actions.updateFile(fileId, { title: 'Bakery' }));
 
   await pressButton('Back');
 
@@ -77,8 +60,8 @@ test('syncs on regaining focus', async () => {
 });
 
 test('explains why a file whose collaboration is off does not open', async () => {
-  const { owner, fileId } = await renderGuestHome();
-  await owner.run(actions => actions.setCollaborative(fileId, false));
+  const { runAsOwner, fileId } = await renderGuestHome(FILE);
+  await runAsOwner(actions => actions.setCollaborative(fileId, false));
   await pullToRefresh();
 
   await pressButton(/Collaboration is off/);
@@ -87,15 +70,15 @@ test('explains why a file whose collaboration is off does not open', async () =>
   expect(screen.queryByRole('button', { name: 'File menu' })).toBeNull();
 });
 
-test('leads to Recovered text once there is some', async () => {
-  const { app, owner, fileId } = await renderGuestHome();
-  await app.setDeviceState({ isConnected: false });
+test('shows the Recovered text row after a refused offline edit', async () => {
+  const { setDeviceState, runAsOwner, fileId } = await renderGuestHome(FILE);
+  await setDeviceState({ isConnected: false });
   await pressButton('Café names');
-  submitText('Add an idea', 'Last Stop');
+  await submitText('Add an idea', 'Last Stop');
   await pressButton('Back');
-  await owner.run(actions => actions.setCollaborative(fileId, false));
+  await runAsOwner(actions => actions.setCollaborative(fileId, false));
 
-  await app.setDeviceState({ isConnected: true });
+  await setDeviceState({ isConnected: true });
 
   expect(
     await screen.findByText('1 piece of your writing to look over'),

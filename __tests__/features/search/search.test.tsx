@@ -1,48 +1,43 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import { getButton, pressButton, typeText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 
 async function renderSearch(query: string) {
-  const app = await renderApp({
+  await renderApp({
     files: [
       SAMPLE_FILES.brainstorm,
       SAMPLE_FILES.sixHats,
       SAMPLE_FILES.randomWords,
     ],
   });
-  await app.userEvent.paste(
-    screen.getByLabelText('Search files and ideas'),
-    query,
-  );
-  return app;
+  await typeText('Search files and ideas', query);
 }
 
 test('shows an entry with its context', async () => {
   await renderSearch('TOWPATH');
 
   expect(await screen.findByText('1 match in 1 file')).toBeVisible();
-  expect(screen.getByRole('button', { name: /towpath/ })).toHaveTextContent(
-    /Yellow/,
-  );
+  expect(getButton(/towpath/)).toHaveTextContent(/Yellow/);
 });
 
 test('opens the file of a result', async () => {
-  const { userEvent } = await renderSearch('arches');
+  await renderSearch('arches');
 
-  await userEvent.press(await screen.findByRole('button', { name: /Arches/ }));
+  await pressButton(/Arches/);
 
   expect(await screen.findByLabelText('Add an idea')).toBeVisible();
 });
 
 test('outlines the word chip of a result', async () => {
-  const { userEvent } = await renderSearch('orchard');
+  await renderSearch('orchard');
 
-  await userEvent.press(await screen.findByRole('button', { name: /orchard/ }));
+  await pressButton(/orchard/);
 
   expect(
     await screen.findByRole('button', { name: 'Remove orchard' }),
   ).not.toHaveStyle({ borderColor: 'transparent' });
-  expect(screen.getByRole('button', { name: 'Remove lantern' })).toHaveStyle({
+  expect(getButton('Remove lantern')).toHaveStyle({
     borderColor: 'transparent',
   });
 });
@@ -54,9 +49,9 @@ test('says when nothing matches', async () => {
 });
 
 test('returns to the file list when cleared', async () => {
-  const { userEvent } = await renderSearch('zeppelin');
+  await renderSearch('zeppelin');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+  await pressButton('Clear search');
 
   expect(screen.getByText('3 of 10 files')).toBeVisible();
 });

@@ -80,10 +80,17 @@ test('indexes a file again after its entries change', () => {
   expect(texts).toEqual(['Orchard']);
 });
 
-test('collapses a file with many matches until it is expanded', () => {
+describe('a file with 10 matches', () => {
   const texts = Array.from({ length: 10 }, (_, index) => `Idea ${index}`);
   const matches = searchFiles(buildState([{ texts }]), ['idea']);
 
-  expect(listSearchItems(matches, []).at(-1)).toMatchObject({ hiddenCount: 6 });
-  expect(listSearchItems(matches, ['file-0'])).toHaveLength(11);
+  test('hides six while collapsed', () => {
+    expect(listSearchItems(matches, []).at(-1)).toMatchObject({
+      hiddenCount: 6,
+    });
+  });
+
+  test('lists all under its header when expanded', () => {
+    expect(listSearchItems(matches, ['file-0'])).toHaveLength(11);
+  });
 });

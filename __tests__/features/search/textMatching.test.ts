@@ -1,5 +1,5 @@
-import { foldText } from '../../../src/domain/foldText';
 import fc from 'fast-check';
+import { foldText } from '../../../src/domain/foldText';
 import {
   createSnippet,
   matchesTerms,

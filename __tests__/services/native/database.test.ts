@@ -20,7 +20,7 @@ function executeStatement(connection: Connection, { sql, params }: Statement) {
   }
 }
 
-async function setUp() {
+async function loadDatabaseAdapter() {
   const connection = new (await initSqlJs()).Database();
   connection.run('CREATE TABLE notes (text TEXT UNIQUE, position REAL)');
   const SQLite = {
@@ -44,7 +44,7 @@ async function setUp() {
 }
 
 async function openTestDatabase() {
-  const { openDatabase } = await setUp();
+  const { openDatabase } = await loadDatabaseAdapter();
   return openDatabase();
 }
 
@@ -57,7 +57,7 @@ function createInsert(text: string, position: number | null = null) {
 
 describe('openDatabase', () => {
   test('opens the file in a directory that iOS backs up', async () => {
-    const { SQLite, openDatabase } = await setUp();
+    const { SQLite, openDatabase } = await loadDatabaseAdapter();
 
     await openDatabase();
 
@@ -68,7 +68,7 @@ describe('openDatabase', () => {
   });
 
   test('rejects when the file does not open', async () => {
-    const { SQLite, openDatabase } = await setUp();
+    const { SQLite, openDatabase } = await loadDatabaseAdapter();
     SQLite.open.mockImplementationOnce((_options, _onSuccess, onError) =>
       setImmediate(onError, 'Unable to open database'),
     );

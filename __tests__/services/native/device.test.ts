@@ -11,7 +11,7 @@ jest.unmock('react-native/Libraries/Linking/Linking');
 
 const JOIN_URL = 'sparkfold://join/ABC234';
 
-function setUp() {
+function loadDeviceAdapter() {
   let clipboardText = '';
   const fakeModules = {
     Appearance: {
@@ -52,7 +52,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('connectivity', () => {
   test('reports the current state after subscribing', async () => {
-    const { connectivity } = setUp();
+    const { connectivity } = loadDeviceAdapter();
 
     const isConnected = await new Promise(connectivity.subscribe);
 
@@ -64,7 +64,7 @@ describe('connectivity', () => {
     [null, true],
   ])('reports isConnected %s as %s', (isConnected, expected) => {
     const listener = jest.fn();
-    setUp().connectivity.subscribe(listener);
+    loadDeviceAdapter().connectivity.subscribe(listener);
 
     emitNativeEvent('netInfo.networkStatusDidChange', { isConnected });
 
@@ -73,7 +73,7 @@ describe('connectivity', () => {
 
   test('sends no reachability request', async () => {
     const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(null);
-    const { connectivity } = setUp();
+    const { connectivity } = loadDeviceAdapter();
 
     await new Promise(connectivity.subscribe);
 
@@ -88,7 +88,7 @@ describe('appLifecycle', () => {
     ['background', false],
   ])('reports the state "%s" as isForeground %s', (state, expected) => {
     const listener = jest.fn();
-    setUp().appLifecycle.subscribe(listener);
+    loadDeviceAdapter().appLifecycle.subscribe(listener);
 
     emitNativeEvent('appStateDidChange', { app_state: state });
 
@@ -99,7 +99,7 @@ describe('appLifecycle', () => {
 describe('softKeyboard', () => {
   test('reports each change as its animation starts', () => {
     const listener = jest.fn();
-    setUp().softKeyboard.subscribe(listener);
+    loadDeviceAdapter().softKeyboard.subscribe(listener);
 
     emitNativeEvent('KeyboardController::keyboardWillShow', {});
     emitNativeEvent('KeyboardController::keyboardWillHide', {});
@@ -110,12 +110,12 @@ describe('softKeyboard', () => {
 
 describe('deepLinks', () => {
   test('returns the URL that launched the app', async () => {
-    expect(await setUp().deepLinks.getInitialUrl()).toBe(JOIN_URL);
+    expect(await loadDeviceAdapter().deepLinks.getInitialUrl()).toBe(JOIN_URL);
   });
 
   test('reports a URL that opens while the app runs', () => {
     const listener = jest.fn();
-    setUp().deepLinks.subscribe(listener);
+    loadDeviceAdapter().deepLinks.subscribe(listener);
 
     emitNativeEvent('url', { url: JOIN_URL });
 
@@ -131,7 +131,7 @@ test.each([
   ['connectivity', 'netInfo.networkStatusDidChange'],
 ] as const)('%s ignores %s after unsubscribing', (serviceName, eventName) => {
   const listener = jest.fn();
-  const unsubscribe = setUp()[serviceName].subscribe(listener);
+  const unsubscribe = loadDeviceAdapter()[serviceName].subscribe(listener);
 
   unsubscribe();
   emitNativeEvent(eventName, {});
@@ -141,7 +141,7 @@ test.each([
 
 describe('clipboard', () => {
   test('reads the text that it wrote', async () => {
-    const { clipboard } = setUp();
+    const { clipboard } = loadDeviceAdapter();
 
     clipboard.writeText('ABC234');
 
@@ -154,7 +154,7 @@ describe('haptics', () => {
     ['playImpact', 'impactLight'],
     ['playNotification', 'notificationSuccess'],
   ] as const)('%s triggers %s under the system settings', (method, type) => {
-    const { haptics, fakeModules } = setUp();
+    const { haptics, fakeModules } = loadDeviceAdapter();
 
     haptics[method]();
 
@@ -170,7 +170,7 @@ describe('systemAppearance', () => {
     ['dark', 'dark'],
     ['system', 'unspecified'],
   ] as const)('passes %s as %s', (appearance, expectedScheme) => {
-    const { systemAppearance, fakeModules } = setUp();
+    const { systemAppearance, fakeModules } = loadDeviceAdapter();
 
     systemAppearance.setAppearance(appearance);
 
@@ -182,7 +182,7 @@ describe('systemAppearance', () => {
 
 describe('splashScreen', () => {
   test('hides with a fade', () => {
-    const { splashScreen, fakeModules } = setUp();
+    const { splashScreen, fakeModules } = loadDeviceAdapter();
 
     splashScreen.hide();
 

@@ -2,7 +2,7 @@ import type { DocumentPicker } from '../../../src/services/documents';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { loadAdapter } from './loadAdapter';
 
-function setUp() {
+function loadDocumentPickerAdapter() {
   const { RNFSManager, files } = createFakeFileSystem();
   const RNDocumentPicker = {
     pick: jest
@@ -21,24 +21,31 @@ function setUp() {
 }
 
 describe('pickDocument', () => {
-  test('returns the name and size without copying the file', async () => {
-    const { documentPicker, RNDocumentPicker } = setUp();
+  test('returns the name and size', async () => {
+    const { documentPicker } = loadDocumentPickerAdapter();
 
     const document = await documentPicker.pickDocument();
 
     expect(document).toMatchObject({ name: 'a.json', byteCount: 5 });
+  });
+
+  test('does not copy the file', async () => {
+    const { documentPicker, RNDocumentPicker } = loadDocumentPickerAdapter();
+
+    await documentPicker.pickDocument();
+
     expect(RNDocumentPicker.keepLocalCopy).not.toHaveBeenCalled();
   });
 
   test('resolves to null when the user cancels', async () => {
-    const { documentPicker, RNDocumentPicker } = setUp();
+    const { documentPicker, RNDocumentPicker } = loadDocumentPickerAdapter();
     RNDocumentPicker.pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
 
     expect(await documentPicker.pickDocument()).toBeNull();
   });
 
   test('rejects with any other error', async () => {
-    const { documentPicker, RNDocumentPicker } = setUp();
+    const { documentPicker, RNDocumentPicker } = loadDocumentPickerAdapter();
     const error = { code: 'NULL_PRESENTER' };
     RNDocumentPicker.pick.mockRejectedValueOnce(error);
 
@@ -48,13 +55,14 @@ describe('pickDocument', () => {
 
 describe('readText', () => {
   test('decodes the file as UTF-8', async () => {
-    const document = await setUp().documentPicker.pickDocument();
+    const document =
+      await loadDocumentPickerAdapter().documentPicker.pickDocument();
 
     expect(await document?.readText()).toBe('Café');
   });
 
   test('deletes its local copy', async () => {
-    const { documentPicker, files } = setUp();
+    const { documentPicker, files } = loadDocumentPickerAdapter();
     const document = await documentPicker.pickDocument();
 
     await document?.readText();
@@ -63,7 +71,7 @@ describe('readText', () => {
   });
 
   test('rejects when the copy fails', async () => {
-    const { documentPicker, RNDocumentPicker } = setUp();
+    const { documentPicker, RNDocumentPicker } = loadDocumentPickerAdapter();
     RNDocumentPicker.keepLocalCopy.mockResolvedValueOnce([
       { status: 'error', copyError: 'ENOSPC' },
     ]);

@@ -2,7 +2,7 @@ import type { FileCache } from '../../../src/services/documents';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { loadAdapter } from './loadAdapter';
 
-function setUp() {
+function loadFileCacheAdapter() {
   const { RNFSManager, files, readUrl } = createFakeFileSystem();
   const { fileCache } = loadAdapter<{ fileCache: FileCache }>('fileCache', {
     RNFSManager,
@@ -12,7 +12,7 @@ function setUp() {
 
 describe('writeTextFile', () => {
   test('writes UTF-8 text', async () => {
-    const { fileCache, readUrl } = setUp();
+    const { fileCache, readUrl } = loadFileCacheAdapter();
 
     const file = await fileCache.writeTextFile(
       'a.txt',
@@ -24,7 +24,7 @@ describe('writeTextFile', () => {
   });
 
   test('keeps a name that contains URL syntax', async () => {
-    const { fileCache, files, readUrl } = setUp();
+    const { fileCache, files, readUrl } = loadFileCacheAdapter();
 
     const file = await fileCache.writeTextFile('#1 50%.txt', 'a', 'text/plain');
 
@@ -33,7 +33,7 @@ describe('writeTextFile', () => {
   });
 
   test('replaces an earlier file of the same name', async () => {
-    const { fileCache, readUrl } = setUp();
+    const { fileCache, readUrl } = loadFileCacheAdapter();
     await fileCache.writeTextFile('a.txt', 'old', 'text/plain');
 
     const file = await fileCache.writeTextFile('a.txt', 'new', 'text/plain');

@@ -7,7 +7,7 @@ import {
 
 const API_URL = 'https://api.example.com';
 
-function setUp(apiUrl: string | undefined, isDebugBuild = true) {
+function loadNetworkAdapter(apiUrl: string | undefined, isDebugBuild = true) {
   Object.assign(globalThis, { __DEV__: isDebugBuild });
   const WebSocketModule = {
     ...createEventEmitterMethods(),
@@ -23,7 +23,7 @@ function setUp(apiUrl: string | undefined, isDebugBuild = true) {
 }
 
 function openTestSocket() {
-  const { network, WebSocketModule } = setUp(API_URL);
+  const { network, WebSocketModule } = loadNetworkAdapter(API_URL);
   // Jest's preset does not install React Native's globals.
   globalThis.WebSocket = jest.requireActual(
     'react-native/Libraries/WebSocket/WebSocket',
@@ -40,23 +40,29 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('baseUrl', () => {
   test('has no trailing slash', () => {
-    expect(setUp(`${API_URL}/`, false).network.baseUrl).toBe(API_URL);
+    expect(loadNetworkAdapter(`${API_URL}/`, false).network.baseUrl).toBe(
+      API_URL,
+    );
   });
 
   test.each([undefined, ''])('is the dev server in debug for %p', apiUrl => {
-    expect(setUp(apiUrl).network.baseUrl).toBe('http://localhost:8000');
+    expect(loadNetworkAdapter(apiUrl).network.baseUrl).toBe(
+      'http://localhost:8000',
+    );
   });
 
   test('may use http in debug', () => {
     const apiUrl = 'http://dev.example.com';
 
-    expect(setUp(apiUrl).network.baseUrl).toBe(apiUrl);
+    expect(loadNetworkAdapter(apiUrl).network.baseUrl).toBe(apiUrl);
   });
 
   test.each([undefined, '', 'http://api.example.com', 'api.example.com'])(
     'is unreachable in release for %p',
     apiUrl => {
-      expect(setUp(apiUrl, false).network.baseUrl).toBe('https://api.invalid');
+      expect(loadNetworkAdapter(apiUrl, false).network.baseUrl).toBe(
+        'https://api.invalid',
+      );
     },
   );
 });
@@ -68,7 +74,7 @@ describe('fetch', () => {
       .mockResolvedValue(new Response());
     const request = new Request(`${API_URL}/health`);
 
-    await setUp(API_URL).network.fetch(request);
+    await loadNetworkAdapter(API_URL).network.fetch(request);
 
     expect(fetchSpy).toHaveBeenCalledWith(request);
   });

@@ -4,7 +4,7 @@ import { loadAdapter } from './loadAdapter';
 
 type Options = { html: string; fileName: string };
 
-function setUp() {
+function loadPdfRendererAdapter() {
   const { RNFSManager, files, readUrl } = createFakeFileSystem();
   let isConverting = false;
   const convert = jest.fn(async ({ html, fileName }: Options) => {
@@ -27,7 +27,7 @@ function setUp() {
 
 describe('renderPdf', () => {
   test('returns a file in the cache with the given name', async () => {
-    const { pdfRenderer } = setUp();
+    const { pdfRenderer } = loadPdfRendererAdapter();
 
     const file = await pdfRenderer.renderPdf('<p>a</p>', 'Café names.pdf');
 
@@ -38,7 +38,7 @@ describe('renderPdf', () => {
   });
 
   test('requests white A4 pages', async () => {
-    const { pdfRenderer, convert } = setUp();
+    const { pdfRenderer, convert } = loadPdfRendererAdapter();
 
     await pdfRenderer.renderPdf('<p>a</p>', 'a.pdf');
 
@@ -48,7 +48,7 @@ describe('renderPdf', () => {
   });
 
   test('serializes concurrent conversions', async () => {
-    const { pdfRenderer, readUrl } = setUp();
+    const { pdfRenderer, readUrl } = loadPdfRendererAdapter();
 
     const files = await Promise.all([
       pdfRenderer.renderPdf('first', 'a.pdf'),
@@ -59,7 +59,7 @@ describe('renderPdf', () => {
   });
 
   test('converts again after a failure', async () => {
-    const { pdfRenderer, convert } = setUp();
+    const { pdfRenderer, convert } = loadPdfRendererAdapter();
     convert.mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
 
     const results = await Promise.allSettled([

@@ -3,7 +3,7 @@ import { loadAdapter } from './loadAdapter';
 
 const FILE = { url: 'file:///cache/a.pdf', mimeType: 'application/pdf' };
 
-function setUp() {
+function loadShareSheetAdapter() {
   const open = jest.fn().mockResolvedValue({ success: true });
   const { shareSheet } = loadAdapter<{ shareSheet: ShareSheet }>('shareSheet', {
     RNShare: { getConstants: () => ({}), open },
@@ -13,7 +13,7 @@ function setUp() {
 
 describe('shareSheet', () => {
   test('shares a file by URL and MIME type', async () => {
-    const { shareSheet, open } = setUp();
+    const { shareSheet, open } = loadShareSheetAdapter();
 
     const outcome = await shareSheet.shareFile(FILE);
 
@@ -24,7 +24,7 @@ describe('shareSheet', () => {
   });
 
   test('shares text with its title as the subject', async () => {
-    const { shareSheet, open } = setUp();
+    const { shareSheet, open } = loadShareSheetAdapter();
 
     await shareSheet.shareText('Names', '# Names');
 
@@ -34,14 +34,14 @@ describe('shareSheet', () => {
   });
 
   test('resolves to "dismissed" when the user cancels', async () => {
-    const { shareSheet, open } = setUp();
+    const { shareSheet, open } = loadShareSheetAdapter();
     open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
 
     expect(await shareSheet.shareFile(FILE)).toBe('dismissed');
   });
 
   test('rejects when the sheet does not open', async () => {
-    const { shareSheet, open } = setUp();
+    const { shareSheet, open } = loadShareSheetAdapter();
     open.mockRejectedValueOnce(new Error('not_available'));
 
     await expect(shareSheet.shareFile(FILE)).rejects.toThrow('not_available');

@@ -3,7 +3,7 @@ import { loadAdapter } from './loadAdapter';
 
 type Options = { service: string };
 
-function setUp() {
+function loadTokenStorageAdapter() {
   const passwords = new Map<string, string>();
   const RNKeychainManager = {
     setGenericPasswordForOptions: jest.fn(
@@ -27,7 +27,7 @@ function setUp() {
 
 describe('tokenStorage', () => {
   test('reads the token that it wrote', async () => {
-    const { tokenStorage } = setUp();
+    const { tokenStorage } = loadTokenStorageAdapter();
 
     await tokenStorage.writeToken('secret');
 
@@ -35,7 +35,7 @@ describe('tokenStorage', () => {
   });
 
   test('reads null after the token is cleared', async () => {
-    const { tokenStorage } = setUp();
+    const { tokenStorage } = loadTokenStorageAdapter();
     await tokenStorage.writeToken('secret');
 
     await tokenStorage.clearToken();
@@ -44,7 +44,7 @@ describe('tokenStorage', () => {
   });
 
   test('keeps the token from migrating to another device', async () => {
-    const { tokenStorage, setPassword } = setUp();
+    const { tokenStorage, setPassword } = loadTokenStorageAdapter();
 
     await tokenStorage.writeToken('secret');
 
@@ -54,7 +54,7 @@ describe('tokenStorage', () => {
   });
 
   test('rejects when the keychain does not store the token', async () => {
-    const { tokenStorage, setPassword } = setUp();
+    const { tokenStorage, setPassword } = loadTokenStorageAdapter();
     setPassword.mockResolvedValueOnce(false);
 
     await expect(tokenStorage.writeToken('secret')).rejects.toThrow(

@@ -1,20 +1,22 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
   chooseFromEntryMenu,
+  getButton,
   openFile,
+  performAccessibilityAction,
   pressButton,
   renderEditor,
   submitText,
+  typeText,
 } from '../../support/editorSteps';
-import { getButton, typeText } from '../listSteps';
 
 const FILE = SAMPLE_FILES.attributes;
 
 test('the composer adds a part by default', async () => {
   await renderEditor({ ...FILE, entries: [] });
 
-  submitText('Add a part or step', 'Rim');
+  await submitText('Add a part or step', 'Rim');
 
   expect(getButton('Add an improvement to Rim')).toBeOnTheScreen();
 });
@@ -23,7 +25,7 @@ test('an improvement goes under the chosen part', async () => {
   await renderEditor(FILE);
 
   await pressButton('Add an improvement to Deposit');
-  submitText('Add an improvement', 'Less');
+  await submitText('Add an improvement', 'Less');
 
   const card = within(screen.getByLabelText('Deposit'));
   expect(card.getByText('Less')).toBeOnTheScreen();
@@ -51,7 +53,7 @@ test('Undo restores a deleted part with its improvements', async () => {
 test('an unsent improvement is in the composer after a restart', async () => {
   const app = await renderEditor(FILE);
   await pressButton('Add an improvement to Sleeve');
-  typeText('Add an improvement', 'Cork');
+  await typeText('Add an improvement', 'Cork');
 
   await app.restart();
   await openFile(FILE.title);
@@ -64,9 +66,7 @@ test('an unsent improvement is in the composer after a restart', async () => {
 test('the accessibility action "Move down" reorders a part', async () => {
   await renderEditor(FILE);
 
-  fireEvent(getButton('Reorder Lid'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'moveDown' },
-  });
+  await performAccessibilityAction('Reorder Lid', 'moveDown');
 
   expect(screen.getByLabelText('Lid')).toHaveTextContent(/^2Lid/);
 });

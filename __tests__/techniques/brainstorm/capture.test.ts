@@ -1,23 +1,41 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { createNumberedBrainstorm } from '../../../dev/seeds/sampleFiles';
-import { openFile, renderEditor, submitText } from '../../support/editorSteps';
+import {
+  getButton,
+  openFile,
+  renderEditor,
+  submitText,
+  typeText,
+} from '../../support/editorSteps';
 import { createBrainstorm, listIdeas } from './ideaQueries';
 
-const COMPOSER = 'Add an idea';
+const COMPOSER_LABEL = 'Add an idea';
 
-test('Enter adds the idea and empties the composer', async () => {
+test('Enter adds the trimmed idea', async () => {
   await renderEditor(createBrainstorm());
 
-  submitText(COMPOSER, '  Signal Box ');
+  await submitText(COMPOSER_LABEL, '  Signal Box ');
 
   expect(listIdeas()).toEqual(['Signal Box']);
-  expect(screen.getByLabelText(COMPOSER)).toHaveDisplayValue('');
+});
+
+test('adding an idea empties the composer', async () => {
+  await renderEditor(createBrainstorm());
+
+  await submitText(COMPOSER_LABEL, 'Signal Box');
+
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('');
 });
 
 test('adding an idea plays a haptic', async () => {
   const app = await renderEditor(createBrainstorm());
 
-  submitText(COMPOSER, 'Signal Box');
+  await submitText(COMPOSER_LABEL, 'Signal Box');
 
   expect(app.device.getState().playedHaptics).toEqual(['impact']);
 });
@@ -25,17 +43,17 @@ test('adding an idea plays a haptic', async () => {
 test('white space alone adds nothing', async () => {
   await renderEditor(createBrainstorm());
 
-  submitText(COMPOSER, ' \n ');
+  await submitText(COMPOSER_LABEL, ' \n ');
 
   expect(screen.getByText('No ideas yet')).toBeOnTheScreen();
 });
 
 test('two taps on Add within one frame add the idea once', async () => {
   await renderEditor(createBrainstorm());
-  fireEvent.changeText(screen.getByLabelText(COMPOSER), 'Signal Box');
-  const addButton = screen.getByRole('button', { name: 'Add' });
+  await typeText(COMPOSER_LABEL, 'Signal Box');
+  const addButton = getButton('Add');
 
-  act(() => {
+  await act(async () => {
     fireEvent.press(addButton);
     fireEvent.press(addButton);
   });
@@ -46,7 +64,10 @@ test('two taps on Add within one frame add the idea once', async () => {
 test('a pasted list becomes one idea a line, without its markers', async () => {
   await renderEditor(createBrainstorm());
 
-  submitText(COMPOSER, '• Lids\r\n\r\n2. Sleeves\r\n- Straws\r\n3.5 inch cups');
+  await submitText(
+    COMPOSER_LABEL,
+    '• Lids\r\n\r\n2. Sleeves\r\n- Straws\r\n3.5 inch cups',
+  );
 
   expect(listIdeas()).toEqual(['Lids', 'Sleeves', 'Straws', '3.5 inch cups']);
 });
@@ -54,9 +75,9 @@ test('a pasted list becomes one idea a line, without its markers', async () => {
 test('pasted lines past the entry limit stay in the composer', async () => {
   await renderEditor(createNumberedBrainstorm(99));
 
-  submitText(COMPOSER, 'Fits\nToo many\nAlso too many');
+  await submitText(COMPOSER_LABEL, 'Fits\nToo many\nAlso too many');
 
-  expect(screen.getByLabelText(COMPOSER)).toHaveDisplayValue(
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
     'Too many\nAlso too many',
   );
   expect(screen.getByText(/A file holds 100 entries/)).toBeOnTheScreen();
@@ -65,7 +86,7 @@ test('pasted lines past the entry limit stay in the composer', async () => {
 test('NUL and half a surrogate pair are left out of a pasted idea', async () => {
   await renderEditor(createBrainstorm());
 
-  submitText(COMPOSER, 'Sig\0nal\uD83D Box');
+  await submitText(COMPOSER_LABEL, 'Sig\0nal\uD83D Box');
 
   expect(listIdeas()).toEqual(['Signal Box']);
 });
@@ -74,40 +95,42 @@ test('an idea that is too long is refused with its text intact', async () => {
   await renderEditor(createBrainstorm());
   const longText = 'a'.repeat(2001);
 
-  submitText(COMPOSER, longText);
+  await submitText(COMPOSER_LABEL, longText);
 
-  expect(screen.getByLabelText(COMPOSER)).toHaveDisplayValue(longText);
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(longText);
   expect(screen.getByText(/This has 1 too many/)).toBeOnTheScreen();
 });
 
 test('an unsent draft survives a restart', async () => {
   const app = await renderEditor(createBrainstorm());
-  fireEvent.changeText(screen.getByLabelText(COMPOSER), 'Half a thou');
+  await typeText(COMPOSER_LABEL, 'Half a thou');
 
   await app.restart();
   await openFile('Café names');
 
-  expect(screen.getByLabelText(COMPOSER)).toHaveDisplayValue('Half a thou');
+  expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
+    'Half a thou',
+  );
 });
 
-test.each([
-  [79, false],
-  [80, true],
-])(
-  'with %i entries, the count against the limit shows: %s',
-  async (count, isShown) => {
-    await renderEditor(createNumberedBrainstorm(count));
+test('the entry count is hidden at 79 entries', async () => {
+  await renderEditor(createNumberedBrainstorm(79));
 
-    expect(screen.queryByText(`${count} of 100`) !== null).toBe(isShown);
-  },
-);
+  expect(screen.queryByText('79 of 100')).toBeNull();
+});
 
-test('rows lose their stars while the keyboard is up for the composer', async () => {
+test('the entry count shows from 80 entries', async () => {
+  await renderEditor(createNumberedBrainstorm(80));
+
+  expect(screen.getByText('80 of 100')).toBeOnTheScreen();
+});
+
+test('rows hide their stars while the user types in the composer', async () => {
   const app = await renderEditor(createBrainstorm(['Signal Box']));
 
-  fireEvent(screen.getByLabelText(COMPOSER), 'focus');
+  await fireEventAsync(screen.getByLabelText(COMPOSER_LABEL), 'focus');
   await app.setDeviceState({ isKeyboardVisible: true });
 
-  expect(screen.getByRole('button', { name: 'Signal Box' })).toBeOnTheScreen();
+  expect(getButton('Signal Box')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Score for Signal Box')).toBeNull();
 });

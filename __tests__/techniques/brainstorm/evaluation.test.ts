@@ -1,19 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import {
   chooseFromEntryMenu,
   chooseFromFileMenu,
+  performAccessibilityAction,
+  pressRadio,
   renderEditor,
+  toggleCheckbox,
 } from '../../support/editorSteps';
 import { createBrainstorm, getStar, listIdeas } from './ideaQueries';
-
-function sortByScore() {
-  fireEvent.press(screen.getByRole('radio', { name: 'Score' }));
-}
 
 test('tapping a star scores the idea', async () => {
   await renderEditor(createBrainstorm(['Signal Box']));
 
-  fireEvent.press(getStar('Signal Box', '4 stars'));
+  await fireEventAsync.press(getStar('Signal Box', '4 stars'));
 
   expect(getStar('Signal Box', '4 stars')).toBeChecked();
 });
@@ -21,7 +20,7 @@ test('tapping a star scores the idea', async () => {
 test('tapping the current score clears it', async () => {
   await renderEditor(createBrainstorm([{ text: 'Signal Box', score: 4 }]));
 
-  fireEvent.press(getStar('Signal Box', '4 stars'));
+  await fireEventAsync.press(getStar('Signal Box', '4 stars'));
 
   expect(
     screen.queryByRole('radio', { name: /star/, checked: true }),
@@ -31,7 +30,7 @@ test('tapping the current score clears it', async () => {
 test('selecting an idea counts it in the summary', async () => {
   await renderEditor(createBrainstorm(['Signal Box', 'Slow Train']));
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Select Slow Train' }));
+  await toggleCheckbox('Select Slow Train');
 
   expect(screen.getByText('2 ideas · 1 selected')).toBeOnTheScreen();
 });
@@ -46,7 +45,7 @@ test('sorting by score is descending, with ties in list order', async () => {
     ]),
   );
 
-  sortByScore();
+  await pressRadio('Score');
 
   expect(listIdeas()).toEqual(['C', 'B', 'D', 'A']);
 });
@@ -54,33 +53,25 @@ test('sorting by score is descending, with ties in list order', async () => {
 test('a list sorted by score has no drag handles', async () => {
   await renderEditor(createBrainstorm(['A', 'B']));
 
-  sortByScore();
+  await pressRadio('Score');
 
   expect(screen.queryByRole('button', { name: /^Reorder/ })).toBeNull();
 });
 
-test('a new score re-sorts the list only after a pause', async () => {
+test('a new score re-sorts the list only after a delay', async () => {
   await renderEditor(createBrainstorm(['A', 'B']));
-  sortByScore();
+  await pressRadio('Score');
 
-  fireEvent.press(getStar('B', '5 stars'));
+  await fireEventAsync.press(getStar('B', '5 stars'));
 
   expect(listIdeas()).toEqual(['A', 'B']);
-  await waitFor(() => expect(listIdeas()).toEqual(['B', 'A']), {
-    timeout: 10_000,
-  });
+  await waitFor(() => expect(listIdeas()).toEqual(['B', 'A']));
 });
 
 test('the Move down accessibility action reorders without a drag', async () => {
   await renderEditor(createBrainstorm(['A', 'B', 'C']));
 
-  fireEvent(
-    screen.getByRole('button', { name: 'Reorder A' }),
-    'accessibilityAction',
-    {
-      nativeEvent: { actionName: 'moveDown' },
-    },
-  );
+  await performAccessibilityAction('Reorder A', 'moveDown');
 
   expect(listIdeas()).toEqual(['B', 'A', 'C']);
 });

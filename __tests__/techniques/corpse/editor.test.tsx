@@ -1,13 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import {
   chooseFromEntryMenu,
   chooseFromFileMenu,
+  getButton,
   openFile,
   pressButton,
+  pressRadio,
   renderEditor,
   submitText,
+  typeText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
@@ -20,32 +23,27 @@ const file: SeedFile = {
 };
 
 /** Includes covered screens and accessibility labels. */
-function expectNowhere(pattern: RegExp) {
+function expectTextAbsent(pattern: RegExp) {
   const options = { includeHiddenElements: true };
   expect(screen.queryAllByText(pattern, options)).toHaveLength(0);
   expect(screen.queryAllByLabelText(pattern, options)).toHaveLength(0);
-}
-
-function showSegments() {
-  fireEvent.press(screen.getByRole('radio', { name: 'Segments' }));
 }
 
 describe('while folded', () => {
   test('Home and the editor show only the last segment', async () => {
     await renderEditor(file);
 
-    expect(
-      screen.getByRole('button', { name: 'upside down' }),
-    ).toBeOnTheScreen();
-    expectNowhere(/heron|manual/);
+    expect(getButton('upside down')).toBeOnTheScreen();
+    expectTextAbsent(/heron|manual/);
   });
 
   test('search finds no earlier segment', async () => {
     await renderApp({ files: [file] });
 
-    fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'heron');
+    await typeText('Search files and ideas', 'heron');
 
-    expectNowhere(/A heron|Night ferry/);
+    expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+    expectTextAbsent(/A heron|Night ferry/);
   });
 
   test('Send as text holds only the last segment', async () => {
@@ -61,22 +59,31 @@ describe('while folded', () => {
   test('the Undo toast does not quote a segment deleted while revealed', async () => {
     await renderEditor(file);
     await pressButton('Reveal');
-    showSegments();
+    await pressRadio('Segments');
     await chooseFromEntryMenu('A heron', 'Delete');
 
     await pressButton('Fold again');
 
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-    expectNowhere(/heron.*deleted/);
+    expect(getButton('Undo')).toBeOnTheScreen();
+    expectTextAbsent(/heron.*deleted/);
   });
 });
 
 describe('adding a segment', () => {
-  test('folds the previous one away, and a solo writer can continue', async () => {
+  test('hides the previous one', async () => {
     await renderEditor(file);
 
-    submitText(COMPOSER_LABEL, 'and steered');
-    submitText(COMPOSER_LABEL, 'for the moon');
+    await submitText(COMPOSER_LABEL, 'and steered');
+
+    expect(getButton('and steered')).toBeOnTheScreen();
+    expect(screen.queryByText('upside down')).not.toBeOnTheScreen();
+  });
+
+  test('is allowed twice in a row in a solo file', async () => {
+    await renderEditor(file);
+
+    await submitText(COMPOSER_LABEL, 'and steered');
+    await submitText(COMPOSER_LABEL, 'for the moon');
 
     expect(screen.getByText('4 segments folded away')).toBeOnTheScreen();
     expect(screen.queryByText('and steered')).not.toBeOnTheScreen();
@@ -86,16 +93,16 @@ describe('adding a segment', () => {
     const text = `${'a'.repeat(199)}😀`;
     await renderEditor(file);
 
-    submitText(COMPOSER_LABEL, text);
+    await submitText(COMPOSER_LABEL, text);
 
-    expect(screen.getByRole('button', { name: text })).toBeOnTheScreen();
+    expect(getButton(text)).toBeOnTheScreen();
   });
 
   test('refuses a family emoji at the limit and keeps the text', async () => {
     const text = `${'a'.repeat(199)}👨‍👩‍👧`;
     await renderEditor(file);
 
-    submitText(COMPOSER_LABEL, text);
+    await submitText(COMPOSER_LABEL, text);
 
     expect(screen.getByText(/This has 4 too many/)).toBeOnTheScreen();
     expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(text);
@@ -105,7 +112,7 @@ describe('adding a segment', () => {
     const entries = Array.from({ length: 100 }, (_, index) => `part ${index}`);
     await renderEditor({ ...file, entries });
 
-    submitText(COMPOSER_LABEL, 'one more');
+    await submitText(COMPOSER_LABEL, 'one more');
 
     expect(screen.getByText(/A file holds 100 entries/)).toBeOnTheScreen();
     expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
@@ -143,18 +150,18 @@ describe('Reveal', () => {
     await pressButton('Back');
     await openFile(file.title);
 
-    expectNowhere(/heron|manual/);
+    expectTextAbsent(/heron|manual/);
   });
 });
 
 describe('in a shared file', () => {
-  const openingOnly = { ...file, entries: ['A heron'] };
+  const oneSegmentFile = { ...file, entries: ['A heron'] };
 
   test('Enter out of turn adds nothing and keeps the draft', async () => {
-    await renderGuestEditor(openingOnly);
-    submitText(COMPOSER_LABEL, 'read the manual');
+    await renderGuestEditor(oneSegmentFile);
+    await submitText(COMPOSER_LABEL, 'read the manual');
 
-    submitText(COMPOSER_LABEL, 'upside down');
+    await submitText(COMPOSER_LABEL, 'upside down');
 
     expect(screen.getByText('1 segment folded away')).toBeOnTheScreen();
     expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
@@ -163,20 +170,20 @@ describe('in a shared file', () => {
   });
 
   test('a viewer has no composer', async () => {
-    await renderGuestEditor(openingOnly, 'viewer');
+    await renderGuestEditor(oneSegmentFile, 'viewer');
 
-    expect(screen.getByRole('button', { name: 'Reveal' })).toBeOnTheScreen();
+    expect(getButton('Reveal')).toBeOnTheScreen();
     expect(screen.queryByLabelText(COMPOSER_LABEL)).not.toBeOnTheScreen();
   });
 
   test('a waiting owner with no editor is offered an invitation', async () => {
     await renderApp({
       user: TEST_LOGINS.owner,
-      files: [{ ...openingOnly, guestRole: 'editor' }],
+      files: [{ ...oneSegmentFile, guestRole: 'editor' }],
     });
 
     await openFile(file.title);
 
-    expect(screen.getByRole('button', { name: 'Invite' })).toBeOnTheScreen();
+    expect(getButton('Invite')).toBeOnTheScreen();
   });
 });

@@ -1,31 +1,22 @@
-import { buildEntry } from '../../../src/domain/entries';
-import type { Entry, IdeaFile, NewEntry } from '../../../src/domain/types';
+import type { NewEntry } from '../../../src/domain/types';
 import { forced } from '../../../src/techniques/forced';
+import { createFileContent } from '../fileContent';
 
-function createEntry(input: NewEntry) {
-  return buildEntry(input, {
-    fileId: 'file',
-    authorId: null,
-    order: 0,
-    createdAt: 0,
-  });
-}
-
-function createContent(entries: Entry[]) {
-  return { file: { id: 'file' } as IdeaFile, entries };
-}
-
-const kite = createEntry({ section: 'word', text: 'kite' });
-const soup = createEntry({ section: 'word', text: 'soup' });
-const link = createEntry({
+const kite = { section: 'word', text: 'kite' };
+const soup = { section: 'word', text: 'soup' };
+const link = {
   section: 'link',
   text: 'Both *rise*',
-  parentId: soup.id,
-  relatedId: kite.id,
-});
-const solution = createEntry({ section: 'solution', text: 'A rooftop lunch' });
+  parentId: 'soup',
+  relatedId: 'kite',
+};
+const solution = { section: 'solution', text: 'A rooftop lunch' };
 
-test('the excerpts give each link its pair, whichever way round it is stored', () => {
+function createContent(inputs: NewEntry[]) {
+  return createFileContent('forced', inputs);
+}
+
+test('the excerpts give each link its pair, in either order of its ids', () => {
   const excerpts = forced.listExcerpts(
     createContent([solution, kite, soup, link]),
   );
@@ -46,7 +37,7 @@ test.each([
   const results = forced.listResults(createContent(entries));
 
   expect(results.map(({ entryId }) => entryId)).toEqual(
-    expectedEntries.map(({ id }) => id),
+    expectedEntries.map(({ text }) => text),
   );
 });
 

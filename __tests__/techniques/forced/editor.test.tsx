@@ -1,10 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
+  blurInput,
+  getButton,
   openFile,
   pressButton,
   renderEditor,
   submitText,
+  toggleCheckbox,
+  typeText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 
@@ -17,7 +21,7 @@ function createFile(words: string[]) {
 
 async function typeWords(text: string) {
   await pressButton('Type a word');
-  submitText('Add a word', text);
+  await submitText('Add a word', text);
 }
 
 test('one word has no link field, and a hint says why', async () => {
@@ -67,12 +71,10 @@ test('words can be taken from a Random words file', async () => {
   await openFile(sample.title);
   await pressButton('From Random words');
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'orchard' }));
+  await toggleCheckbox('orchard');
   await pressButton('Add words');
 
-  expect(
-    screen.getByRole('button', { name: 'Remove orchard' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Remove orchard')).toBeOnTheScreen();
 });
 
 test('From Random words says what to do when no word is kept', async () => {
@@ -85,14 +87,11 @@ test('From Random words says what to do when no word is kept', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a link note is saved when its field is left', async () => {
+test('a link note is saved when its field loses focus', async () => {
   await renderEditor(sample);
 
-  fireEvent.changeText(
-    screen.getByLabelText(EMPTY_LINK_LABEL),
-    'Seeds by bike',
-  );
-  fireEvent(screen.getByLabelText(EMPTY_LINK_LABEL), 'blur');
+  await typeText(EMPTY_LINK_LABEL, 'Seeds by bike');
+  await blurInput(EMPTY_LINK_LABEL);
 
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
@@ -117,7 +116,7 @@ test('Undo restores a word with its links', async () => {
 
 test('Undo restores a link note that was still being typed', async () => {
   await renderEditor(sample);
-  fireEvent.changeText(screen.getByLabelText(EMPTY_LINK_LABEL), 'Seeds by');
+  await typeText(EMPTY_LINK_LABEL, 'Seeds by');
   await pressButton('Remove bicycle');
 
   await pressButton('Undo');
@@ -127,15 +126,15 @@ test('Undo restores a link note that was still being typed', async () => {
   );
 });
 
-test('a word that replaces a removed sixth word ends its Undo', async () => {
+test('Undo does not restore a word once six others exist', async () => {
   await renderEditor(
     createFile(['acorn', 'bell', 'comet', 'drum', 'easel', 'fern']),
   );
   await pressButton('Remove fern');
-  const undoButton = screen.getByRole('button', { name: 'Undo' });
+  const undoButton = getButton('Undo');
   await typeWords('gate');
 
-  await act(async () => fireEvent.press(undoButton));
+  await fireEventAsync.press(undoButton);
 
   expect(screen.getByText('6 of 6')).toBeOnTheScreen();
 });

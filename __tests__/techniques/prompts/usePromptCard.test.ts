@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { HATS } from '../../../src/techniques/sixHats/hats';
-import { pressButton, renderEditor } from '../../support/editorSteps';
-import { getButton } from '../listSteps';
+import {
+  getButton,
+  pressButton,
+  renderEditor,
+} from '../../support/editorSteps';
 
 const WHITE_PROMPTS = HATS[0]!.prompts;
 

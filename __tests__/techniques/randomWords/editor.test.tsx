@@ -1,11 +1,20 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
   chooseFromEntryMenu,
+  getButton,
   openFile,
   pressButton,
+  pressRadio,
   renderEditor,
   submitText,
+  toggleCheckbox,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
@@ -18,14 +27,10 @@ function getKeepButtons() {
   return screen.getAllByRole('button', { name: /^Keep / });
 }
 
-function toggleWord(name: string) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
-}
-
 test('random characters mode shows the letters that it drew', async () => {
   await renderEditor(emptyFile);
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Random characters' }));
+  await pressRadio('Random characters');
   await pressButton('Generate');
 
   expect(
@@ -35,7 +40,7 @@ test('random characters mode shows the letters that it drew', async () => {
 
 test('a double tap on Keep stores the word once', async () => {
   await renderEditor(emptyFile);
-  submitText('Starting word', 'coffee');
+  await submitText('Starting word', 'coffee');
   const keepButton = getKeepButtons()[0]!;
 
   await act(async () => {
@@ -50,7 +55,9 @@ test('Discard removes a word from the generated five', async () => {
   await renderEditor(emptyFile);
   await pressButton('Generate');
 
-  fireEvent.press(screen.getAllByRole('button', { name: /^Discard / })[0]!);
+  await fireEventAsync.press(
+    screen.getAllByRole('button', { name: /^Discard / })[0]!,
+  );
 
   expect(getKeepButtons()).toHaveLength(4);
 });
@@ -60,7 +67,7 @@ test('Keep is refused at the entry limit', async () => {
   await renderEditor({ ...sample, entries });
   await pressButton('Generate');
 
-  fireEvent.press(getKeepButtons()[0]!);
+  await fireEventAsync.press(getKeepButtons()[0]!);
 
   expect(screen.getByText(/A file holds 100 entries/)).toBeOnTheScreen();
   expect(screen.getByText('Kept · 100')).toBeOnTheScreen();
@@ -72,16 +79,14 @@ test('Undo restores a removed word', async () => {
 
   await pressButton('Undo');
 
-  expect(
-    screen.getByRole('button', { name: 'Remove orchard' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Remove orchard')).toBeOnTheScreen();
 });
 
 test('a kept word can be edited from its menu', async () => {
   await renderEditor(sample);
   await chooseFromEntryMenu('Remove orchard', 'Edit');
 
-  submitText('Word', 'orchid');
+  await submitText('Word', 'orchid');
 
   expect(
     await screen.findByRole('button', { name: 'Remove orchid' }),
@@ -92,7 +97,7 @@ test('an edit that repeats another word is refused', async () => {
   await renderEditor(sample);
   await chooseFromEntryMenu('Remove orchard', 'Edit');
 
-  submitText('Word', 'Lantern');
+  await submitText('Word', 'Lantern');
 
   expect(
     await screen.findByText('You already have “Lantern”.'),
@@ -102,7 +107,7 @@ test('an edit that repeats another word is refused', async () => {
 test('a viewer sees the kept words, and can neither generate nor remove', async () => {
   await renderGuestEditor(sample, 'viewer');
 
-  expect(screen.getByRole('button', { name: 'orchard' })).toBeOnTheScreen();
+  expect(getButton('orchard')).toBeOnTheScreen();
   expect(
     screen.queryByRole('button', { name: /^(Generate|Remove)/ }),
   ).not.toBeOnTheScreen();
@@ -123,8 +128,8 @@ describe('Link words', () => {
     await renderEditor({ ...sample, entries: SEVEN_WORDS });
     await pressButton('Link words');
 
-    toggleWord('gate');
-    toggleWord('bell');
+    await toggleCheckbox('gate');
+    await toggleCheckbox('bell');
     await pressButton('Continue');
     await pressButton('Create file');
 
@@ -135,7 +140,9 @@ describe('Link words', () => {
     await renderEditor({ ...sample, entries: SEVEN_WORDS });
     await pressButton('Link words');
 
-    SEVEN_WORDS.slice(0, 6).forEach(toggleWord);
+    for (const word of SEVEN_WORDS.slice(0, 6)) {
+      await toggleCheckbox(word);
+    }
 
     expect(screen.getByRole('checkbox', { name: 'gate' })).toBeDisabled();
   });
@@ -159,6 +166,6 @@ describe('Link words', () => {
     expect(
       screen.getByText(/The basic edition holds 10 files/),
     ).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Generate' })).toBeOnTheScreen();
+    expect(getButton('Generate')).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
+  getButton,
   openFile,
   pressButton,
   renderEditor,
   submitText,
+  typeText,
 } from '../../support/editorSteps';
-import { getButton, typeText } from '../listSteps';
 
 const EMPTY_FILE = { ...SAMPLE_FILES.sixHats, entries: [] };
 const COMPOSER_LABEL = 'Add a note';
@@ -18,16 +19,16 @@ function getComposer() {
 async function renderWithDraft(text: string) {
   const app = await renderEditor(EMPTY_FILE);
   await pressButton('Add a note to Red');
-  typeText(COMPOSER_LABEL, text);
+  await typeText(COMPOSER_LABEL, text);
   return app;
 }
 
-test('the introduction goes once the file has a note', async () => {
+test('the introduction is hidden once the file has a note', async () => {
   await renderEditor(EMPTY_FILE);
   const introduction = screen.getByText(/^Wear one hat at a time/);
 
   await pressButton('Add a note to White');
-  submitText(COMPOSER_LABEL, 'Fact');
+  await submitText(COMPOSER_LABEL, 'Fact');
 
   expect(introduction).not.toBeOnTheScreen();
 });
@@ -41,12 +42,12 @@ test('each line of a pasted list becomes a note of the section', async () => {
   expect(getButton('Uneasy')).toBeOnTheScreen();
 });
 
-test('Next points the composer at the following section', async () => {
+test('Next moves the composer to the following section', async () => {
   await renderEditor({ ...SAMPLE_FILES.scamper, entries: [] });
   await pressButton('Add a note to Substitute');
 
   await pressButton('Next: Combine');
-  submitText(COMPOSER_LABEL, 'Join');
+  await submitText(COMPOSER_LABEL, 'Join');
 
   expect(getButton('Combine, 1 note')).toBeOnTheScreen();
 });
@@ -88,7 +89,7 @@ test('at the entry limit, a note is refused and its text stays', async () => {
   await renderEditor({ ...EMPTY_FILE, entries });
   await pressButton('Add a note to White');
 
-  submitText(COMPOSER_LABEL, 'More');
+  await submitText(COMPOSER_LABEL, 'More');
 
   expect(screen.getByText(/100 entries/)).toBeOnTheScreen();
   expect(getComposer()).toHaveDisplayValue('More');

@@ -1,30 +1,30 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  blurInput,
   chooseFromFileMenu,
   openFile,
   pressButton,
   renderEditor,
+  typeText,
 } from '../../support/editorSteps';
 
 const file = { technique: 'text', title: 'Morning pages' } as const;
 const BODY_AT_LIMIT = `${'a'.repeat(19_999)}😀`;
 
-function typeBody(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Text'), text);
-}
-
-test('counts words and characters while typing', async () => {
+test.each([
+  ['words', '3 words'],
+  ['characters', '17/20,000'],
+])('counts %s while typing', async (_unit, expectedText) => {
   await renderEditor(file);
 
-  typeBody('Three short words');
+  await typeText('Text', 'Three short words');
 
-  expect(await screen.findByText('3 words')).toBeOnTheScreen();
-  expect(screen.getByText('17/20,000')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('keeps text typed just before going back', async () => {
   await renderEditor(file);
-  typeBody('A last thought ');
+  await typeText('Text', 'A last thought ');
 
   await pressButton('Back');
   await openFile(file.title);
@@ -36,7 +36,7 @@ test('keeps text typed just before going back', async () => {
 
 test('keeps text typed just before the app is killed in the background', async () => {
   const app = await renderEditor(file);
-  typeBody('A last thought');
+  await typeText('Text', 'A last thought');
 
   await app.restart();
   await openFile(file.title);
@@ -47,8 +47,8 @@ test('keeps text typed just before the app is killed in the background', async (
 test('saves 20,000 code points', async () => {
   const app = await renderEditor(file);
 
-  typeBody(BODY_AT_LIMIT);
-  fireEvent(screen.getByLabelText('Text'), 'blur');
+  await typeText('Text', BODY_AT_LIMIT);
+  await blurInput('Text');
   await chooseFromFileMenu('Send as text');
 
   expect(app.device.getState().sharedItems[0]?.content).toContain(
@@ -59,14 +59,14 @@ test('saves 20,000 code points', async () => {
 test('says by how much a text is past the limit', async () => {
   await renderEditor(file);
 
-  typeBody(`${BODY_AT_LIMIT}!!`);
+  await typeText('Text', `${BODY_AT_LIMIT}!!`);
 
   expect(await screen.findByText(/This has 2 too many/)).toBeOnTheScreen();
 });
 
 test('keeps text past the limit whole after a restart', async () => {
   const app = await renderEditor(file);
-  typeBody(`${BODY_AT_LIMIT}👨‍👩‍👧`);
+  await typeText('Text', `${BODY_AT_LIMIT}👨‍👩‍👧`);
 
   await app.restart();
   await openFile(file.title);

@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import {
   chooseFromEntryMenu,
+  getButton,
   pressButton,
   renderEditor,
   submitText,
+  typeAndBlur,
 } from '../../support/editorSteps';
-import { fillSlot, getButton } from '../listSteps';
 
 const FILE = SAMPLE_FILES.transformation;
 
@@ -19,8 +20,8 @@ test('an end without a start does not enable "Add a stage"', async () => {
 test('setting the start and the end enables "Add a stage"', async () => {
   await renderEditor({ ...FILE, entries: [] });
 
-  fillSlot('Start', 'Yard');
-  fillSlot('End', 'Lawn');
+  await typeAndBlur('Start', 'Yard');
+  await typeAndBlur('End', 'Lawn');
 
   expect(getButton('Add a stage')).toBeEnabled();
   expect(screen.queryByText('Set start and end first')).toBeNull();
@@ -30,7 +31,7 @@ test('a new stage follows the others', async () => {
   await renderEditor(FILE);
 
   await pressButton('Add a stage');
-  submitText('Describe the stage', 'Sow');
+  await submitText('Describe the stage', 'Sow');
 
   expect(screen.getByLabelText('Sow')).toHaveTextContent('4Sow');
 });
