@@ -63,10 +63,13 @@ export async function openAsViewer(
   file: SeedFile,
 ): Promise<void> {
   const [sharedFile] = await ownerPhone.seed({
-    user: users.owner,
+    user: { ...users.owner, displayName: 'Mara' },
     files: [{ ...file, guestRole: 'viewer' }],
   });
-  await phone.seed({ user: users.viewer, joinCodes: [sharedFile!.joinCode] });
+  await phone.seed({
+    user: { ...users.viewer, displayName: 'Sam' },
+    joinCodes: [sharedFile!.joinCode],
+  });
   await openFile(phone.page, file.title);
   await expect(phone.page.getByText('You can read this file')).toBeVisible();
 }

@@ -1,5 +1,11 @@
 import { createNumberedBrainstorm } from '../dev/seeds/sampleFiles';
-import { addIdeas, expectIdeas, getIdea, openFile } from './editorSteps';
+import {
+  addIdeas,
+  expectIdeas,
+  getIdea,
+  openFile,
+  seedAndOpenFile,
+} from './editorSteps';
 import { expect, test } from './support/fixtures';
 import { dragTo, longPress } from './support/gestures';
 
@@ -9,8 +15,7 @@ test('a dragged idea keeps its position after a restart', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [createNumberedBrainstorm(3)] });
-  await openFile(page, TITLE);
+  await seedAndOpenFile(phone, createNumberedBrainstorm(3));
 
   await dragTo(
     page.getByRole('button', { name: 'Reorder Idea 1' }),
@@ -23,19 +28,23 @@ test('a dragged idea keeps its position after a restart', async ({
   await expectIdeas(page, ['Idea 2', 'Idea 3', 'Idea 1']);
 });
 
-test('the composer keeps focus, and the new idea scrolls into view', async ({
-  phone,
-  page,
-}) => {
-  await phone.seed({ files: [createNumberedBrainstorm(99)] });
+test('the composer keeps focus after Enter', async ({ phone, page }) => {
   await phone.enableKeyboard();
-  await openFile(page, TITLE);
+  await seedAndOpenFile(phone, createNumberedBrainstorm(0));
 
-  await addIdeas(page, ['The last one']);
+  await addIdeas(page, ['The first one']);
 
   await expect(
     page.getByRole('textbox', { name: 'Add an idea' }),
   ).toBeFocused();
+});
+
+test('a new idea scrolls into view', async ({ phone, page }) => {
+  await phone.enableKeyboard();
+  await seedAndOpenFile(phone, createNumberedBrainstorm(99));
+
+  await addIdeas(page, ['The last one']);
+
   await expect(getIdea(page, 'The last one')).toBeInViewport({ ratio: 1 });
 });
 
@@ -43,8 +52,7 @@ test('the Enter that confirms an input-method candidate adds no idea', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [createNumberedBrainstorm(0)] });
-  await openFile(page, TITLE);
+  await seedAndOpenFile(phone, createNumberedBrainstorm(0));
   const composer = page.getByRole('textbox', { name: 'Add an idea' });
   await composer.focus();
   const session = await page.context().newCDPSession(page);
@@ -71,9 +79,8 @@ test('an idea edited at the bottom of the screen stays above the keyboard', asyn
   phone,
   page,
 }) => {
-  await phone.seed({ files: [createNumberedBrainstorm(6)] });
   await phone.enableKeyboard();
-  await openFile(page, TITLE);
+  await seedAndOpenFile(phone, createNumberedBrainstorm(6));
 
   await page.getByRole('button', { name: 'Idea 6', exact: true }).click();
 
@@ -89,8 +96,7 @@ test('Edit in the menu focuses the idea with the caret at its end', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [createNumberedBrainstorm(1)] });
-  await openFile(page, TITLE);
+  await seedAndOpenFile(phone, createNumberedBrainstorm(1));
   await longPress(page.getByRole('button', { name: 'Idea 1', exact: true }));
 
   await page.getByRole('button', { name: 'Edit' }).click();
@@ -104,8 +110,7 @@ test('a right-to-left idea is laid out from the right', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [createNumberedBrainstorm(0)] });
-  await openFile(page, TITLE);
+  await seedAndOpenFile(phone, createNumberedBrainstorm(0));
 
   await addIdeas(page, ['سلام. حال شما خوبه؟']);
 

@@ -1,8 +1,41 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { SeedFile } from '../dev/seeds/seedTypes';
+import type { Phone } from './support/phone';
 
 export async function openFile(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: title }).last().click();
   await expect(page.getByRole('button', { name: 'File menu' })).toBeVisible();
+}
+
+/** Adds `file` to a signed-out phone, and opens it. */
+export async function seedAndOpenFile(
+  phone: Phone,
+  file: SeedFile,
+): Promise<void> {
+  await phone.seed({ files: [file] });
+  await openFile(phone.page, file.title);
+}
+
+/** From the technique picker. */
+export async function createFile(
+  page: Page,
+  techniqueName: string,
+  title: string,
+): Promise<void> {
+  await page
+    .getByRole('button', { name: new RegExp(`^${techniqueName}`) })
+    .click();
+  await submitNewFileSheet(page, title);
+}
+
+export async function submitNewFileSheet(
+  page: Page,
+  title: string,
+): Promise<void> {
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox', { name: 'Title' }).fill(title);
+  await sheet.getByRole('button', { name: 'Create file' }).click();
+  await expect(sheet).toBeHidden();
 }
 
 export async function chooseFromFileMenu(

@@ -1,28 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createProject } from './combineSteps';
-import { addIdeas, chooseFromFileMenu, getIdea } from './editorSteps';
+import {
+  addIdeas,
+  chooseFromFileMenu,
+  createFile,
+  getIdea,
+  submitNewFileSheet,
+} from './editorSteps';
 import { expect, test } from './support/fixtures';
 import { longPress } from './support/gestures';
-
-async function createFile(
-  page: Page,
-  techniqueName: string,
-  title: string,
-): Promise<void> {
-  await page
-    .getByRole('button', { name: new RegExp(`^${techniqueName}`) })
-    .click();
-  await submitTitle(page, title);
-}
-
-async function submitTitle(page: Page, title: string): Promise<void> {
-  await page
-    .getByRole('dialog')
-    .getByRole('textbox', { name: 'Title' })
-    .fill(title);
-  await page.getByRole('button', { name: 'Create file' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 async function continueFromEntry(page: Page, text: string): Promise<void> {
   await longPress(page.getByRole('button', { name: text, exact: true }));
@@ -50,7 +36,7 @@ test('random words lead through three more techniques and a project to a PDF', a
 
   await test.step('force a relationship', async () => {
     await page.getByRole('button', { name: 'Link words' }).click();
-    await submitTitle(page, 'Quiet afternoons');
+    await submitNewFileSheet(page, 'Quiet afternoons');
     const linkField = page.getByRole('textbox', { name: /^Link between/ });
     await linkField.fill('Lend things out');
     await linkField.blur();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_FILES } from '../dev/seeds/sampleFiles';
-import { openFile } from './editorSteps';
+import { getButton } from './accountSteps';
+import { openFile, seedAndOpenFile } from './editorSteps';
 import { expect, test } from './support/fixtures';
 import { dragTo, longPress } from './support/gestures';
 
@@ -14,10 +15,6 @@ const FULL_HATS_FILE = {
   ),
 };
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function dragCard(page: Page, text: string, targetText: string) {
   return dragTo(
     getButton(page, `Reorder ${text}`),
@@ -29,8 +26,7 @@ test('a dragged part takes its improvements with it', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [SAMPLE_FILES.attributes] });
-  await openFile(page, SAMPLE_FILES.attributes.title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.attributes);
 
   await dragCard(page, 'Sleeve', 'Lid');
 
@@ -47,8 +43,7 @@ test('a dragged stage keeps its new index after a restart', async ({
 }) => {
   const { title } = SAMPLE_FILES.transformation;
   const expectedTexts = [/^1Build/, /^2Hang/, /^3Move/];
-  await phone.seed({ files: [SAMPLE_FILES.transformation] });
-  await openFile(page, title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.transformation);
 
   await dragCard(page, 'Move the bins behind a screen', 'Hang a sail');
   await expect(page.getByRole('group')).toHaveText(expectedTexts);
@@ -63,8 +58,7 @@ for (const title of ['Black · Risks', 'Blue · Next steps']) {
     phone,
     page,
   }) => {
-    await phone.seed({ files: [FULL_HATS_FILE] });
-    await openFile(page, FULL_HATS_FILE.title);
+    await seedAndOpenFile(phone, FULL_HATS_FILE);
 
     await page.getByRole('button', { name: `${title.split(' ')[0]}, ` }).tap();
 
@@ -73,8 +67,7 @@ for (const title of ['Black · Risks', 'Blue · Next steps']) {
 }
 
 test('"Move to" puts a note under another hat', async ({ phone, page }) => {
-  await phone.seed({ files: [SAMPLE_FILES.sixHats] });
-  await openFile(page, SAMPLE_FILES.sixHats.title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.sixHats);
 
   await longPress(page.getByText('A Sunday shift costs'));
   await getButton(page, 'Move to…').click();
@@ -88,9 +81,8 @@ test('each new stage stays in view above the keyboard', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [SAMPLE_FILES.transformation] });
   await phone.enableKeyboard();
-  await openFile(page, SAMPLE_FILES.transformation.title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.transformation);
   await getButton(page, 'Add a stage').tap();
 
   for (const text of ['Paint', 'Plant', 'Water', 'Open the gate']) {
@@ -102,13 +94,12 @@ test('each new stage stays in view above the keyboard', async ({
   await expect(page.getByPlaceholder('Describe the stage')).toBeFocused();
 });
 
-test('a question starter begins the question and takes the caret', async ({
+test('a question starter prefixes the question and focuses the composer', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [SAMPLE_FILES.qa] });
   await phone.enableKeyboard();
-  await openFile(page, SAMPLE_FILES.qa.title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.qa);
 
   await getButton(page, 'Start with What if').tap();
   await page.keyboard.type('we had two tills?');

@@ -1,17 +1,16 @@
 import { SAMPLE_FILES } from '../dev/seeds/sampleFiles';
+import { addIdeas, openFile, seedAndOpenFile } from './editorSteps';
 import { expect, test } from './support/fixtures';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 
 test('a reload straight after an edit keeps it', async ({ phone, page }) => {
-  await phone.seed({ files: [SAMPLE_FILES.brainstorm] });
-  await page.getByText('Café names').first().click();
-  await page.getByLabel('Add an idea').fill('Branch Line');
-  await page.keyboard.press('Enter');
+  await seedAndOpenFile(phone, SAMPLE_FILES.brainstorm);
+  await addIdeas(page, ['Branch Line']);
 
   await phone.restart();
 
-  await page.getByText('Café names').first().click();
+  await openFile(page, SAMPLE_FILES.brainstorm.title);
   await expect(page.getByText('7 ideas · 2 selected')).toBeVisible();
 });
 
@@ -19,9 +18,8 @@ test('the simulated keyboard leaves the composer uncovered', async ({
   phone,
   page,
 }) => {
-  await phone.seed({ files: [SAMPLE_FILES.brainstorm] });
   await phone.enableKeyboard();
-  await page.getByText('Café names').first().click();
+  await seedAndOpenFile(phone, SAMPLE_FILES.brainstorm);
 
   await page.getByLabel('Add an idea').click();
 

@@ -9,7 +9,13 @@ import {
   signIn,
   submitName,
 } from '../accountSteps';
-import { addIdeas, expectIdeas, getIdea, openFile } from '../editorSteps';
+import {
+  addIdeas,
+  createFile,
+  expectIdeas,
+  getIdea,
+  openFile,
+} from '../editorSteps';
 import { expect, test } from '../support/fixtures';
 
 test('a file created on one phone appears on another with identical entries', async ({
@@ -25,9 +31,7 @@ test('a file created on one phone appears on another with identical entries', as
   await expect(getButton(page, 'Sign out')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'New file').click();
-  await page.getByRole('button', { name: /^Brainstorming/ }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Café names');
-  await getButton(page, 'Create file').click();
+  await createFile(page, 'Brainstorming', 'Café names');
   await addIdeas(page, ideas);
   await expect(getSyncStatus(page, 'Saved')).toBeVisible();
 

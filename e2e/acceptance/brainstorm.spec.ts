@@ -1,9 +1,10 @@
 import {
   addIdeas,
   chooseFromFileMenu,
+  createFile,
   expectIdeas,
   getIdea,
-  openFile,
+  seedAndOpenFile,
 } from '../editorSteps';
 import { expect, test } from '../support/fixtures';
 
@@ -12,9 +13,7 @@ test('the five-star idea is first when sorted by score, and Home shows the file'
   page,
 }) => {
   await page.getByRole('button', { name: 'New file' }).click();
-  await page.getByRole('button', { name: /^Brainstorming/ }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Café names');
-  await page.getByRole('button', { name: 'Create file' }).click();
+  await createFile(page, 'Brainstorming', 'Café names');
   await addIdeas(page, ['Steam Room', 'Slow Morning', 'Signal Box']);
 
   await getIdea(page, 'Signal Box')
@@ -40,10 +39,12 @@ test('the PDF preview shows title, problem, scores and selected marks, and share
     { text: 'Steam Room' },
   ];
   const problem = 'A name that feels like the neighbourhood';
-  await phone.seed({
-    files: [{ technique: 'brainstorm', title: 'Café names', problem, entries }],
+  await seedAndOpenFile(phone, {
+    technique: 'brainstorm',
+    title: 'Café names',
+    problem,
+    entries,
   });
-  await openFile(page, 'Café names');
 
   await chooseFromFileMenu(page, 'Export PDF');
 

@@ -9,7 +9,7 @@ async function addSegment(page: Page, text: string): Promise<void> {
   await page.getByRole('button', { name: 'Add segment' }).click();
 }
 
-test('a writer who has just added a segment waits for another writer', async ({
+test('a writer who has just added a segment waits until another writer adds one', async ({
   phone,
   page,
   openPhone,

@@ -1,5 +1,5 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
-import { openFile } from '../editorSteps';
+import { openFile, seedAndOpenFile } from '../editorSteps';
 import { expect, test } from '../support/fixtures';
 
 test('a note added under the red hat is under red only after reopening', async ({
@@ -7,8 +7,7 @@ test('a note added under the red hat is under red only after reopening', async (
   page,
 }) => {
   const file = { ...SAMPLE_FILES.sixHats, entries: [] };
-  await phone.seed({ files: [file] });
-  await openFile(page, file.title);
+  await seedAndOpenFile(phone, file);
 
   await page.getByRole('button', { name: 'Add a note to Red' }).tap();
   await page.keyboard.type('I would miss the quiet');

@@ -1,15 +1,15 @@
 import wordList from '../../src/assets/wordList.json';
-import { openFile } from '../editorSteps';
+import { openFile, seedAndOpenFile } from '../editorSteps';
 import { expect, test } from '../support/fixtures';
 
 test('random characters give five distinct list words, and Keep stores the chosen ones', async ({
   phone,
   page,
 }) => {
-  await phone.seed({
-    files: [{ technique: 'randomWords', title: 'Menu themes' }],
+  await seedAndOpenFile(phone, {
+    technique: 'randomWords',
+    title: 'Menu themes',
   });
-  await openFile(page, 'Menu themes');
 
   await page.getByRole('radio', { name: 'Random characters' }).click();
   await page.getByRole('button', { name: 'Generate' }).click();

@@ -8,6 +8,7 @@ import {
   chooseFromFileMenu,
   getIdea,
   openFile,
+  seedAndOpenFile,
 } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -16,17 +17,16 @@ import { longPress } from '../support/gestures';
 const sample = SAMPLE_FILES.brainstorm;
 
 test('Brainstorming, empty', async ({ phone, page }) => {
-  await phone.seed({
-    files: [{ technique: 'brainstorm', title: 'Café names' }],
+  await seedAndOpenFile(phone, {
+    technique: 'brainstorm',
+    title: 'Café names',
   });
-  await openFile(page, 'Café names');
   await expect(page.getByText('No ideas yet')).toBeVisible();
   await captureScreen(phone, 'brainstorm-empty');
 });
 
 test('Brainstorming with ideas, and its menus', async ({ phone, page }) => {
-  await phone.seed({ files: [sample] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, sample);
   await captureScreen(phone, 'brainstorm-ideas');
   await captureScreen(phone, 'brainstorm-tablet', { size: 'tablet' });
 
@@ -35,16 +35,15 @@ test('Brainstorming with ideas, and its menus', async ({ phone, page }) => {
   );
   await captureScreen(phone, 'brainstorm-idea-menu');
 
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Move up' }).click();
   await page.getByRole('button', { name: 'File menu' }).click();
   await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
   await captureScreen(phone, 'editor-menu');
 });
 
 test('Brainstorming while typing', async ({ phone, page }) => {
-  await phone.seed({ files: [sample] });
   await phone.enableKeyboard();
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, sample);
   await addIdeas(page, ['Half Past Three', 'Warm Window', 'The Long Table']);
   await page.keyboard.type('Number Nine');
   await expect(getIdea(page, 'The Long Table')).toBeInViewport();
@@ -52,8 +51,7 @@ test('Brainstorming while typing', async ({ phone, page }) => {
 });
 
 test('Brainstorming at the entry limit', async ({ phone, page }) => {
-  await phone.seed({ files: [createNumberedBrainstorm(100)] });
-  await openFile(page, 'Numbered ideas');
+  await seedAndOpenFile(phone, createNumberedBrainstorm(100));
   await page.getByRole('textbox', { name: 'Add an idea' }).fill('One more');
   await page.keyboard.press('Enter');
   await expect(page.getByText('A file holds 100 entries')).toBeVisible();
@@ -62,7 +60,6 @@ test('Brainstorming at the entry limit', async ({ phone, page }) => {
 
 test('Brainstorming with long, large and right-to-left text', async ({
   phone,
-  page,
 }) => {
   const title =
     'Names for the café that we hope to open under the old railway bridge next spring';
@@ -70,15 +67,13 @@ test('Brainstorming with long, large and right-to-left text', async ({
     { text: 'سلام. حال شما خوبه؟', score: 3 },
     ...sample.entries!,
   ];
-  await phone.seed({ files: [{ ...sample, title, entries }] });
-  await openFile(page, title);
+  await seedAndOpenFile(phone, { ...sample, title, entries });
   await captureScreen(phone, 'brainstorm-small', { size: 'small' });
   await captureScreen(phone, 'brainstorm-large-text', { textScale: 2 });
 });
 
 test('PDF Preview', async ({ phone, page }) => {
-  await phone.seed({ files: [sample] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, sample);
   await chooseFromFileMenu(page, 'Export PDF');
   await expect(
     page.getByRole('heading', { name: 'PDF Preview' }),
@@ -121,4 +116,17 @@ test('the editor with a sync error', async ({ phone, page, users }) => {
   });
   await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'editor-sync-error');
+});
+
+test('the editor after a failed write to the database', async ({
+  phone,
+  page,
+}) => {
+  await seedAndOpenFile(phone, sample);
+  await phone.setFailing('databaseWrite', true);
+  await getIdea(page, 'Platform Brew').getByRole('checkbox').click();
+  await expect(
+    page.getByText('This phone couldn’t save').first(),
+  ).toBeVisible();
+  await captureScreen(phone, 'editor-save-error');
 });

@@ -1,25 +1,24 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { openAsViewer } from '../accountSteps';
-import { openFile } from '../editorSteps';
+import { openFile, seedAndOpenFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const sample = SAMPLE_FILES.corpse;
 
 test('Exquisite Corpse, empty', async ({ phone, page }) => {
-  await phone.seed({ files: [{ ...sample, entries: [] }] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, { ...sample, entries: [] });
   await expect(page.getByText('A blank sheet')).toBeVisible();
   await captureScreen(phone, 'corpse-empty');
 });
 
 test('Exquisite Corpse, folded and while typing', async ({ phone, page }) => {
-  await phone.seed({ files: [sample] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, sample);
   await captureScreen(phone, 'corpse-folded');
   await captureScreen(phone, 'corpse-large-text', {
     size: 'small',
     textScale: 2,
+    scrollTarget: page.getByText('3 segments folded away'),
   });
 
   await phone.enableKeyboard();
@@ -41,13 +40,16 @@ test('Exquisite Corpse with two writers', async ({
   users,
 }) => {
   const [file] = await phone.seed({
-    user: users.owner,
+    user: { ...users.owner, displayName: 'Mara' },
     files: [
       { ...sample, entries: sample.entries!.slice(0, 1), guestRole: 'editor' },
     ],
   });
   const guest = await openPhone();
-  await guest.seed({ user: users.editor, joinCodes: [file!.joinCode] });
+  await guest.seed({
+    user: { ...users.editor, displayName: 'Jo' },
+    joinCodes: [file!.joinCode],
+  });
   await guest.runAction('addEntry', file!.id, {
     text: 'steered by a heron who had read the manual twice',
   });

@@ -1,14 +1,13 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { openAsViewer } from '../accountSteps';
-import { openFile } from '../editorSteps';
+import { openFile, seedAndOpenFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const sample = SAMPLE_FILES.forced;
 
 test('Forced relationship, empty and while typing', async ({ phone, page }) => {
-  await phone.seed({ files: [{ ...sample, entries: [] }] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, { ...sample, entries: [] });
   await captureScreen(phone, 'forced-empty');
 
   await phone.enableKeyboard();
@@ -28,6 +27,7 @@ test('Forced relationship with links', async ({ phone, page }) => {
   await captureScreen(phone, 'forced-large-text', {
     size: 'small',
     textScale: 2,
+    scrollTarget: page.getByRole('heading', { name: 'Links' }),
   });
 
   await page.getByRole('button', { name: 'From Random words' }).click();

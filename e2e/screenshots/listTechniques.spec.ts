@@ -1,6 +1,6 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { openAsViewer } from '../accountSteps';
-import { openFile } from '../editorSteps';
+import { seedAndOpenFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -17,25 +17,25 @@ for (const [technique, emptyStateText] of Object.entries(EMPTY_STATE_TEXTS)) {
   const firstEntry = file.entries![0] as { text: string };
 
   test(`${technique}, empty`, async ({ phone, page }) => {
-    await phone.seed({ files: [{ ...file, entries: [] }] });
-    await openFile(page, file.title);
+    await seedAndOpenFile(phone, { ...file, entries: [] });
 
     await expect(page.getByText(emptyStateText)).toBeVisible();
     await captureScreen(phone, `${technique}-empty`);
   });
 
   test(`${technique}, filled`, async ({ phone, page }) => {
-    await phone.seed({ files: [file] });
-    await openFile(page, file.title);
+    await seedAndOpenFile(phone, file);
 
     await expect(page.getByText(emptyStateText)).toBeHidden();
     await captureScreen(phone, `${technique}-filled`);
-    await phone.setScreenSize('small');
-    await phone.setTextScale(2);
-    await page
-      .getByRole('button', { name: firstEntry.text, exact: true })
-      .evaluate(element => element.scrollIntoView());
-    await captureScreen(phone, `${technique}-large-text`);
+    await captureScreen(phone, `${technique}-large-text`, {
+      size: 'small',
+      textScale: 2,
+      scrollTarget: page.getByRole('button', {
+        name: firstEntry.text,
+        exact: true,
+      }),
+    });
   });
 
   test(`${technique}, read-only`, async ({ phone, openPhone, users }) => {
@@ -46,9 +46,8 @@ for (const [technique, emptyStateText] of Object.entries(EMPTY_STATE_TEXTS)) {
 }
 
 test('a prompt card above the composer of a hat', async ({ phone, page }) => {
-  await phone.seed({ files: [SAMPLE_FILES.sixHats] });
   await phone.enableKeyboard();
-  await openFile(page, SAMPLE_FILES.sixHats.title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.sixHats);
 
   await page.getByRole('button', { name: 'Add a note to Yellow' }).tap();
   await page.getByRole('button', { name: 'Show a prompt' }).tap();
@@ -58,9 +57,8 @@ test('a prompt card above the composer of a hat', async ({ phone, page }) => {
 });
 
 test('the composer of a part', async ({ phone, page }) => {
-  await phone.seed({ files: [SAMPLE_FILES.attributes] });
   await phone.enableKeyboard();
-  await openFile(page, SAMPLE_FILES.attributes.title);
+  await seedAndOpenFile(phone, SAMPLE_FILES.attributes);
 
   await page
     .getByRole('button', { name: 'Add an improvement to Deposit' })
@@ -68,4 +66,24 @@ test('the composer of a part', async ({ phone, page }) => {
 
   await expect(page.getByPlaceholder('Add an improvement')).toBeFocused();
   await captureScreen(phone, 'attributes-composer');
+});
+
+test('the composer of a stage', async ({ phone, page }) => {
+  await phone.enableKeyboard();
+  await seedAndOpenFile(phone, SAMPLE_FILES.transformation);
+
+  await page.getByRole('button', { name: 'Add a stage' }).tap();
+
+  await expect(page.getByPlaceholder('Describe the stage')).toBeFocused();
+  await captureScreen(phone, 'transformation-composer');
+});
+
+test('an answer that is being typed', async ({ phone, page }) => {
+  await phone.enableKeyboard();
+  await seedAndOpenFile(phone, SAMPLE_FILES.qa);
+
+  await page.getByRole('textbox', { name: 'Answer' }).tap();
+  await page.keyboard.type('By text message, from the train');
+
+  await captureScreen(phone, 'qa-typing');
 });

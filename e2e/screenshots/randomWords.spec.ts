@@ -1,21 +1,19 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { openAsViewer } from '../accountSteps';
-import { openFile } from '../editorSteps';
+import { seedAndOpenFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const sample = SAMPLE_FILES.randomWords;
 
 test('Random words, empty', async ({ phone, page }) => {
-  await phone.seed({ files: [{ ...sample, entries: [] }] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, { ...sample, entries: [] });
   await expect(page.getByText('Five words at a time')).toBeVisible();
   await captureScreen(phone, 'random-words-empty');
 });
 
 test('Random words in each mode', async ({ phone, page }) => {
-  await phone.seed({ files: [sample] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, sample);
   await page.getByRole('textbox', { name: 'Starting word' }).fill('coffee');
   await page.getByRole('button', { name: 'Generate' }).click();
   await page
@@ -31,13 +29,13 @@ test('Random words in each mode', async ({ phone, page }) => {
   await captureScreen(phone, 'random-words-large-text', {
     size: 'small',
     textScale: 2,
+    scrollTarget: page.getByRole('list', { name: 'Generated words' }),
   });
 });
 
 test('Random words, choosing words to link', async ({ phone, page }) => {
   const entries = [...sample.entries!, 'kettle', 'harbour', 'acorn', 'ladder'];
-  await phone.seed({ files: [{ ...sample, entries }] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, { ...sample, entries });
   await page.getByRole('button', { name: 'Link words' }).click();
   await page.getByRole('checkbox', { name: 'lantern' }).click();
   await page.getByRole('checkbox', { name: 'harbour' }).click();

@@ -1,14 +1,13 @@
 import { SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { openAsViewer } from '../accountSteps';
-import { openFile } from '../editorSteps';
+import { seedAndOpenFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const sample = SAMPLE_FILES.text;
 
 test('Write text, empty and filled', async ({ phone, page }) => {
-  await phone.seed({ files: [{ ...sample, body: '' }] });
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, { ...sample, body: '' });
   await expect(page.getByText('0 words').last()).toBeVisible();
   await captureScreen(phone, 'text-empty');
 
@@ -16,12 +15,15 @@ test('Write text, empty and filled', async ({ phone, page }) => {
   await input.fill(sample.body!);
   await input.blur();
   await captureScreen(phone, 'text-filled');
+  await captureScreen(phone, 'text-large-text', {
+    size: 'small',
+    textScale: 2,
+  });
 });
 
 test('Write text, typing past the limit', async ({ phone, page }) => {
-  await phone.seed({ files: [sample] });
   await phone.enableKeyboard();
-  await openFile(page, sample.title);
+  await seedAndOpenFile(phone, sample);
   await page
     .getByRole('textbox', { name: 'Text' })
     .fill(`${sample.body}\n\n`.repeat(55));

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ScreenSize } from '../../dev/preview/screenSizes';
@@ -17,6 +17,8 @@ const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 interface CaptureOptions {
   size?: ScreenSize;
   textScale?: number;
+  /** Scrolled to the top of its list once `size` and `textScale` apply. */
+  scrollTarget?: Locator;
 }
 
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
@@ -51,7 +53,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
 export async function captureScreen(
   phone: Phone,
   name: string,
-  { size, textScale }: CaptureOptions = {},
+  { size, textScale, scrollTarget }: CaptureOptions = {},
 ): Promise<void> {
   const { page } = phone;
   const originalViewport = page.viewportSize()!;
@@ -61,6 +63,7 @@ export async function captureScreen(
   if (textScale) {
     await phone.setTextScale(textScale);
   }
+  await scrollTarget?.evaluate(element => element.scrollIntoView());
   // A pointer left over a control would draw its hover state.
   await page.mouse.move(0, 0);
 

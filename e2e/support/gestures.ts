@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const DRAG_STEP_COUNT = 12;
 const LONG_PRESS_MS = 900;
@@ -8,12 +8,23 @@ interface Point {
   y: number;
 }
 
-async function getCentre(locator: Locator): Promise<Point> {
+async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
   if (!box) {
     throw new Error(`${locator} is not visible`);
   }
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** The row that is being dragged has a drop shadow. */
+function isInLiftedRow(handle: Locator): Promise<boolean> {
+  return handle
+    .locator('xpath=ancestor::div')
+    .evaluateAll(ancestors =>
+      ancestors.some(element =>
+        getComputedStyle(element).filter.includes('drop-shadow'),
+      ),
+    );
 }
 
 export async function waitForFrames(page: Page, count: number): Promise<void> {
@@ -26,8 +37,8 @@ export async function waitForFrames(page: Page, count: number): Promise<void> {
 export async function dragTo(handle: Locator, target: Locator): Promise<void> {
   const page = handle.page();
   await handle.tap({ trial: true });
-  const start = await getCentre(handle);
-  const end = await getCentre(target);
+  const start = await getCenter(handle);
+  const end = await getCenter(target);
   const session = await page.context().newCDPSession(page);
 
   async function dispatchTouch(
@@ -35,11 +46,11 @@ export async function dragTo(handle: Locator, target: Locator): Promise<void> {
     touchPoints: Point[],
   ): Promise<void> {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    // The list needs a few frames to render the lifted row.
-    await waitForFrames(page, type === 'touchStart' ? 20 : 2);
+    await waitForFrames(page, 2);
   }
 
   await dispatchTouch('touchStart', [start]);
+  await expect.poll(() => isInLiftedRow(handle)).toBe(true);
   for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
     const y = start.y + ((end.y - start.y) * step) / DRAG_STEP_COUNT;
     await dispatchTouch('touchMove', [{ x: start.x, y }]);
