@@ -17,6 +17,7 @@ import { longPress } from '../support/gestures';
 const sample = SAMPLE_FILES.brainstorm;
 
 test('Brainstorming, empty', async ({ phone, page }) => {
+  await phone.enableKeyboard();
   await seedAndOpenFile(phone, {
     technique: 'brainstorm',
     title: 'Café names',

@@ -1,5 +1,7 @@
+import type { SyncStatus } from '../../../src/domain/syncStatus';
 import {
   listHomeItems,
+  selectHeaderSyncState,
   selectRecentFile,
   selectSyncMark,
 } from '../../../src/features/home/homeModel';
@@ -35,6 +37,32 @@ describe('selectRecentFile', () => {
     state.preferences.lastOpenedFileId = 'file-0';
 
     expect(selectRecentFile(state)?.id).toBe('file-1');
+  });
+});
+
+describe('selectHeaderSyncState', () => {
+  const downloadProgress = { completedCount: 0, totalCount: 3 };
+
+  function buildSignedInState(state: SyncStatus['state']) {
+    const syncStatus = { state, pendingCount: 0, cause: null };
+    return buildState([], { session: SESSION, syncStatus });
+  }
+
+  test('is null while signed out', () => {
+    expect(selectHeaderSyncState(buildState([]))).toBeNull();
+  });
+
+  test('is "saved" when no download is running', () => {
+    expect(selectHeaderSyncState(buildSignedInState('saved'))).toBe('saved');
+  });
+
+  test.each([
+    ['saved', null],
+    ['offline', 'offline'],
+  ] as const)('maps %s to %s during a download', (syncState, expectedState) => {
+    const state = { ...buildSignedInState(syncState), downloadProgress };
+
+    expect(selectHeaderSyncState(state)).toBe(expectedState);
   });
 });
 

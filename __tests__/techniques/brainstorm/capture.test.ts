@@ -12,6 +12,7 @@ import {
   submitText,
   typeText,
 } from '../../support/editorSteps';
+import { renderGuestEditor } from '../../support/sharedEditor';
 import { createBrainstorm, listIdeas } from './ideaQueries';
 
 const COMPOSER_LABEL = 'Add an idea';
@@ -133,4 +134,30 @@ test('rows hide their stars while the user types in the composer', async () => {
 
   expect(getButton('Signal Box')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Score for Signal Box')).toBeNull();
+});
+
+describe('on opening a file, the composer', () => {
+  test('takes the focus in an empty file with no guests', async () => {
+    await renderEditor(createBrainstorm());
+
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveProp('autoFocus', true);
+  });
+
+  test('does not take the focus in a file with ideas', async () => {
+    await renderEditor(createBrainstorm(['Signal Box']));
+
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveProp(
+      'autoFocus',
+      false,
+    );
+  });
+
+  test('does not take the focus in an empty file with a guest', async () => {
+    await renderGuestEditor(createBrainstorm());
+
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveProp(
+      'autoFocus',
+      false,
+    );
+  });
 });

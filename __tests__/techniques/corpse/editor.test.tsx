@@ -69,6 +69,14 @@ describe('while folded', () => {
   });
 });
 
+test('the character count ignores trailing white space', async () => {
+  await renderEditor(file);
+
+  await typeText(COMPOSER_LABEL, 'and  ');
+
+  expect(screen.getByText('3/200')).toBeOnTheScreen();
+});
+
 describe('adding a segment', () => {
   test('hides the previous one', async () => {
     await renderEditor(file);

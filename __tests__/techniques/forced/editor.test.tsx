@@ -58,10 +58,10 @@ test('a repeated word is refused', async () => {
   expect(screen.getByText('You already have “Seed”.')).toBeOnTheScreen();
 });
 
-test('Draw a word adds one word', async () => {
+test('"Pick one" adds one word', async () => {
   await renderEditor(sample);
 
-  await pressButton('Draw a word');
+  await pressButton('Pick one at random');
 
   expect(screen.getByText('4 of 6')).toBeOnTheScreen();
 });

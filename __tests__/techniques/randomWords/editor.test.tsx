@@ -21,6 +21,10 @@ import { renderGuestEditor } from '../../support/sharedEditor';
 
 const sample = SAMPLE_FILES.randomWords;
 const emptyFile = { ...sample, entries: [] };
+const fullFile = {
+  ...sample,
+  entries: Array.from({ length: 100 }, (_, index) => `word ${index}`),
+};
 const SEVEN_WORDS = ['acorn', 'bell', 'comet', 'drum', 'easel', 'fern', 'gate'];
 
 function getKeepButtons() {
@@ -63,14 +67,31 @@ test('Discard removes a word from the generated five', async () => {
 });
 
 test('Keep is refused at the entry limit', async () => {
-  const entries = Array.from({ length: 100 }, (_, index) => `word ${index}`);
-  await renderEditor({ ...sample, entries });
+  await renderEditor(fullFile);
   await pressButton('Generate');
 
   await fireEventAsync.press(getKeepButtons()[0]!);
 
   expect(screen.getByText(/A file holds 100 entries/)).toBeOnTheScreen();
   expect(screen.getByText('Kept · 100')).toBeOnTheScreen();
+});
+
+test('all of 100 kept words are shown', async () => {
+  await renderEditor(fullFile);
+
+  expect(screen.getAllByText(/^word \d+$/)).toHaveLength(100);
+});
+
+test('an empty file shows the introduction', async () => {
+  await renderEditor(emptyFile);
+
+  expect(screen.getByText('Five words at a time')).toBeOnTheScreen();
+});
+
+test('a file with kept words shows no introduction', async () => {
+  await renderEditor(sample);
+
+  expect(screen.queryByText('Five words at a time')).toBeNull();
 });
 
 test('Undo restores a removed word', async () => {
