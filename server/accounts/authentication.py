@@ -6,6 +6,9 @@ from rest_framework.request import Request
 
 from accounts.models import Session, User
 from core.errors import ApiError, ErrorCode
+from core.querysets import filter_queryset
+
+USERS = User.objects.all()
 
 
 def hash_token(token: str) -> str:
@@ -14,7 +17,7 @@ def hash_token(token: str) -> str:
 
 def get_session_user(session_key: str) -> User:
     """Return the user of a valid session. HTTP and the socket share this check."""
-    for user in User.objects.filter(sessions=session_key):
+    for user in filter_queryset(USERS, sessions=session_key):
         return user
     is_orphaned = Session.objects.filter(key=session_key).exists()
     raise ApiError(ErrorCode.ACCOUNT_DELETED if is_orphaned else ErrorCode.NOT_AUTHENTICATED)

@@ -1,3 +1,4 @@
+import gc
 import logging
 import os
 
@@ -13,6 +14,10 @@ from core.logging import redact_access_record  # noqa: E402
 from live.routing import websocket_urlpatterns  # noqa: E402
 
 logging.getLogger("uvicorn.access").addFilter(redact_access_record)
+
+# At the default threshold of 700 allocations, the collector runs several times within one batch
+# and promotes its live objects, which then cause full collections.
+gc.set_threshold(10_000)
 
 application = ProtocolTypeRouter(
     {

@@ -12,7 +12,6 @@ from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import Any, cast
 
-from asgiref.sync import sync_to_async
 from django.conf import settings
 from django.core import signals
 from django.core.handlers.asgi import ASGIRequest
@@ -42,8 +41,8 @@ class HttpHandler(BaseHandler):
 
     def __init__(self) -> None:
         self.load_middleware()
-        self.run_in_default_pool = self.create_pool(settings.MAX_CONCURRENT_REQUESTS)
-        self.run_in_mail_pool = self.create_pool(MAX_CONCURRENT_MAIL_REQUESTS)
+        self.default_pool = ThreadPoolExecutor(settings.MAX_CONCURRENT_REQUESTS)
+        self.mail_pool = ThreadPoolExecutor(MAX_CONCURRENT_MAIL_REQUESTS)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         try:
@@ -52,16 +51,16 @@ class HttpHandler(BaseHandler):
             await send_response(send, build_error_response(error.code))
             return
         if body is not None:
-            request_event_loop.set(asyncio.get_running_loop())
             sends_mail = MAIL_PATH_PATTERN.fullmatch(scope["path"])
-            run_request = self.run_in_mail_pool if sends_mail else self.run_in_default_pool
-            await send_response(send, await run_request(scope, body))
+            pool = self.mail_pool if sends_mail else self.default_pool
+            loop = asyncio.get_running_loop()
+            response = await loop.run_in_executor(pool, self.run_request, scope, body, loop)
+            await send_response(send, response)
 
-    def create_pool(self, thread_count: int) -> Callable[[Scope, bytes], Awaitable[HttpResponse]]:
-        executor = ThreadPoolExecutor(thread_count)
-        return sync_to_async(self.run_request, thread_sensitive=False, executor=executor)
-
-    def run_request(self, scope: Scope, body: bytes) -> HttpResponse:
+    def run_request(
+        self, scope: Scope, body: bytes, event_loop: asyncio.AbstractEventLoop
+    ) -> HttpResponse:
+        request_event_loop.set(event_loop)
         try:
             request = ASGIRequest(scope, BytesIO(body))
         except (UnicodeDecodeError, ValueError):

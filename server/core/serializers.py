@@ -4,8 +4,11 @@ from operator import attrgetter
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from core.errors import ErrorCode, InvalidFieldsError
+from core.fields import TimestampField
+from core.timestamps import format_timestamp
 
 Serializer = serializers.Serializer[Any]
 JsonObject = dict[str, Any]
@@ -46,21 +49,44 @@ def flatten_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[st
 
 class ObjectSerializer(Serializer):
     # For the rows of long lists, whose every field is a plain attribute of an object. Serializer
-    # also checks for mappings, callables and absent values, per field and per row.
+    # also checks for mappings, callables and absent values, per field and per row. Only timestamps
+    # need formatting: orjson encodes the other values as they are.
     # A docstring here would become the OpenAPI description of each subclass.
 
     @cached_property
-    def field_readers(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
-        return [
-            (name, attrgetter(str(field.source)), field.to_representation)
-            for name, field in self.fields.items()
-        ]
+    def field_readers(self) -> list[tuple[str, Callable[[Any], Any]]]:
+        return [(name, attrgetter(str(field.source))) for name, field in self.fields.items()]
+
+    @cached_property
+    def timestamp_names(self) -> list[str]:
+        return [name for name, field in self.fields.items() if isinstance(field, TimestampField)]
 
     def to_representation(self, instance: object) -> JsonObject:
-        return {
-            name: None if (value := get_value(instance)) is None else format_value(value)
-            for name, get_value, format_value in self.field_readers
-        }
+        values = {name: get_value(instance) for name, get_value in self.field_readers}
+        for name in self.timestamp_names:
+            values[name] = values[name] and format_timestamp(values[name])
+        return values
+
+
+class SparseSerializer(Serializer):
+    # For the items of a batch, which omit most fields. Serializer raises and catches an exception
+    # for each omitted one. Only the fields' own validators run: no `validate` method or default.
+
+    @cached_property
+    def field_items(self) -> list[tuple[str, serializers.Field[Any, Any, Any, Any]]]:
+        return list(self.fields.items())
+
+    def run_validation(self, data: Any = empty) -> dict[str, Any]:
+        values, errors = {}, {}
+        for name, field in self.field_items:
+            if name in data or field.required:
+                try:
+                    values[str(field.source)] = field.run_validation(data.get(name, empty))
+                except serializers.ValidationError as error:
+                    errors[name] = error.detail
+        if errors:
+            raise serializers.ValidationError(errors)
+        return values
 
 
 class ApiErrorSerializer(Serializer):

@@ -8,7 +8,8 @@ MILLISECOND = timedelta(milliseconds=1)
 
 
 def truncate_timestamp(value: datetime) -> datetime:
-    return value.replace(microsecond=value.microsecond // 1000 * 1000)
+    excess_microseconds = value.microsecond % 1000
+    return value - timedelta(microseconds=excess_microseconds) if excess_microseconds else value
 
 
 def get_current_time() -> datetime:

@@ -6,6 +6,7 @@ from enum import Enum, auto
 from uuid import UUID
 
 from core.errors import ApiError, ErrorCode
+from core.querysets import filter_queryset
 from files.models import File, Guest, Role
 
 LOOKUP_ERRORS = [ErrorCode.NOT_FOUND, ErrorCode.FILE_DELETED, ErrorCode.NO_ACCESS]
@@ -56,7 +57,7 @@ class FileAccess:
 
 def load_access(file: File) -> FileAccess:
     # A join in the locking query would return the guests as they were before the lock was granted.
-    guest_roles = dict(GUEST_ROLE_ROWS.filter(file_id=file.id))
+    guest_roles = dict(filter_queryset(GUEST_ROLE_ROWS, file_id=file.id))
     return FileAccess(file, {file.owner_id: Role.OWNER, **guest_roles})
 
 
@@ -67,7 +68,7 @@ def lock_files(**filters: object) -> list[FileAccess]:
 
 def lock_file(file_id: UUID, user_id: UUID, permission: Permission) -> FileAccess:
     """Lock a file until the transaction ends, and check the user's permission."""
-    return authorize_lookup(LOCKED_FILES.filter(id=file_id), user_id, permission)
+    return authorize_lookup(filter_queryset(LOCKED_FILES, id=file_id), user_id, permission)
 
 
 def get_readable_file(file_id: UUID, user_id: UUID) -> FileAccess:

@@ -2,7 +2,7 @@ from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_fiel
 from rest_framework import serializers
 
 from core import fields
-from core.serializers import ApiErrorSerializer, ObjectSerializer, Serializer
+from core.serializers import ApiErrorSerializer, ObjectSerializer, Serializer, SparseSerializer
 from files import limits
 from files.models import Role
 from files.techniques import TECHNIQUES
@@ -88,12 +88,20 @@ class SnapshotSerializer(Serializer):
     round = RoundSerializer(allow_null=True)
 
 
-class EntryRequestSerializer(Serializer):
+class EntryTextField(fields.VerbatimField):
+    def to_internal_value(self, data: object) -> str:
+        text = super().to_internal_value(data)
+        if text.isspace():
+            raise serializers.ValidationError("Must contain more than white space.")
+        return text
+
+
+class EntryRequestSerializer(SparseSerializer):
     """`text` is required on creation. An update changes only what it carries."""
 
     updatedAt = fields.TimestampField(source="updated_at")
     baseUpdatedAt = fields.TimestampField(source="base_updated_at", allow_null=True, required=False)
-    text = fields.VerbatimField(max_length=limits.MAX_ENTRY_LENGTH, required=False)
+    text = EntryTextField(max_length=limits.MAX_ENTRY_LENGTH, required=False)
     section = fields.VerbatimField(max_length=20, allow_null=True, required=False)
     parentId = fields.UuidField(source="parent_uuid", allow_null=True, required=False)
     relatedId = fields.UuidField(source="related_uuid", allow_null=True, required=False)
@@ -108,11 +116,6 @@ class EntryRequestSerializer(Serializer):
         required=False,
     )
     createdAt = fields.TimestampField(source="created_at", required=False)
-
-    def validate_text(self, text: str) -> str:
-        if text.isspace():
-            raise serializers.ValidationError("Must contain more than white space.")
-        return text
 
 
 class EntryWriteResultSerializer(Serializer):

@@ -13,11 +13,15 @@ from django.conf import settings
 from django.db import transaction
 
 from core.background import run_in_background
+from core.querysets import filter_queryset
 from core.serializers import JsonObject
 from core.timestamps import get_current_time
 from files.access import FileAccess
+from files.models import File
 
 logger = logging.getLogger(__name__)
+
+FILES = File.objects.all()
 
 
 def get_file_group(file_id: UUID) -> str:
@@ -50,7 +54,8 @@ def record_change(
     file.revision += 1
     if not keeps_updated_at:
         file.updated_at = get_current_time()
-    file.save(update_fields=["revision", "updated_at", *changed_fields])
+    values = {name: getattr(file, name) for name in ("revision", "updated_at", *changed_fields)}
+    filter_queryset(FILES, id=file.id).update(**values)
 
     reader_ids = access.list_reader_ids()
     recipient_ids_by_text: dict[str, list[str]] = {}

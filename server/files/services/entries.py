@@ -8,6 +8,7 @@ from django.db import transaction
 
 from accounts.models import User
 from core.errors import ApiError, ErrorCode, InvalidFieldsError, require_fields
+from core.querysets import filter_queryset
 from core.serializers import JsonObject, serialize
 from core.timestamps import MILLISECOND, get_current_time
 from files.access import Permission, lock_file
@@ -83,7 +84,7 @@ class EntryBatch:
 
     def load_totals(self) -> set[UUID]:
         """Load the count, and the last entry's order and author. Return every stored id."""
-        rows = list(ENTRY_SUMMARY_ROWS.filter(file_id=self.file.id))
+        rows = list(filter_queryset(ENTRY_SUMMARY_ROWS, file_id=self.file.id))
         live_rows = [row for row in rows if not row.is_deleted]
         self.entry_count = len(live_rows)
         if live_rows:
