@@ -2133,6 +2133,16 @@ components:
         createdAt:
           type: string
           format: date-time
+    FileSharedEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - file.shared
+          type: string
+          x-spec-enum-id: 8e149b26c092f272
+      required:
+      - type
     GuestRemovedEvent:
       type: object
       properties:
@@ -2208,6 +2218,7 @@ components:
       - $ref: '#/components/schemas/EntryUpsertEvent'
       - $ref: '#/components/schemas/EntryDeleteEvent'
       - $ref: '#/components/schemas/FileChangedEvent'
+      - $ref: '#/components/schemas/FileSharedEvent'
       - $ref: '#/components/schemas/GuestRemovedEvent'
       - $ref: '#/components/schemas/RoundProgressEvent'
       - $ref: '#/components/schemas/PresenceEvent'
@@ -2219,6 +2230,7 @@ components:
           entry.upsert: '#/components/schemas/EntryUpsertEvent'
           entry.delete: '#/components/schemas/EntryDeleteEvent'
           file.changed: '#/components/schemas/FileChangedEvent'
+          file.shared: '#/components/schemas/FileSharedEvent'
           guest.removed: '#/components/schemas/GuestRemovedEvent'
           round.progress: '#/components/schemas/RoundProgressEvent'
           presence: '#/components/schemas/PresenceEvent'
@@ -2241,6 +2253,11 @@ components:
         addedAt:
           type: string
           format: date-time
+        invitedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for the owner, and for a guest who joined by code.
         email:
           type: string
           format: email
@@ -2249,6 +2266,7 @@ components:
       required:
       - addedAt
       - displayName
+      - invitedAt
       - role
       - userId
     PingMessage:
@@ -2360,7 +2378,11 @@ components:
           - ready
           type: string
           x-spec-enum-id: d28c4d24a671a61e
+        databaseEpoch:
+          type: string
+          description: The value of the Database-Epoch header.
       required:
+      - databaseEpoch
       - revision
       - type
     Round:

@@ -5,6 +5,7 @@ import { defineBatchTests } from './suites/batches';
 import { defineEntryTests } from './suites/entries';
 import { defineEventTests } from './suites/events';
 import { defineFileTests } from './suites/files';
+import { defineInvitationTests } from './suites/invitations';
 import { defineProjectTests } from './suites/projects';
 import { defineRoundTests } from './suites/rounds';
 import { defineSharingTests } from './suites/sharing';
@@ -43,6 +44,7 @@ describe.each([
   describe('batches', () => defineBatchTests(server));
   describe('projects', () => defineProjectTests(server));
   describe('sharing', () => defineSharingTests(server));
+  describe('invitations', () => defineInvitationTests(server));
   describe('access', () => defineAccessTests(server));
   describe('events', () => defineEventTests(server));
   describe('rounds', () => defineRoundTests(server));

@@ -43,6 +43,8 @@ const SCENARIOS: Scenario[] = [
 const MASKED_KEYS = [
   'addedAt',
   'createdAt',
+  'databaseEpoch',
+  'invitedAt',
   'startedAt',
   'endsAt',
   'message',
@@ -56,7 +58,11 @@ function normalizePayload(
   participants: Participant[],
 ): unknown {
   const json = participants.reduce(
-    (text, { id }, index) => text.replaceAll(id, ROLES[index]!),
+    (text, { id, email }, index) =>
+      text
+        .replaceAll(id, ROLES[index]!)
+        // A pending guest's name derives from their address, which differs between the servers.
+        .replaceAll(`"${email.split('@')[0]}"`, `"pending ${ROLES[index]}"`),
     JSON.stringify(payload),
   );
   return JSON.parse(json, function (key, value) {

@@ -189,7 +189,9 @@ describe('sockets', () => {
     await otherApi.putFile(fileId, { title: 'Renamed' });
 
     expect(handlers.onClose).toHaveBeenCalledTimes(1);
-    expect(network.getEventLog()).toEqual([{ type: 'ready', revision: 1 }]);
+    expect(network.getEventLog()).toEqual([
+      { type: 'ready', revision: 1, databaseEpoch: expect.any(String) },
+    ]);
   });
 
   test('dropped events leave the socket open, with a gap in its revisions', async () => {

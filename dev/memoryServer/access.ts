@@ -2,7 +2,7 @@ import type { ApiErrorCode, ApiFile, ApiUser } from '../../src/api/types';
 import { canEditEntries, canOpenFile } from '../../src/domain/access';
 import type { CallerContext, ServerContext } from './context';
 import { RequestError } from './errors';
-import type { EntryRow, FileRow, RoundRow } from './state';
+import type { EntryRow, FileRow, GuestRow, RoundRow } from './state';
 
 type Permission = 'member' | 'read' | 'write' | 'owner';
 
@@ -34,6 +34,13 @@ export function findRole(
   return file.ownerId === userId
     ? 'owner'
     : file.guests.find(guest => guest.userId === userId)?.role;
+}
+
+export function findPendingGuest(
+  file: FileRow,
+  userId: string,
+): GuestRow | undefined {
+  return file.guests.find(guest => guest.userId === userId && guest.isPending);
 }
 
 export function findRefusal(

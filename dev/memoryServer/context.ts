@@ -20,6 +20,8 @@ export interface Subscription {
 
 export interface ServerContext {
   state: ServerState;
+  /** Stands for the database epoch, so it is not part of the saved state. */
+  restoreCount: number;
   clock: Clock;
   random: Random;
   mail: MailMessage[];
@@ -31,6 +33,10 @@ export interface ServerContext {
 export interface CallerContext extends ServerContext {
   user: ApiUser;
   token: string;
+}
+
+export function getDatabaseEpoch({ restoreCount }: ServerContext): string {
+  return `epoch-${restoreCount}`;
 }
 
 export function formatTime(time: number): string {

@@ -35,7 +35,7 @@ export interface MemoryServer {
   subscribe(listener: () => void): Unsubscribe;
   /** A backup of everything except the mail. */
   saveState(): string;
-  /** Replaces the state and closes every socket, as restarting on a backup does. */
+  /** Replaces the state, changes the epoch and closes every socket, as restarting on a backup does. */
   restoreState(savedState: string): void;
 }
 
@@ -45,6 +45,7 @@ export function createMemoryServer({
 }: MemoryServerOptions = {}): MemoryServer {
   const context: ServerContext = {
     state: createEmptyState(),
+    restoreCount: 0,
     clock,
     random: createRandom(seed),
     mail: [],
@@ -78,6 +79,7 @@ export function createMemoryServer({
     restoreState(savedState) {
       closeSockets(context, () => true);
       context.state = JSON.parse(savedState);
+      context.restoreCount += 1;
       context.changes.emit();
     },
   };

@@ -2,11 +2,14 @@ import type { LiveEvent } from '../../src/api/types';
 import {
   authenticateToken,
   findFile,
+  findPendingGuest,
   findRefusal,
   getAuthorizedFile,
 } from './access';
 import {
+  getDatabaseEpoch,
   getTimestamp,
+  type CallerContext,
   type ServerContext,
   type SocketPeer,
   type Subscription,
@@ -38,7 +41,11 @@ export function acceptSocket(
     return null;
   }
   const subscription = { fileId, userId: authorization.userId, token, peer };
-  peer.send({ type: 'ready', revision: authorization.revision });
+  peer.send({
+    type: 'ready',
+    revision: authorization.revision,
+    databaseEpoch: getDatabaseEpoch(context),
+  });
   for (const { userId } of listOtherUsersSubscriptions(context, subscription)) {
     peer.send({ type: 'presence', userId, isOnline: true });
   }
@@ -86,6 +93,16 @@ export function recordChange(
   );
 }
 
+/** Shows a pending guest's name to the file's members. */
+export function acceptInvitation(caller: CallerContext, file: FileRow): void {
+  const guest = findPendingGuest(file, caller.user.id);
+  if (guest) {
+    guest.isPending = false;
+    recordChange(caller, file);
+    caller.changes.emit();
+  }
+}
+
 export function closeSockets(
   context: ServerContext,
   isAffected: (subscription: Subscription) => boolean,
@@ -105,8 +122,9 @@ function authorizeSocket(
 ): { userId: string; revision: number } | null {
   try {
     const caller = authenticateToken(context, token);
-    const { revision } = getAuthorizedFile(caller, fileId, 'read');
-    return { userId: caller.user.id, revision };
+    const file = getAuthorizedFile(caller, fileId, 'read');
+    acceptInvitation(caller, file);
+    return { userId: caller.user.id, revision: file.revision };
   } catch (error) {
     if (error instanceof RequestError) {
       return null;

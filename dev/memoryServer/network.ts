@@ -4,7 +4,7 @@ import type {
   Socket,
   SocketHandlers,
 } from '../../src/services/network';
-import type { ServerContext } from './context';
+import { getDatabaseEpoch, type ServerContext } from './context';
 import { RequestError } from './errors';
 import { acceptSocket, type ServerSocket } from './live';
 import { handleRequest, type ServerRequest } from './router';
@@ -151,7 +151,9 @@ export function createMemoryNetwork(context: ServerContext): MemoryNetwork {
     const reply = handleRequest(context, serverRequest);
     logged.status = reply.status;
     logged.responseBody = reply.body;
-    const response = createResponse(reply.status, reply.body);
+    const response = createResponse(reply.status, reply.body, {
+      'Database-Epoch': getDatabaseEpoch(context),
+    });
     await responseHold;
     if (fault || isOffline) {
       throw createNetworkError();

@@ -20,6 +20,9 @@ export interface GuestRow {
   userId: string;
   role: GuestRole;
   addedAt: string;
+  invitedAt: string | null;
+  /** An invited guest appears without their name until they open the file, write or join. */
+  isPending: boolean;
 }
 
 export interface EntryRow {

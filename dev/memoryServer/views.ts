@@ -7,18 +7,19 @@ import type {
 import { compareByOrder } from '../../src/domain/ordering';
 import { findRole, getUser, isEntryVisible } from './access';
 import { formatTime, type CallerContext } from './context';
-import type { FileRow, RoundRow } from './state';
+import type { FileRow, GuestRow, RoundRow } from './state';
 
 /** Each function returns a response body as the caller may see it. */
 
-type Membership = Pick<ApiMember, 'userId' | 'role' | 'addedAt'>;
+type Membership = Omit<GuestRow, 'role'> & Pick<ApiMember, 'role'>;
 
 export function toMember(
   caller: CallerContext,
   file: FileRow,
-  membership: Membership,
+  { isPending, ...membership }: Membership,
 ): ApiMember {
-  const { displayName, email } = getUser(caller, membership.userId);
+  const { email, ...user } = getUser(caller, membership.userId);
+  const displayName = isPending ? '' : user.displayName;
   if (caller.user.id === file.ownerId) {
     const localPart = email.slice(0, email.lastIndexOf('@'));
     return { ...membership, displayName: displayName || localPart, email };
@@ -32,6 +33,8 @@ function toOwnerMember(caller: CallerContext, file: FileRow): ApiMember {
     userId: file.ownerId,
     role: 'owner',
     addedAt: file.createdAt,
+    invitedAt: null,
+    isPending: false,
   });
 }
 

@@ -101,7 +101,8 @@ def set_display_name(*, user: User, display_name: str) -> User:
         if user.display_name != display_name:
             user.display_name = display_name
             user.save(update_fields=["display_name"])
-            # The name is part of each snapshot that lists the user as a member.
+            # The name is part of each snapshot that lists the user, except as a pending guest.
             for access in lock_files(id__in=filter_member_files(user).values("id")):
-                record_change(access, keeps_updated_at=True)
+                if user.id not in access.pending_user_ids:
+                    record_change(access, keeps_updated_at=True)
     return user

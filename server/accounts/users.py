@@ -1,14 +1,31 @@
+from collections.abc import Callable
+from uuid import UUID, uuid4
+
 from django.contrib.auth.hashers import make_password
+from django.utils.crypto import salted_hmac
 
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
 
 
-def get_or_create_user(email: str) -> User:
+def get_or_create_user(email: str, create_id: Callable[[], UUID] = uuid4) -> User:
     """Lock the user's row against a concurrent deletion. Call this before locking any file."""
     users = User.objects.select_for_update(no_key=True)
-    user, _ = users.get_or_create(email=email, defaults={"password": make_password(None)})
+    defaults = {"id": create_id, "password": make_password(None)}
+    user, _ = users.get_or_create(email=email, defaults=defaults)
     return user
+
+
+def get_or_create_invitee(email: str) -> User:
+    return get_or_create_user(email, lambda: derive_invitee_id(email))
+
+
+def derive_invitee_id(email: str) -> UUID:
+    """An account keeps its id between invitations, so a purged address must keep its id too."""
+    digest = salted_hmac("invitee-id", email, algorithm="sha256").digest()
+    user_id = UUID(bytes=digest[:16], version=4)
+    # An account whose deletion is unfinished has released its address, but not its id.
+    return uuid4() if User.objects.filter(id=user_id).exists() else user_id
 
 
 def lock_user(user: User) -> User:

@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from core.database_epoch import get_database_epoch
 from core.errors import ApiError, ErrorCode, InvalidFieldsError
 from core.schema import describe_operation
 from core.serializers import HealthSerializer
@@ -20,6 +21,8 @@ class ApiView(APIView):
         for name, value in kwargs.items():
             if not isinstance(value, UUID):
                 raise InvalidFieldsError({name.replace("_id", "Id"): ["Must be a valid UUID."]})
+        if request.auth:
+            self.headers["Database-Epoch"] = get_database_epoch()
 
 
 class PublicApiView(ApiView):

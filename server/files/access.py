@@ -16,7 +16,7 @@ OWNER_ERRORS = [*LOOKUP_ERRORS, ErrorCode.NOT_OWNER]
 
 # Every write runs these, and building a queryset costs more CPU than running it.
 LOCKED_FILES = File.objects.select_for_update(no_key=True)
-GUEST_ROLE_ROWS = Guest.objects.values_list("user_id", "role")
+GUEST_ROLE_ROWS = Guest.objects.values_list("user_id", "role", "is_pending")
 
 
 class Permission(Enum):
@@ -32,6 +32,7 @@ class FileAccess:
 
     file: File
     roles: dict[UUID, str]
+    pending_user_ids: set[UUID]
 
     def find_refusal(self, user_id: UUID, permission: Permission) -> ErrorCode | None:
         role = self.roles.get(user_id)
@@ -57,8 +58,12 @@ class FileAccess:
 
 def load_access(file: File) -> FileAccess:
     # A join in the locking query would return the guests as they were before the lock was granted.
-    guest_roles = dict(filter_queryset(GUEST_ROLE_ROWS, file_id=file.id))
-    return FileAccess(file, {file.owner_id: Role.OWNER, **guest_roles})
+    guest_rows = list(filter_queryset(GUEST_ROLE_ROWS, file_id=file.id))
+    return FileAccess(
+        file,
+        roles={file.owner_id: Role.OWNER, **{user_id: role for user_id, role, _ in guest_rows}},
+        pending_user_ids={user_id for user_id, _, is_pending in guest_rows if is_pending},
+    )
 
 
 def lock_files(**filters: object) -> list[FileAccess]:

@@ -81,6 +81,10 @@ class Guest(models.Model):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="guest_rows")
     role = models.CharField(max_length=10)
     added_at = models.DateTimeField(default=get_current_time)
+    # False for a guest who joined by code.
+    is_invited = models.BooleanField(default=False, db_default=False)
+    # See sharing/invitations.py.
+    is_pending = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         constraints = [

@@ -23,7 +23,7 @@ class MemberFile:
 
     @property
     def owner_name(self) -> str:
-        return get_member_name(self.owner, Role.OWNER, self.role)
+        return self.owner.display_name or get_placeholder_name(self.owner, Role.OWNER, self.role)
 
     @property
     def join_code(self) -> str | None:
@@ -38,23 +38,32 @@ def build_own_file(file: File, owner: User) -> MemberFile:
     return MemberFile(file, Role.OWNER, owner)
 
 
-def get_member_name(user: User, role: str, caller_role: str) -> str:
-    """Return a non-empty name. Only the owner may see any part of a member's address."""
-    if user.display_name:
-        return user.display_name
+def get_placeholder_name(user: User, role: str, caller_role: str) -> str:
+    """Only the owner may see any part of a member's address."""
     if caller_role == Role.OWNER:
         return user.email.rpartition("@")[0]
     return "Owner" if role == Role.OWNER else "Guest"
 
 
-def build_member(user: User, role: str, added_at: datetime, caller_role: str) -> JsonObject:
+def build_member(
+    user: User, role: str, added_at: datetime, caller_role: str, *, is_pending: bool = False
+) -> JsonObject:
+    display_name = "" if is_pending else user.display_name
     member = {
         "user_id": user.id,
-        "display_name": get_member_name(user, role, caller_role),
+        "display_name": display_name or get_placeholder_name(user, role, caller_role),
         "role": role,
         "added_at": added_at,
+        "invited_at": None,
     }
     return {**member, "email": user.email} if caller_role == Role.OWNER else member
+
+
+def build_guest_member(guest: Guest, caller_role: str) -> JsonObject:
+    member = build_member(
+        guest.user, guest.role, guest.added_at, caller_role, is_pending=guest.is_pending
+    )
+    return {**member, "invited_at": guest.added_at} if guest.is_invited else member
 
 
 def filter_member_files(user: User) -> QuerySet[File]:
@@ -96,7 +105,7 @@ def get_snapshot(*, user: User, file_id: UUID) -> JsonObject:
         "deleted_entry_ids": sorted(entry.uuid for entry in entries if entry.is_deleted),
         "members": [
             build_member(owner, Role.OWNER, file.created_at, role),
-            *(build_member(guest.user, guest.role, guest.added_at, role) for guest in guests),
+            *(build_guest_member(guest, role) for guest in guests),
         ],
         "round": round_state,
     }

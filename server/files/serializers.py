@@ -56,6 +56,11 @@ class MemberSerializer(Serializer):
     displayName = fields.StringField(source="display_name")
     role = serializers.ChoiceField(Role.values)
     addedAt = fields.TimestampField(source="added_at")
+    invitedAt = fields.TimestampField(
+        source="invited_at",
+        allow_null=True,
+        help_text="Null for the owner, and for a guest who joined by code.",
+    )
     email = fields.EmailField(required=False, help_text="Present only for the file's owner.")
 
 

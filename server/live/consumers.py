@@ -9,14 +9,16 @@ from uuid import UUID
 import orjson
 from channels.db import DatabaseSyncToAsync
 from channels.generic.websocket import AsyncWebsocketConsumer
-from django.db import InterfaceError, OperationalError
+from django.db import InterfaceError, OperationalError, transaction
 from redis import RedisError
 
 from accounts.authentication import get_session_user, hash_token
+from core.database_epoch import get_database_epoch
 from core.errors import ApiError
 from core.serializers import JsonObject
-from files.access import get_readable_file
+from files.access import Permission, get_readable_file, lock_file
 from live.events import encode_event, get_file_group, get_session_group, publish
+from sharing.invitations import accept_invitation
 
 logger = logging.getLogger(__name__)
 
@@ -38,13 +40,18 @@ class Authorization(NamedTuple):
     user_id: UUID
     revision: int
     reader_ids: list[str]
+    database_epoch: str
 
 
 def authorize_socket(session_key: str, file_id: UUID) -> Authorization:
     user = get_session_user(session_key)
     access = get_readable_file(file_id, user.id)
+    if user.id in access.pending_user_ids:
+        with transaction.atomic():
+            access = lock_file(file_id, user.id, Permission.READ)
+            accept_invitation(access, user.id)
     reader_ids = [str(reader_id) for reader_id in access.list_reader_ids()]
-    return Authorization(user.id, access.file.revision, reader_ids)
+    return Authorization(user.id, access.file.revision, reader_ids, get_database_epoch())
 
 
 def is_ping(text: str | None) -> bool:
@@ -99,7 +106,13 @@ class FileConsumer(AsyncWebsocketConsumer):
 
         await self.accept()
         self.is_open = True
-        await self.send_event({"type": "ready", "revision": authorization.revision})
+        await self.send_event(
+            {
+                "type": "ready",
+                "revision": authorization.revision,
+                "databaseEpoch": authorization.database_epoch,
+            }
+        )
         await self.publish_presence(is_online=True, requests_reply=True)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
@@ -128,6 +141,10 @@ class FileConsumer(AsyncWebsocketConsumer):
         self.reader_ids = message["reader_ids"]
         if self.user_id not in self.reader_ids:
             await self.end(CloseCode.ACCESS_ENDED)
+
+    async def forward_notification(self, message: dict[str, Any]) -> None:
+        if message["user_id"] == self.user_id:
+            await self.send_event(message["event"])
 
     async def forward_presence(self, message: dict[str, Any]) -> None:
         event = message["event"]

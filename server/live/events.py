@@ -71,6 +71,12 @@ def record_change(
     publish_on_commit(get_file_group(file.id), message)
 
 
+def notify_member(file_id: UUID, user_id: UUID, event: JsonObject) -> None:
+    """Publish an event that has no revision to one member's sockets on the file."""
+    message = {"type": "forward.notification", "user_id": str(user_id), "event": event}
+    publish_on_commit(get_file_group(file_id), message)
+
+
 def close_sockets(session_key: str) -> None:
     publish_on_commit(get_session_group(session_key), {"type": "close.session"})
 

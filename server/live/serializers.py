@@ -20,6 +20,7 @@ class EntryEventSerializer(RevisionEventSerializer):
 
 class ReadyEventSerializer(RevisionEventSerializer):
     type = serializers.ChoiceField(["ready"])
+    databaseEpoch = fields.StringField(help_text="The value of the Database-Epoch header.")
 
 
 class EntryUpsertEventSerializer(EntryEventSerializer):
@@ -34,6 +35,10 @@ class EntryDeleteEventSerializer(EntryEventSerializer):
 
 class FileChangedEventSerializer(RevisionEventSerializer):
     type = serializers.ChoiceField(["file.changed"])
+
+
+class FileSharedEventSerializer(Serializer):
+    type = serializers.ChoiceField(["file.shared"])
 
 
 class GuestRemovedEventSerializer(RevisionEventSerializer):
@@ -66,6 +71,7 @@ EVENT_SERIALIZERS: dict[str, type[Serializer]] = {
     "entry.upsert": EntryUpsertEventSerializer,
     "entry.delete": EntryDeleteEventSerializer,
     "file.changed": FileChangedEventSerializer,
+    "file.shared": FileSharedEventSerializer,
     "guest.removed": GuestRemovedEventSerializer,
     "round.progress": RoundProgressEventSerializer,
     "presence": PresenceEventSerializer,

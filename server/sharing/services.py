@@ -4,7 +4,7 @@ from django.conf import settings
 from django.db import transaction
 
 from accounts.models import User
-from accounts.users import get_or_create_user, lock_user
+from accounts.users import get_or_create_invitee, lock_user
 from core.errors import ApiError, ErrorCode, InvalidFieldsError
 from core.mail import send_templated_mail
 from core.rate_limits import consume_quota, limit_failures
@@ -13,16 +13,17 @@ from core.timestamps import get_current_time
 from files.access import FileAccess, Permission, lock_file, lock_files
 from files.limits import MAX_GUESTS_PER_FILE
 from files.models import File, Guest, Role
-from files.selectors import MemberFile, build_member
-from live.events import record_change
+from files.selectors import MemberFile, build_guest_member
+from live.events import notify_member, record_change
 from rounds.selectors import get_running_round
+from sharing.invitations import accept_invitation
 from sharing.join_codes import assign_join_code, replace_existing_join_code
 
 
 def invite_guest(*, user: User, file_id: UUID, email: str, role: str) -> JsonObject:
     """Add a guest and mail the invitation. For an existing guest, only set the role."""
     with transaction.atomic():
-        invitee = get_or_create_user(email)
+        invitee = get_or_create_invitee(email)
         access = lock_file(file_id, user.id, Permission.OWNER)
         if invitee == user:
             raise InvalidFieldsError({"email": ["Must differ from the owner's address."]})
@@ -30,11 +31,19 @@ def invite_guest(*, user: User, file_id: UUID, email: str, role: str) -> JsonObj
         if guest is not None:
             return change_role(access, guest, role)
         validate_role(access.file, role)
-        guest = add_guest(access, invitee, role)
+        guest = add_guest(access, invitee, role, is_invited=True)
+        announce_invitation(guest)
         # Counted last, so that a refused invitation costs no quota. Exceeding it rolls back.
         consume_quota(invitations_per_user=user.id)
     send_invitation(user, guest, access.file)
-    return build_guest_member(guest)
+    return build_guest_member(guest, Role.OWNER)
+
+
+def announce_invitation(guest: Guest) -> None:
+    """Tell the guest's sockets on the owner's other files that their file list has changed."""
+    other_rows = guest.user.guest_rows.filter(file__owner=guest.file.owner_id).exclude(id=guest.id)
+    for file_id in other_rows.values_list("file_id", flat=True):
+        notify_member(file_id, guest.user_id, {"type": "file.shared"})
 
 
 def send_invitation(owner: User, guest: Guest, file: File) -> None:
@@ -99,16 +108,21 @@ def join_file(*, user: User, code: str, client_ip: str) -> MemberFile:
                 raise ApiError(ErrorCode.CODE_NOT_FOUND)
         [access] = matches
         file = access.file
-        if user.id not in access.roles:
-            add_guest(access, user, Role.EDITOR if file.collaborative else Role.VIEWER)
+        if user.id in access.roles:
+            accept_invitation(access, user.id)
+        else:
+            role = Role.EDITOR if file.collaborative else Role.VIEWER
+            add_guest(access, user, role, is_invited=False)
         return MemberFile(file, access.roles[user.id], file.owner)
 
 
-def add_guest(access: FileAccess, user: User, role: str) -> Guest:
+def add_guest(access: FileAccess, user: User, role: str, *, is_invited: bool) -> Guest:
     guest_count = len(access.roles) - 1
     if guest_count >= MAX_GUESTS_PER_FILE:
         raise ApiError(ErrorCode.GUEST_LIMIT)
-    guest = Guest.objects.create(file=access.file, user=user, role=role)
+    guest = Guest.objects.create(
+        file=access.file, user=user, role=role, is_invited=is_invited, is_pending=is_invited
+    )
     access.roles[user.id] = role
     record_change(access)
     return guest
@@ -123,7 +137,7 @@ def change_role(access: FileAccess, guest: Guest, role: str) -> JsonObject:
             replace_existing_join_code(access.file)
             withdraw_ballot(access.file, guest.user_id)
         record_change(access)
-    return build_guest_member(guest)
+    return build_guest_member(guest, Role.OWNER)
 
 
 def delete_guest(access: FileAccess, user_id: UUID, *, replaces_join_code: bool) -> None:
@@ -144,7 +158,3 @@ def withdraw_ballot(file: File, user_id: UUID) -> None:
 def validate_role(file: File, role: str) -> None:
     if role == Role.EDITOR and not file.collaborative:
         raise InvalidFieldsError({"role": ["Must be viewer while collaborative is false."]})
-
-
-def build_guest_member(guest: Guest) -> JsonObject:
-    return build_member(guest.user, guest.role, guest.added_at, caller_role=Role.OWNER)

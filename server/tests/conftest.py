@@ -4,8 +4,9 @@ from types import SimpleNamespace
 import pytest
 from django.core.cache import cache
 
-from core import rate_limits
+from core import database_epoch, rate_limits
 from core.rates import parse_rates
+from files.models import Guest
 from tests.support.client import ApiClient, create_client
 from tests.support.smtp_server import SmtpServer, extract_code
 
@@ -16,6 +17,13 @@ def _reset_rate_limits(monkeypatch):
     # A fixed window must not roll over during a test.
     start_time = time.time()
     monkeypatch.setattr(rate_limits, "time", SimpleNamespace(time=lambda: start_time))
+
+
+@pytest.fixture(autouse=True)
+def _freeze_database_epoch_cache(monkeypatch):
+    # The cache must not expire while a test counts queries.
+    monkeypatch.setattr(database_epoch, "time", SimpleNamespace(monotonic=lambda: 0))
+    database_epoch.read_database_epoch.cache_clear()
 
 
 @pytest.fixture
@@ -62,6 +70,7 @@ def create_shared_file(owner, editor, viewer, mailoutbox):
         file = owner.create_file(technique, collaborative=True)
         owner.invite(file, editor, "editor")
         owner.invite(file, viewer, "viewer")
+        Guest.objects.update(is_pending=False)
         mailoutbox.clear()
         return file
 

@@ -20,6 +20,7 @@ const EVENT_TYPES: Record<LiveEvent['type'], true> = {
   'entry.upsert': true,
   'entry.delete': true,
   'file.changed': true,
+  'file.shared': true,
   'guest.removed': true,
   'round.progress': true,
   presence: true,

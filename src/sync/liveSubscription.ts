@@ -54,6 +54,9 @@ export class LiveSubscription {
   }
 
   private handleEvent(event: LiveEvent): void {
+    if (event.type === 'file.shared') {
+      return;
+    }
     if (event.type === 'presence') {
       this.setPresence(event.userId, event.isOnline);
       return;

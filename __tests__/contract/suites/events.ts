@@ -45,6 +45,22 @@ export function defineEventTests(server: TestServer) {
     }
   });
 
+  test('ready carries the epoch that responses carry', async () => {
+    const { owner, fileId } = await setUpOwnFile(server);
+    const network = server.createNetwork();
+    const { headers } = await network.fetch(
+      new Request(`${network.baseUrl}/files`, {
+        headers: { Authorization: `Bearer ${owner.token}` },
+      }),
+    );
+
+    const { databaseEpoch } = await (
+      await subscribe(owner, fileId)
+    ).waitForEvent('ready');
+
+    expect(databaseEpoch).toBe(headers.get('Database-Epoch'));
+  });
+
   test('a batch is one event', async () => {
     const { owner, fileId } = await setUpOwnFile(server);
     const socket = await subscribe(owner, fileId);

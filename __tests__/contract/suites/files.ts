@@ -70,6 +70,7 @@ export function defineFileTests(server: TestServer) {
           email: owner.email,
           role: 'owner',
           addedAt: PAST_TIME,
+          invitedAt: null,
         },
       ],
       round: null,

@@ -95,12 +95,12 @@ export function defineSharingTests(server: TestServer) {
 
     const { file, members } = await getSnapshot(viewer, fileId);
 
-    const addedAt = expect.any(String);
+    const times = { addedAt: expect.any(String), invitedAt: null };
     expect(file.joinCode).toBeNull();
     expect(members).toEqual([
-      { userId: owner.id, displayName: 'Owner', role: 'owner', addedAt },
-      { userId: viewer.id, displayName: 'Viewer', role: 'viewer', addedAt },
-      { userId: editor.id, displayName: 'Editor', role: 'editor', addedAt },
+      { userId: owner.id, displayName: 'Owner', role: 'owner', ...times },
+      { userId: viewer.id, displayName: 'Viewer', role: 'viewer', ...times },
+      { userId: editor.id, displayName: 'Editor', role: 'editor', ...times },
     ]);
   });
 

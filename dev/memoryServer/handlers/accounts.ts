@@ -1,5 +1,5 @@
 import type { ApiSession, ApiUser } from '../../../src/api/types';
-import { listMemberFiles } from '../access';
+import { findPendingGuest, listMemberFiles } from '../access';
 import {
   getTimestamp,
   type CallerContext,
@@ -74,8 +74,10 @@ export function updateAccount(
 export function renameUser(caller: CallerContext, displayName: string): void {
   if (caller.user.displayName !== displayName) {
     caller.user.displayName = displayName;
-    // The name is part of each snapshot that lists the user as a member.
-    listMemberFiles(caller).forEach(file => recordChange(caller, file));
+    // The name is part of each snapshot that lists the user, except as a pending guest.
+    listMemberFiles(caller)
+      .filter(file => !findPendingGuest(file, caller.user.id))
+      .forEach(file => recordChange(caller, file));
   }
 }
 

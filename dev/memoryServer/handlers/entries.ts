@@ -11,6 +11,7 @@ import { TECHNIQUE_RULES } from '../../../src/domain/techniqueRules';
 import { findRunningRound, getAuthorizedFile, isEntryVisible } from '../access';
 import { clampToPresent, formatTime, type CallerContext } from '../context';
 import { RequestError, requireField } from '../errors';
+import { acceptInvitation } from '../live';
 import { batchSchema, entrySchema, parseInput } from '../requestSchemas';
 import type { EntryRow, FileRow } from '../state';
 import { recordEntryChange } from './entryEvents';
@@ -25,6 +26,7 @@ export function putEntry(
   const file = getAuthorizedFile(caller, fileId, 'write');
   const { applied, row } = applyWrite(caller, file, entryId, write);
   if (applied) {
+    acceptInvitation(caller, file);
     recordEntryChange(caller, file, 'entry.upsert', [row]);
   }
   return { applied, entry: row.entry, revision: file.revision };
@@ -58,6 +60,7 @@ export function putEntryBatch(
     }
   });
   if (changedRows.size > 0) {
+    acceptInvitation(caller, file);
     recordEntryChange(caller, file, 'entry.upsert', [...changedRows]);
   }
   return { revision: file.revision, results };

@@ -1,13 +1,13 @@
 import type { ApiFile, ApiMember, GuestRole } from '../../../src/api/types';
 import { LIMITS } from '../../../src/domain/limits';
-import { findRole, getAuthorizedFile, getUser } from '../access';
+import { findFile, findRole, getAuthorizedFile, getUser } from '../access';
 import {
   getTimestamp,
   type CallerContext,
   type ServerContext,
 } from '../context';
 import { createFieldError, RequestError } from '../errors';
-import { recordChange } from '../live';
+import { acceptInvitation, recordChange } from '../live';
 import {
   guestRoleSchema,
   invitationSchema,
@@ -21,6 +21,12 @@ import { withdrawBallot } from './rounds';
 
 const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const JOIN_CODE_LENGTH = 6;
+
+interface NewGuest {
+  email: string;
+  role: GuestRole;
+  isInvited: boolean;
+}
 
 export function inviteGuest(
   caller: CallerContext,
@@ -39,7 +45,8 @@ export function inviteGuest(
     return changeRole(caller, file, existingGuest, role);
   }
   validateRole(file, role);
-  const guest = addGuest(caller, file, email, role);
+  const guest = addGuest(caller, file, { email, role, isInvited: true });
+  announceInvitation(caller, guest.userId);
   caller.mail.push({
     to: email,
     subject: `${caller.user.displayName || caller.user.email} shared “${file.title}” with you`,
@@ -114,13 +121,14 @@ export function joinFile(
   if (!file) {
     throw new RequestError('code_not_found');
   }
-  if (!findRole(file, caller.user.id)) {
-    addGuest(
-      caller,
-      file,
-      caller.user.email,
-      file.collaborative ? 'editor' : 'viewer',
-    );
+  if (findRole(file, caller.user.id)) {
+    acceptInvitation(caller, file);
+  } else {
+    addGuest(caller, file, {
+      email: caller.user.email,
+      role: file.collaborative ? 'editor' : 'viewer',
+      isInvited: false,
+    });
   }
   return toFile(caller, file);
 }
@@ -154,20 +162,34 @@ function generateJoinCode({ random }: ServerContext): string {
 function addGuest(
   context: ServerContext,
   file: FileRow,
-  email: string,
-  role: GuestRole,
+  { email, role, isInvited }: NewGuest,
 ): GuestRow {
   if (file.guests.length >= LIMITS.guestCount) {
     throw new RequestError('guest_limit');
   }
+  const addedAt = getTimestamp(context);
   const guest = {
     userId: getOrCreateUser(context, email).id,
     role,
-    addedAt: getTimestamp(context),
+    addedAt,
+    invitedAt: isInvited ? addedAt : null,
+    isPending: isInvited,
   };
   file.guests.push(guest);
   recordChange(context, file);
   return guest;
+}
+
+/** Tells the guest's sockets on the caller's other files that their file list has changed. */
+function announceInvitation(caller: CallerContext, guestUserId: string): void {
+  for (const { fileId, userId, peer } of caller.subscriptions) {
+    if (
+      userId === guestUserId &&
+      findFile(caller, fileId)?.ownerId === caller.user.id
+    ) {
+      peer.send({ type: 'file.shared' });
+    }
+  }
 }
 
 function changeRole(

@@ -17,6 +17,7 @@ from files.models import Entry, File
 from files.serializers import EntrySerializer
 from files.services.entry_events import record_entry_change
 from rounds.selectors import get_running_round, is_entry_visible
+from sharing.invitations import accept_invitation
 
 MUTABLE_FIELDS = {"text", "score", "selected", "resolved", "order", "source_file_title"}
 LINK_FIELDS = ("parent_uuid", "related_uuid")
@@ -44,6 +45,7 @@ def upsert_entries(
         batch.load([write for write in writes if isinstance(write, EntryWrite)])
         results = [batch.apply(item) if isinstance(item, EntryWrite) else item for item in writes]
         if batch.changes:
+            accept_invitation(access, user.id)
             batch.save()
             changes = list(batch.changes.values())
             record_entry_change(access, "entry.upsert", changes, batch.running_round)

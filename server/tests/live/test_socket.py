@@ -39,10 +39,14 @@ class TestHandshake:
 
         assert [get_handshake_status(owner, path) for path in paths] == [403, 403]
 
-    def test_ready_carries_the_revision(self, owner, file, open_socket):
-        revision = owner.get_snapshot(file)["file"]["revision"]
+    def test_ready_carries_the_revision_and_the_database_epoch(self, owner, file, open_socket):
+        response = owner.get(file)
 
-        assert open_socket(owner, file).ready_event == {"type": "ready", "revision": revision}
+        assert open_socket(owner, file).ready_event == {
+            "type": "ready",
+            "revision": response.body["file"]["revision"],
+            "databaseEpoch": response.headers["Database-Epoch"],
+        }
 
 
 class TestEvents:
