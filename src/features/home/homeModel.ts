@@ -45,7 +45,7 @@ export function selectHeaderSyncState({
   return session && !isDownloading ? syncStatus.state : null;
 }
 
-/** Null where a mark would say nothing new: the file is synced, or every file is local. */
+/** Null where a mark would say nothing new: the file has nothing to send, or every file is local. */
 export function selectSyncMark(
   state: AppState,
   fileId: string,
@@ -57,6 +57,7 @@ export function selectSyncMark(
     case 'savedLocally':
       return state.session ? status.state : null;
     case 'offline':
+    case 'error':
       return status.pendingCount > 0 ? status.state : null;
     default:
       return status.state;
