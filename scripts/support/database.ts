@@ -11,14 +11,37 @@ import {
   getServerEnvironment,
 } from './environment';
 
-async function runPython(args: string[], databaseUrl: string): Promise<void> {
-  await promisify(execFile)(getPythonPath(), args, {
-    cwd: SERVER_DIRECTORY,
-    env: getServerEnvironment({ DATABASE_URL: databaseUrl }),
-  });
+/** The line of a Python traceback that names its final exception, or else the last line. */
+function summarizeErrorOutput(output: string): string {
+  const lines = output.trim().split('\n');
+  // PostgreSQL's `DETAIL:` and `HINT:` lines, which can follow, have no lower-case letter.
+  const exceptionLines = lines.filter(line => /^[\w.]*[a-z]\w*: /.test(line));
+  return exceptionLines.at(-1) ?? lines.at(-1) ?? '';
 }
 
-async function runDatabaseCommand(
+/** `describeFailure` turns the one-line cause into the message of a `PrerequisiteError`. */
+async function runPython(
+  args: string[],
+  databaseUrl: string,
+  describeFailure: (cause: string) => string,
+): Promise<void> {
+  const pythonPath = getPythonPath();
+  try {
+    await promisify(execFile)(pythonPath, args, {
+      cwd: SERVER_DIRECTORY,
+      env: getServerEnvironment({ DATABASE_URL: databaseUrl }),
+    });
+  } catch (error) {
+    const { stderr, message } = error as Error & { stderr?: string };
+    throw new PrerequisiteError(
+      stderr?.includes('ModuleNotFoundError')
+        ? 'server/.venv is incomplete: run `poetry -C server install`.'
+        : describeFailure(summarizeErrorOutput(stderr || message)),
+    );
+  }
+}
+
+function runDatabaseCommand(
   command: 'create' | 'drop',
   databaseUrl: string,
 ): Promise<void> {
@@ -26,19 +49,12 @@ async function runDatabaseCommand(
     PROJECT_DIRECTORY,
     'scripts/prepare_database.py',
   );
-  try {
-    await runPython([scriptPath, command], databaseUrl);
-  } catch (error) {
-    if (error instanceof PrerequisiteError) {
-      throw error;
-    }
-    const output = (error as { stderr: string }).stderr.trim();
-    throw new PrerequisiteError(
-      output.includes('ModuleNotFoundError')
-        ? 'server/.venv is incomplete: run `poetry -C server install`.'
-        : `Start PostgreSQL, or set DATABASE_URL to a server where you can create databases (${output}).`,
-    );
-  }
+  return runPython(
+    [scriptPath, command],
+    databaseUrl,
+    cause =>
+      `Start PostgreSQL, or set DATABASE_URL to a server where you can create databases (${cause}).`,
+  );
 }
 
 /** `serverUrl` with a new database name that starts with `prefix`. */
@@ -55,7 +71,12 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 }
 
 export function migrateDatabase(databaseUrl: string): Promise<void> {
-  return runPython(['manage.py', 'migrate', '--no-input'], databaseUrl);
+  return runPython(
+    ['manage.py', 'migrate', '--no-input'],
+    databaseUrl,
+    cause =>
+      `Migrating the database failed: ${cause}\nIf it belongs to another project or branch, set DATABASE_URL to a new database.`,
+  );
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
