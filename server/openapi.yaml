@@ -2124,6 +2124,9 @@ components:
           maximum: 9007199254740991
           minimum: 0
           format: int64
+        baseDatabaseEpoch:
+          type: string
+          maxLength: 64
         collaborative:
           type: boolean
         projectId:

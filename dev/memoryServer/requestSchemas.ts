@@ -62,6 +62,7 @@ export const fileSchema: z.ZodType<FileWrite> = z
     problem,
     body: createTextSchema(LIMITS.bodyLength),
     baseContentRevision: z.int().min(0),
+    baseDatabaseEpoch: z.string().min(1).max(64),
     collaborative: z.boolean(),
     projectId: id.nullable(),
     createdAt: timestamp,

@@ -46,6 +46,9 @@ class FileRequestSerializer(Serializer):
     baseContentRevision = fields.IntegerField(
         source="base_content_revision", min_value=0, max_value=2**53 - 1, required=False
     )
+    baseDatabaseEpoch = fields.VerbatimField(
+        source="base_database_epoch", max_length=64, required=False
+    )
     collaborative = fields.BooleanField(required=False)
     projectId = fields.UuidField(source="project_id", allow_null=True, required=False)
     createdAt = fields.TimestampField(source="created_at", required=False)

@@ -10,6 +10,7 @@ import {
 } from '../support/fixtures';
 import { signUp, type Participant } from '../support/participants';
 import type { TestServer } from '../support/servers';
+import { subscribe } from '../support/sockets';
 
 const NEW_FILE = { title: 'Café names', technique: 'brainstorm' } as const;
 
@@ -215,6 +216,20 @@ export function defineFileTests(server: TestServer) {
 
     expect(result).toEqual(matchError(409, 'file_conflict'));
     expect((await getSnapshot(owner, fileId)).file.body).toBe('First');
+  });
+
+  test('text conflicts unless its baseDatabaseEpoch is the current one', async () => {
+    const { owner, fileId } = await setUpOwnFile(server);
+    const { databaseEpoch } = await (
+      await subscribe(owner, fileId)
+    ).waitForEvent('ready');
+    const putBody = (baseDatabaseEpoch: string) =>
+      owner.api.putFile(fileId, { body: 'Text', baseDatabaseEpoch });
+
+    expect(await putBody('an earlier epoch')).toEqual(
+      matchError(409, 'file_conflict'),
+    );
+    expect((await putBody(databaseEpoch)).ok).toBe(true);
   });
 
   test('12 concurrent creations leave exactly 10 files', async () => {

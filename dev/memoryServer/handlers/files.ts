@@ -8,7 +8,12 @@ import {
   isFileDeleted,
   listMemberFiles,
 } from '../access';
-import { clampToPresent, getTimestamp, type CallerContext } from '../context';
+import {
+  clampToPresent,
+  getDatabaseEpoch,
+  getTimestamp,
+  type CallerContext,
+} from '../context';
 import { createFieldError, RequestError, requireField } from '../errors';
 import { recordChange } from '../live';
 import { fileSchema, parseInput } from '../requestSchemas';
@@ -127,10 +132,15 @@ function updateFile(
   write: FileWrite,
 ): void {
   validateCollaborative(file.technique, write);
-  const { baseContentRevision = file.contentRevision } = write;
+  const epoch = getDatabaseEpoch(caller);
+  const {
+    baseContentRevision = file.contentRevision,
+    baseDatabaseEpoch = epoch,
+  } = write;
   if (
     FILE_TEXT_FIELDS.some(field => field in write) &&
-    baseContentRevision !== file.contentRevision
+    (baseContentRevision !== file.contentRevision ||
+      baseDatabaseEpoch !== epoch)
   ) {
     throw new RequestError('file_conflict');
   }

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from accounts.models import User
 from accounts.users import lock_user
+from core.database_epoch import get_database_epoch
 from core.errors import ApiError, ErrorCode, InvalidFieldsError, require_fields
 from core.timestamps import clamp_to_present, get_current_time
 from files.access import FileAccess, Permission, lock_file, lock_files
@@ -59,8 +60,7 @@ def create_file(owner: User, file_id: UUID, values: dict[str, Any]) -> File:
 def update_file(access: FileAccess, values: dict[str, Any]) -> File:
     file = access.file
     validate_collaborative(file.technique, values)
-    base_revision = values.get("base_content_revision", file.content_revision)
-    if CONTENT_FIELDS & values.keys() and base_revision != file.content_revision:
+    if CONTENT_FIELDS & values.keys() and has_stale_base(file, values):
         raise ApiError(ErrorCode.FILE_CONFLICT)
 
     changed_fields = {
@@ -84,6 +84,15 @@ def update_file(access: FileAccess, values: dict[str, Any]) -> File:
         former_reader_ids=former_reader_ids,
     )
     return file
+
+
+def has_stale_base(file: File, values: dict[str, Any]) -> bool:
+    # After a restore, other writes can bring `content_revision` back to the client's base.
+    current_base = {
+        "base_content_revision": file.content_revision,
+        "base_database_epoch": get_database_epoch(),
+    }
+    return any(values.get(name, value) != value for name, value in current_base.items())
 
 
 def validate_collaborative(technique: str, values: dict[str, Any]) -> None:
