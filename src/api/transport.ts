@@ -12,6 +12,8 @@ export interface TransportOptions {
   clock: Clock;
   /** Receives server time minus phone time, after each response from the API. */
   onClockOffset?: (offsetMs: number) => void;
+  /** Receives the `Database-Epoch` header, before its response is returned. */
+  onDatabaseEpoch?: (epoch: string) => void;
   /** Covers the whole exchange, including reading the response body. */
   timeoutMs?: number;
 }
@@ -41,6 +43,7 @@ export function createTransport({
   network,
   clock,
   onClockOffset,
+  onDatabaseEpoch,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: TransportOptions): SendRequest {
   let clockOffsetMs: number | null = null;
@@ -68,6 +71,10 @@ export function createTransport({
     async function fetch(request: Request): Promise<Response> {
       const response = await fetchAndSampleClock(request);
       status = response.status;
+      const epoch = response.headers.get('Database-Epoch');
+      if (epoch) {
+        onDatabaseEpoch?.(epoch);
+      }
       return response;
     }
     try {

@@ -23,6 +23,8 @@ export type Notice =
       cause: 'deleted' | 'removed';
       hasRecoveredText: boolean;
     } & AboutFile)
+  /** A file that the user was invited to has arrived on the phone. */
+  | ({ type: 'fileShared'; ownerName: string } & AboutFile)
   /** The server lost the file or has an older version. `copyId` is the local copy. */
   | ({ type: 'keptAsLocalCopy'; copyId: string } & AboutFile)
   | { type: 'roundEnded'; fileId: string; roundId: string }

@@ -143,6 +143,7 @@ export type RecoveryCause =
   | 'refused'
   | 'collaborationOff'
   | 'fileGone'
+  | 'serverRestored'
   | 'signedOut';
 
 export interface RecoveredText {

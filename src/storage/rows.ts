@@ -48,6 +48,12 @@ export interface Settings extends Preferences {
   session: Session | null;
   /** Server time minus phone time. */
   clockOffsetMs: number;
+  /** The server time of the latest sign-in. */
+  signedInAt: number;
+  /** The latest one received. `sync/databaseEpoch.ts` explains it and the next two. */
+  databaseEpoch: string | null;
+  unverifiedFileIds: readonly string[];
+  areProjectsUnverified: boolean;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -61,6 +67,10 @@ export const DEFAULT_SETTINGS: Settings = {
   ...DEFAULT_PREFERENCES,
   session: null,
   clockOffsetMs: 0,
+  signedInAt: 0,
+  databaseEpoch: null,
+  unverifiedFileIds: [],
+  areProjectsUnverified: false,
 };
 
 export interface SettingRow {

@@ -81,6 +81,7 @@ export function removeAccountData(
         recoveredTexts.delete(id);
       }
     }
+    repository.setSetting('unverifiedFileIds', []);
     repository.setSetting('session', null);
   });
 }

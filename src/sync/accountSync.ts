@@ -9,6 +9,7 @@ import {
   listAccountFiles,
 } from '../storage/queries';
 import type { ApiCall, Reply, RuntimeContext, SyncContext } from './context';
+import { storeDatabaseEpoch } from './databaseEpoch';
 import { DownloadTracker } from './downloadTracker';
 import { replaceWithLocalFile } from './fileRemoval';
 import { FileSync } from './fileSync';
@@ -16,12 +17,14 @@ import { SyncInterruption } from './interruption';
 import { unparkItems } from './outbox';
 import { pullProjects, pushProjects } from './projectSync';
 import { catchInterruption, toResult } from './refusals';
+import { getServerTime } from './serverTime';
 import { SyncQueue } from './syncQueue';
 
 const ACCOUNT_QUEUE_ID = 'account';
 
 /** Syncs the account's data with one token. After `stop`, responses change nothing. */
 export class AccountSync {
+  readonly api: ApiClient;
   private readonly context: SyncContext;
   private readonly queue: SyncQueue;
   private readonly fileSyncs = new Map<string, FileSync>();
@@ -32,10 +35,11 @@ export class AccountSync {
 
   constructor(
     context: RuntimeContext,
-    readonly api: ApiClient,
+    createClient: (onDatabaseEpoch: (epoch: string) => void) => ApiClient,
     private readonly onUnauthorized: (code: ApiErrorCode) => void,
   ) {
     const { repository, runtime } = context;
+    this.api = createClient(epoch => this.handleDatabaseEpoch(epoch));
     this.context = { ...context, sendRequest: call => this.sendRequest(call) };
     this.queue = new SyncQueue(ACCOUNT_QUEUE_ID, runtime, () => this.runSync());
     this.downloads = new DownloadTracker(runtime);
@@ -66,12 +70,23 @@ export class AccountSync {
     repository.transact(() =>
       [null, ...fileIds].forEach(id => unparkItems(this.context, id)),
     );
-    this.isListingDue = true;
-    const listing = this.queue.scheduleNow();
+    const listing = this.refetchLists();
     fileIds.forEach(id => this.getFileSync(id).queue.scheduleNow());
     await listing;
     const fileSyncs = Array.from(this.fileSyncs.values());
     await Promise.all(fileSyncs.map(({ queue }) => queue.schedule()));
+  }
+
+  /** Pulls the projects and the file list, and starts the snapshots that are due. Never rejects. */
+  refetchLists(): Promise<void> {
+    this.isListingDue = true;
+    return this.queue.scheduleNow();
+  }
+
+  handleDatabaseEpoch(epoch: string): void {
+    if (!this.isStopped && storeDatabaseEpoch(this.context.repository, epoch)) {
+      this.syncAll();
+    }
   }
 
   /** Sends one request that belongs to no file's queue. */
@@ -110,8 +125,16 @@ export class AccountSync {
     return result;
   }
 
+  /** Fetches a file that the user has just joined, with no `fileShared` notice. */
+  async pullJoinedFile(file: ApiFile): Promise<void> {
+    const { cursor } = this.getFileSync(file.id);
+    cursor.isJoining = true;
+    await this.pullListedFile(file);
+    cursor.isJoining = false;
+  }
+
   /** Fetches the snapshot of `listed` if the phone's revision is behind it. */
-  pullListedFile(listed: ApiFile): Promise<void> {
+  private pullListedFile(listed: ApiFile): Promise<void> {
     const { repository } = this.context;
     const stored = repository.files.get(listed.id);
     // A phone that was restored from another's backup shares the ids of its local files.
@@ -200,9 +223,8 @@ export class AccountSync {
 
   /** A round that runs out changes what is visible, but not the revision. */
   private hasOverdueRound(fileId: string): boolean {
-    const { repository, clock } = this.context;
-    const round = getRound(repository, fileId);
-    const serverTime = clock.getTime() + repository.getSetting('clockOffsetMs');
+    const round = getRound(this.context.repository, fileId);
+    const serverTime = getServerTime(this.context);
     return !!round?.isShared && !round.hasEnded && round.endsAt <= serverTime;
   }
 

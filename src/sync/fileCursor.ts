@@ -8,6 +8,8 @@ export class FileCursor {
   /** The last `contentRevision` refused as stale. A second refusal parks the change. */
   conflictBase: number | undefined;
   listedFile: ApiFile | undefined;
+  /** True while the user waits for the file after entering its join code. */
+  isJoining = false;
   /** Entries whose deletion is confirmed, which an older event must not bring back. */
   readonly deletedEntryIds = new Set<string>();
 

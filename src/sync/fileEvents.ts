@@ -4,8 +4,8 @@ import { getRound } from '../storage/queries';
 import type { LocalContext } from './context';
 import type { FileCursor } from './fileCursor';
 import { applyRemoteDeletions, applyRemoteEntry } from './remoteEntries';
-import { toPhoneTime } from './remoteFiles';
 import { applyRoundProgress } from './remoteRounds';
+import { toPhoneTime } from './serverTime';
 
 export type RevisionEvent = Extract<LiveEvent, { revision: number }>;
 

@@ -1,5 +1,6 @@
 import type { IdeaFile } from '../domain/types';
 import type { SyncContext } from './context';
+import { isFileUnverified } from './databaseEpoch';
 import { FileCursor } from './fileCursor';
 import { applyEvent, type RevisionEvent } from './fileEvents';
 import { listUnparkedItems } from './outbox';
@@ -59,7 +60,10 @@ export class FileSync {
     if (file && fileItem?.isDeletion && !(fileItem.sent && !file.revision)) {
       return pushFileDeletion(context, file);
     }
-    if (cursor.isSnapshotDue(file?.revision)) {
+    if (
+      cursor.isSnapshotDue(file?.revision) ||
+      isFileUnverified(repository, cursor.fileId)
+    ) {
       return pullFile(context, cursor);
     }
     if (file && fileItem) {

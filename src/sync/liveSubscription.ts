@@ -55,11 +55,16 @@ export class LiveSubscription {
 
   private handleEvent(event: LiveEvent): void {
     if (event.type === 'file.shared') {
+      this.accountSync.refetchLists();
       return;
     }
     if (event.type === 'presence') {
       this.setPresence(event.userId, event.isOnline);
       return;
+    }
+    // An older server sends no epoch.
+    if (event.type === 'ready' && event.databaseEpoch) {
+      this.accountSync.handleDatabaseEpoch(event.databaseEpoch);
     }
     if (event.type === 'ready' || event.type === 'pong') {
       this.schedulePing();

@@ -4,6 +4,7 @@ import { purgeProject } from '../storage/purge';
 import { listProjectFiles } from '../storage/queries';
 import type { OutboxItem, SentChange } from '../storage/rows';
 import type { SyncContext } from './context';
+import { pickReplacedFields } from './databaseEpoch';
 import { persistOutbox, SyncInterruption } from './interruption';
 import { replaceWithLocalProject } from './localWrites';
 import {
@@ -48,6 +49,14 @@ function applyRemoteProject(context: SyncContext, remote: ApiProject): void {
     enqueueProjectMembership(context, stored.id);
   }
   const item = repository.outbox.get(remote.id);
+  if (stored?.isOnServer && repository.getSetting('areProjectsUnverified')) {
+    const replaced = pickReplacedFields(
+      pickProjectFields(stored),
+      pickProjectFields(remote),
+      item,
+    );
+    recoverProjectTexts(context, stored, 'serverRestored', replaced);
+  }
   if (item) {
     const lost = rebaseItem(context, item, pickProjectFields(remote), true);
     recoverProjectTexts(context, remote, 'conflict', lost);
@@ -83,6 +92,7 @@ export async function pullProjects(context: SyncContext): Promise<void> {
   repository.transact(() => {
     const { projects, deletedProjectIds } = reply.value;
     projects.forEach(remote => applyRemoteProject(context, remote));
+    repository.setSetting('areProjectsUnverified', false);
     const remoteIds = new Set(projects.map(project => project.id));
     const missingProjects = repository.projects
       .listAll()

@@ -5,6 +5,7 @@ import { FILE_TEXT_FIELDS } from '../domain/validation';
 import type { OutboxItem, SentChange } from '../storage/rows';
 import { applyAccessLoss, isAccessLoss } from './accessLoss';
 import type { SyncContext } from './context';
+import { isFileUnverified } from './databaseEpoch';
 import type { FileCursor } from './fileCursor';
 import { removeFile, removeRolledBackFile } from './fileRemoval';
 import { persistOutbox } from './interruption';
@@ -17,10 +18,16 @@ import {
 import { emitUndoNotice, getParkedCause } from './refusals';
 import { applyRemoteFile } from './remoteFiles';
 
-function buildFileWrite(file: IdeaFile, sent: SentChange): FileWrite {
+function buildFileWrite(
+  { repository }: SyncContext,
+  file: IdeaFile,
+  sent: SentChange,
+): FileWrite {
   const write: FileWrite = { ...sent.fields };
   if (FILE_TEXT_FIELDS.some(name => name in sent.fields)) {
     write.baseContentRevision = file.contentRevision;
+    write.baseDatabaseEpoch =
+      repository.getSetting('databaseEpoch') ?? undefined;
   }
   // Without `technique`, an update can't recreate a file that the server has lost.
   if (file.revision === null) {
@@ -63,7 +70,7 @@ function applyFileError(
     code === 'file_conflict' &&
     cursor.conflictBase !== file.contentRevision
   ) {
-    // The snapshot has another `contentRevision`, which ends the sent change.
+    // The snapshot has another `contentRevision` or epoch, which ends the sent change.
     cursor.conflictBase = file.contentRevision;
     cursor.requestSnapshot();
   } else {
@@ -86,8 +93,12 @@ export async function pushFileChange(
     return;
   }
   await persistOutbox(repository);
+  // The epoch changed meanwhile, so `contentRevision` is no valid base until the snapshot.
+  if (isFileUnverified(repository, file.id)) {
+    return;
+  }
   const reply = await context.sendRequest(api =>
-    api.putFile(file.id, buildFileWrite(file, sent)),
+    api.putFile(file.id, buildFileWrite(context, file, sent)),
   );
   repository.transact(() => {
     const current = repository.files.get(file.id);

@@ -1,8 +1,10 @@
 import type { ApiEntry } from '../api/types';
+import { canEditEntries } from '../domain/access';
 import type { Entry, RecoveryCause } from '../domain/types';
 import { deleteEntryDrafts, purgeEntry } from '../storage/purge';
 import { listWithDependents } from '../storage/queries';
 import type { LocalContext } from './context';
+import { isFileUnverified, pickReplacedFields } from './databaseEpoch';
 import {
   getPendingFields,
   pickEntryFields,
@@ -29,6 +31,25 @@ function recoverFileTexts(
   }
 }
 
+function recoverUnverifiedText(
+  context: LocalContext,
+  entry: Entry,
+  remote: ApiEntry,
+): void {
+  const { repository } = context;
+  const file = repository.files.get(entry.fileId);
+  const { text } = pickReplacedFields(
+    pickEntryFields(entry),
+    pickEntryFields(remote),
+    repository.outbox.get(entry.id),
+  );
+  if (typeof text === 'string' && file && canEditEntries(file)) {
+    recoverTexts(context, file, 'serverRestored', [
+      { source: 'entry', text, entry },
+    ]);
+  }
+}
+
 /** Stores an entry from a snapshot, an event or a response, with pending changes on top. */
 export function applyRemoteEntry(
   context: LocalContext,
@@ -40,6 +61,12 @@ export function applyRemoteEntry(
   const local = repository.entries.get(remote.id);
   const item = repository.outbox.get(remote.id);
   const latestChange = item?.queued ?? item?.sent;
+  if (
+    local?.deletedAt === null &&
+    isFileUnverified(repository, remote.fileId)
+  ) {
+    recoverUnverifiedText(context, local, remote);
+  }
   // While the base is unchanged, a sent change can still be applied and is left as it is.
   if (
     local &&

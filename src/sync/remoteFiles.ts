@@ -1,9 +1,10 @@
 import type { ApiFile, ApiSnapshot } from '../api/types';
-import { canEditEntries } from '../domain/access';
+import { canEditEntries, isOwner } from '../domain/access';
 import { reuseIfEqual } from '../domain/equality';
 import type { IdeaFile } from '../domain/types';
 import { isInUnconfirmedProject } from '../storage/queries';
 import type { LocalContext } from './context';
+import { isFileUnverified, pickReplacedFields } from './databaseEpoch';
 import { getPendingFields, pickFileFields, rebaseItem } from './outbox';
 import { listFieldTexts, recoverTexts, storeRecoveredTexts } from './recovery';
 import {
@@ -12,14 +13,7 @@ import {
   undoEntryChanges,
 } from './remoteEntries';
 import { applyRemoteRound } from './remoteRounds';
-
-/** A file's `updatedAt` is in phone time, because it is shown relative to the phone's clock. */
-export function toPhoneTime(
-  { repository }: LocalContext,
-  serverTime: string,
-): number {
-  return Date.parse(serverTime) - repository.getSetting('clockOffsetMs');
-}
+import { toPhoneTime } from './serverTime';
 
 /** Stores a file's own fields, with pending changes on top, as of `revision`. */
 export function applyRemoteFile(
@@ -30,9 +24,20 @@ export function applyRemoteFile(
   const { repository } = context;
   const local = repository.files.get(remote.id);
   const item = repository.outbox.get(remote.id);
+  const isUnverified = isFileUnverified(repository, remote.id);
+  if (local && isUnverified && isOwner(local)) {
+    const replaced = pickReplacedFields(
+      pickFileFields(local),
+      pickFileFields(remote),
+      item,
+    );
+    recoverTexts(context, local, 'serverRestored', listFieldTexts(replaced));
+  }
   // While the base is unchanged, a sent change can still be applied and is left as it is.
   const isSentOpen =
-    item?.sent && remote.contentRevision === local?.contentRevision;
+    item?.sent &&
+    !isUnverified &&
+    remote.contentRevision === local?.contentRevision;
   if (local && item && !isSentOpen) {
     const lost = rebaseItem(context, item, pickFileFields(remote), true);
     recoverTexts(context, local, 'conflict', listFieldTexts(lost));

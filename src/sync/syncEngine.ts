@@ -13,6 +13,7 @@ import { removeAccountData } from './accountData';
 import { AccountSync } from './accountSync';
 import type { RuntimeContext } from './context';
 import { LiveUpdates } from './liveUpdates';
+import { getServerTime } from './serverTime';
 
 /** Owns the session's token, and starts and stops sync with it. */
 export class SyncEngine {
@@ -46,12 +47,16 @@ export class SyncEngine {
     ];
   }
 
-  createClient(token: string | null): ApiClient {
+  createClient(
+    token: string | null,
+    onDatabaseEpoch?: (epoch: string) => void,
+  ): ApiClient {
     const { repository, clock } = this.context;
     return createApiClient({
       network: this.services.network,
       clock,
       token,
+      onDatabaseEpoch,
       onClockOffset: offsetMs => {
         if (!this.isDisposed) {
           repository.setSetting('clockOffsetMs', offsetMs);
@@ -112,6 +117,7 @@ export class SyncEngine {
       return createRefusal('storageFailed');
     }
     const session = this.storeSession(user);
+    repository.setSetting('signedInAt', getServerTime(this.context));
     this.startSync(token);
     this.syncNow();
     return createSuccess(session.user);
@@ -180,7 +186,7 @@ export class SyncEngine {
     if (!this.isDisposed) {
       this.accountSync = new AccountSync(
         this.context,
-        this.createClient(token),
+        onDatabaseEpoch => this.createClient(token, onDatabaseEpoch),
         code => this.handleUnauthorized(code),
       );
       this.liveUpdates.setAccountSync(this.accountSync);

@@ -21,7 +21,7 @@ test.each([
       hasRecoveredText: false,
     });
 
-    expect(withText?.action).toBe('viewRecoveredText');
+    expect(withText?.action).toEqual({ type: 'viewRecoveredText' });
     expect(withoutText).toEqual({
       message: expect.stringContaining('“Café names”'),
     });

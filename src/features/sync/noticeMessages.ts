@@ -9,12 +9,17 @@ export const RECOVERY_EXPLANATIONS: Record<RecoveryCause, string> = {
   refused: 'The server didn’t accept it.',
   collaborationOff: 'The owner switched collaboration off.',
   fileGone: 'The file is no longer available.',
+  serverRestored: 'The server went back to a backup, and has different text.',
   signedOut: 'You signed out before it was saved.',
 };
 
+export type NoticeAction =
+  | { type: 'retry' | 'viewRecoveredText' }
+  | { type: 'openFile'; fileId: string };
+
 export interface NoticeMessage {
   message: string;
-  action?: 'retry' | 'viewRecoveredText';
+  action?: NoticeAction;
 }
 
 function describeAccessLoss(
@@ -24,7 +29,7 @@ function describeAccessLoss(
   return hasRecoveredText
     ? {
         message: `${message} What you wrote is in Recovered text.`,
-        action: 'viewRecoveredText',
+        action: { type: 'viewRecoveredText' },
       }
     : { message };
 }
@@ -36,7 +41,7 @@ export function describeNotice(notice: Notice): NoticeMessage | null {
       return {
         message:
           'This phone couldn’t save your last change. It is still on screen.',
-        action: 'retry',
+        action: { type: 'retry' },
       };
     case 'textRecovered': {
       const subject = notice.fileTitle
@@ -44,7 +49,7 @@ export function describeNotice(notice: Notice): NoticeMessage | null {
         : 'What you were typing';
       return {
         message: `${subject} is in Recovered text. ${RECOVERY_EXPLANATIONS[notice.cause]}`,
-        action: 'viewRecoveredText',
+        action: { type: 'viewRecoveredText' },
       };
     }
     case 'changeUndone':
@@ -65,6 +70,11 @@ export function describeNotice(notice: Notice): NoticeMessage | null {
           : `“${notice.fileTitle}” is no longer shared with you.`,
         notice.hasRecoveredText,
       );
+    case 'fileShared':
+      return {
+        message: `${notice.ownerName} shared “${notice.fileTitle}” with you.`,
+        action: { type: 'openFile', fileId: notice.fileId },
+      };
     case 'keptAsLocalCopy':
       return {
         message: `The server didn’t have your latest “${notice.fileTitle}”, so we kept a copy on this phone.`,

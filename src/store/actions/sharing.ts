@@ -133,7 +133,7 @@ export async function joinFile(
   if (!isKnownTechnique(file.value.technique)) {
     return createRefusal('updateRequired');
   }
-  await accountSync.value.pullListedFile(file.value);
+  await accountSync.value.pullJoinedFile(file.value);
   if (!repository.files.get(file.value.id)) {
     return createRefusal('serverUnavailable');
   }
