@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { toggleCheckbox } from '../combine/steps';
 import { createRemotePhone } from '../../support/createRemotePhone';
-import { pressButton } from '../../support/editorSteps';
+import { pressButton, toggleCheckbox } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { FIXTURE_TEXT } from './fixtureText';
 

@@ -3,9 +3,8 @@ import { createMemoryServer } from '../../../dev/memoryServer';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createRemotePhone } from '../../support/createRemotePhone';
-import { openFile, pressButton } from '../../support/editorSteps';
+import { openFile, pressButton, typeText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, findButton } from '../signIn/steps';
 
 const DRAFT = 'Half an idea';
 
@@ -22,9 +21,9 @@ async function renderRecoveredDraft() {
     joinCodes: [owner.files[0]!.joinCode],
   });
   await openFile(SAMPLE_FILES.brainstorm.title);
-  await enterText('Add an idea', DRAFT);
+  await typeText('Add an idea', DRAFT);
   await act(() => owner.run(actions => actions.deleteAccount()));
-  await findButton('View');
+  await screen.findByRole('button', { name: 'View' });
   await pressButton('View');
   return app;
 }

@@ -1,10 +1,10 @@
 import type { MemoryNetwork, MemoryServer } from '../../../dev/memoryServer';
+import { getValue } from '../../../dev/seeds/applySeed';
 import {
   createStandInDevice,
   type StandInDevice,
 } from '../../../dev/standIns/standInDevice';
 import type { Notice } from '../../../src/domain/notices';
-import type { Result } from '../../../src/domain/result';
 import {
   createAppStore,
   type AppStore,
@@ -15,12 +15,7 @@ import {
 } from '../../../src/store/selectors';
 import { flushPromises } from './time';
 
-export function unwrap<Value>(result: Result<Value>): Value {
-  if (!result.ok) {
-    throw new Error(`Expected success, but was refused: ${result.reason}`);
-  }
-  return result.value;
-}
+export { getValue as unwrap };
 
 /** The real store and sync engine, on a stand-in device with its own SQLite. */
 export class Phone {
@@ -64,9 +59,9 @@ export class Phone {
   }
 
   async signIn({ email }: { email: string }) {
-    unwrap(await this.actions.requestSignInCode(email));
+    getValue(await this.actions.requestSignInCode(email));
     const code = this.server.getSignInCode(email);
-    const outcome = unwrap(await this.actions.verifySignInCode(email, code));
+    const outcome = getValue(await this.actions.verifySignInCode(email, code));
     await flushPromises();
     return outcome;
   }

@@ -64,7 +64,7 @@ export function MakeRoomScreen(): ReactElement {
       <TopBar dismissal="close" />
       <FormPage
         title="Make room"
-        message="Save a copy of files you’ve finished with, then delete them. You can restore them from Account at any time."
+        message="Save a copy of files you’ve finished with, then delete them. You can restore them from Account."
       >
         <SyncWarning />
         <View style={styles.list}>
