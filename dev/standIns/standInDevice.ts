@@ -110,8 +110,10 @@ export function createStandInDevice(
       subscribe: listener => subscribeToKey(store, 'isForeground', listener),
     },
     softKeyboard: {
-      subscribe: listener =>
-        subscribeToKey(store, 'isKeyboardVisible', listener),
+      subscribe(listener) {
+        listener(store.getState().isKeyboardVisible);
+        return subscribeToKey(store, 'isKeyboardVisible', listener);
+      },
     },
     deepLinks: {
       getInitialUrl: async () => store.getState().initialUrl,

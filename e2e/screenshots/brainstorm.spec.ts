@@ -23,6 +23,7 @@ test('Brainstorming, empty', async ({ phone, page }) => {
     title: 'Café names',
   });
   await expect(page.getByText('No ideas yet')).toBeVisible();
+  await expect(page.getByText('Add a problem')).toBeHidden();
   await captureScreen(phone, 'brainstorm-empty');
 });
 

@@ -23,6 +23,7 @@ export interface AppLifecycle {
 }
 
 export interface SoftKeyboard {
+  /** Calls `listener` with the current state at once, then on each change. */
   subscribe(listener: (isVisible: boolean) => void): Unsubscribe;
 }
 

@@ -97,9 +97,26 @@ describe('appLifecycle', () => {
 });
 
 describe('softKeyboard', () => {
+  test.each([
+    [[], false],
+    [['keyboardWillShow'], true],
+    [['keyboardWillShow', 'keyboardWillHide'], false],
+  ])('after %j, reports %s on subscribing', (eventNames, expected) => {
+    const { softKeyboard } = loadDeviceAdapter();
+    eventNames.forEach(name =>
+      emitNativeEvent(`KeyboardController::${name}`, {}),
+    );
+    const listener = jest.fn();
+
+    softKeyboard.subscribe(listener);
+
+    expect(listener.mock.calls).toEqual([[expected]]);
+  });
+
   test('reports each change as its animation starts', () => {
     const listener = jest.fn();
     loadDeviceAdapter().softKeyboard.subscribe(listener);
+    listener.mockClear();
 
     emitNativeEvent('KeyboardController::keyboardWillShow', {});
     emitNativeEvent('KeyboardController::keyboardWillHide', {});
@@ -132,6 +149,7 @@ test.each([
 ] as const)('%s ignores %s after unsubscribing', (serviceName, eventName) => {
   const listener = jest.fn();
   const unsubscribe = loadDeviceAdapter()[serviceName].subscribe(listener);
+  listener.mockClear();
 
   unsubscribe();
   emitNativeEvent(eventName, {});

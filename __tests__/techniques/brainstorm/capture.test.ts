@@ -12,6 +12,7 @@ import {
   submitText,
   typeText,
 } from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
 import { createBrainstorm, listIdeas } from './ideaQueries';
 
@@ -131,6 +132,19 @@ test('rows hide their stars while the user types in the composer', async () => {
 
   await fireEventAsync(screen.getByLabelText(COMPOSER_LABEL), 'focus');
   await app.setDeviceState({ isKeyboardVisible: true });
+
+  expect(getButton('Signal Box')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Score for Signal Box')).toBeNull();
+});
+
+test('rows hide their stars if the keyboard was up before the file opened', async () => {
+  await renderApp({
+    files: [createBrainstorm(['Signal Box'])],
+    deviceState: { isKeyboardVisible: true },
+  });
+  await openFile('Café names');
+
+  await fireEventAsync(screen.getByLabelText(COMPOSER_LABEL), 'focus');
 
   expect(getButton('Signal Box')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Score for Signal Box')).toBeNull();

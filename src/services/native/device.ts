@@ -4,6 +4,7 @@ import { Appearance, AppState, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { createStore } from 'zustand/vanilla';
 
 import type {
   AppLifecycle,
@@ -37,13 +38,20 @@ export const appLifecycle: AppLifecycle = {
   },
 };
 
+// KeyboardController.isVisible() stays true until the closing animation ends,
+// so a listener added during it would never learn that the keyboard has closed.
+const keyboardStore = createStore(() => ({ isVisible: false }));
+KeyboardEvents.addListener('keyboardWillShow', () =>
+  keyboardStore.setState({ isVisible: true }),
+);
+KeyboardEvents.addListener('keyboardWillHide', () =>
+  keyboardStore.setState({ isVisible: false }),
+);
+
 export const softKeyboard: SoftKeyboard = {
   subscribe(listener) {
-    const subscriptions = [
-      KeyboardEvents.addListener('keyboardWillShow', () => listener(true)),
-      KeyboardEvents.addListener('keyboardWillHide', () => listener(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
+    listener(keyboardStore.getState().isVisible);
+    return keyboardStore.subscribe(({ isVisible }) => listener(isVisible));
   },
 };
 
