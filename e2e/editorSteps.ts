@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { SeedFile } from '../dev/seeds/seedTypes';
 import type { Phone } from './support/phone';
 
+const SCROLL_TIMEOUT_MS = 15_000;
+
 export async function openFile(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: title }).last().click();
   await expect(page.getByRole('button', { name: 'File menu' })).toBeVisible();
@@ -64,4 +66,18 @@ export async function expectIdeas(
   expectedTexts: string[],
 ): Promise<void> {
   await expect(page.getByRole('group')).toHaveText(expectedTexts);
+}
+
+/** toBeInViewport() alone also passes for a row that the composer covers. */
+export async function expectAboveComposer(target: Locator): Promise<void> {
+  const addButton = target
+    .page()
+    .getByRole('button', { name: 'Add', exact: true });
+  await expect(addButton).toBeInViewport({ ratio: 1 });
+  await expect(target).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    const targetBox = (await target.boundingBox())!;
+    const buttonBox = (await addButton.boundingBox())!;
+    expect(targetBox.y + targetBox.height).toBeLessThan(buttonBox.y);
+  }).toPass({ timeout: SCROLL_TIMEOUT_MS });
 }

@@ -46,11 +46,11 @@ export const SAMPLE_FILES: Record<TechniqueId, SeedFile> = {
     ageMinutes: 45,
     entries: createNotes({
       white: [
-        'About 900 people cross the bridge on a dry Sunday',
+        'About 900 people walk past on a Sunday',
         'A Sunday shift costs £260 in wages',
       ],
       red: ['Exciting, but I would miss the one quiet day'],
-      yellow: ['No other café on the towpath opens before noon'],
+      yellow: ['No other towpath café opens before noon'],
       black: ['The bakery does not deliver on Sundays'],
       green: ['Serve from a hatch only, with three things on the menu'],
       blue: ['Try four Sundays in April, then compare the takings'],

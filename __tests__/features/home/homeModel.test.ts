@@ -73,6 +73,7 @@ describe('selectSyncMark', () => {
     ['saving', 1, 'saving'],
     ['offline', 0, null],
     ['offline', 1, 'offline'],
+    ['error', 0, null],
     ['error', 1, 'error'],
   ] as const)(
     'maps %s with pendingCount %i to %s',
