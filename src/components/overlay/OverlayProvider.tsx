@@ -1,6 +1,7 @@
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog } from './Dialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Menu } from './Menu';
 import {
   OverlayContext,
@@ -78,9 +79,15 @@ export function OverlayProvider({
           style={StyleSheet.absoluteFill}
         >
           <Sheet sheet={sheet} onDismiss={overlay.dismissSheet} />
+          <DoubleTapGuard key={sheet.id} />
         </View>
       )}
-      {dialog && <Dialog dialog={dialog} onClose={closeDialog} />}
+      {dialog && (
+        <>
+          <Dialog dialog={dialog} onClose={closeDialog} />
+          <DoubleTapGuard key={dialog.id} />
+        </>
+      )}
       {toast && (
         <Toast
           key={toast.id}
