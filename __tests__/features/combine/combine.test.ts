@@ -1,9 +1,4 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createNumberedBrainstorm,
   SAMPLE_FILES,
@@ -12,27 +7,28 @@ import {
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
 import {
   chooseFromFileMenu,
+  getButton,
   openFile,
   pressButton,
+  pressRadio,
   submitText,
+  toggleCheckbox,
+  typeText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
-import { toggleCheckbox } from './steps';
 
 const { brainstorm, sixHats } = SAMPLE_FILES;
 
 async function renderMerge(files: SeedFile[]) {
   await renderApp({ files });
   await pressButton(/^Combine files/);
-  await fireEventAsync.press(
-    screen.getByRole('radio', { name: 'Merge entries' }),
-  );
+  await pressRadio('Merge entries');
 }
 
 async function submitTitleTwice(title: string, buttonName: string) {
-  await fireEventAsync.changeText(screen.getByLabelText('Title'), title);
-  const button = screen.getByRole('button', { name: buttonName });
+  await typeText('Title', title);
+  const button = getButton(buttonName);
   await act(async () => {
     fireEvent.press(button);
     fireEvent.press(button);
@@ -87,9 +83,7 @@ test('Combine opened from a file starts with that file’s results', async () =>
   await openFile(brainstorm.title);
   await chooseFromFileMenu('Combine');
 
-  await fireEventAsync.press(
-    screen.getByRole('radio', { name: 'Merge entries' }),
-  );
+  await pressRadio('Merge entries');
 
   expect(screen.getByText('2 of 6 chosen')).toBeOnTheScreen();
   expect(
@@ -161,10 +155,7 @@ describe('during a silent round', () => {
     await renderSilentRound();
     await pressButton('Back');
 
-    await fireEventAsync.changeText(
-      screen.getByLabelText('Search files and ideas'),
-      'idea',
-    );
+    await typeText('Search files and ideas', 'idea');
 
     expect(await screen.findByText('1 match in 1 file')).toBeOnTheScreen();
     expect(

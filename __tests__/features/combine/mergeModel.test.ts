@@ -1,3 +1,4 @@
+import { selectCombinableFiles } from '../../../src/features/combine/combinableFiles';
 import {
   buildMergePrefill,
   listMergeSources,
@@ -14,17 +15,23 @@ const PROJECT = {
   isOnServer: false,
 };
 
+function listSources(fixtures: FileFixture[]) {
+  const state = buildState(fixtures);
+  return listMergeSources(
+    selectCombinableFiles(state, []),
+    state.entriesByFileId,
+  );
+}
+
 function mergeResults(fixtures: FileFixture[]) {
-  const sources = listMergeSources(buildState(fixtures), []);
+  const sources = listSources(fixtures);
   return buildMergePrefill(sources, new Set(listResultKeys(sources)), {
     project: PROJECT,
   });
 }
 
 function listCandidates(fixture: FileFixture) {
-  return listMergeSources(buildState([fixture]), []).flatMap(
-    source => source.candidates,
-  );
+  return listSources([fixture]).flatMap(source => source.candidates);
 }
 
 test('a merged entry has its text and its source file’s title', () => {
@@ -105,16 +112,12 @@ test('the merged file joins no project when a source is outside it', () => {
   expect(prefill.projectId).toBeUndefined();
 });
 
-test('sources keep the given order, followed by files that arrived later', () => {
-  const sources = listMergeSources(buildState([{}, {}, {}]), [
+test('files keep the given order, followed by those that arrived later', () => {
+  const files = selectCombinableFiles(buildState([{}, {}, {}]), [
     'file-2',
     'deleted',
     'file-1',
   ]);
 
-  expect(sources.map(({ file }) => file.id)).toEqual([
-    'file-2',
-    'file-1',
-    'file-0',
-  ]);
+  expect(files.map(file => file.id)).toEqual(['file-2', 'file-1', 'file-0']);
 });

@@ -1,8 +1,12 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { createNumberedBrainstorm } from '../../../dev/seeds/sampleFiles';
 import {
   chooseFromFileMenu,
+  getButton,
   pressButton,
+  pressRadio,
   renderEditor,
+  toggleCheckbox,
 } from '../../support/editorSteps';
 import { createBrainstorm } from '../../techniques/brainstorm/ideaQueries';
 
@@ -19,18 +23,20 @@ async function sharePdf(app: Awaited<ReturnType<typeof renderEditor>>) {
   return app.device.getState().sharedItems[0]!;
 }
 
-async function toggleOption(name: string) {
-  await fireEventAsync.press(screen.getByRole('checkbox', { name }));
-}
-
 test('Export PDF is disabled with no ideas, and says why', async () => {
   await renderEditor(createBrainstorm());
 
   await pressButton('File menu');
 
+  expect(getButton(/Add an idea first/)).toBeDisabled();
+});
+
+test('a file of 100 ideas renders only the first rows', async () => {
+  await renderPreview(createNumberedBrainstorm(100));
+
   expect(
-    screen.getByRole('button', { name: /Add an idea first/ }),
-  ).toBeDisabled();
+    screen.getAllByRole('img', { name: /score|stars/ }).length,
+  ).toBeLessThan(10);
 });
 
 test('an unscored idea shows a dash', async () => {
@@ -41,7 +47,7 @@ test('an unscored idea shows a dash', async () => {
 
 test('"Selected only" leaves the other ideas out of the PDF', async () => {
   const app = await renderPreview();
-  await toggleOption('Selected only');
+  await toggleCheckbox('Selected only');
 
   const { content } = await sharePdf(app);
 
@@ -52,15 +58,15 @@ test('"Selected only" leaves the other ideas out of the PDF', async () => {
 test('"Selected only" with no selection disables sharing', async () => {
   await renderPreview(createBrainstorm(['Steam Room']));
 
-  await toggleOption('Selected only');
+  await toggleCheckbox('Selected only');
 
-  expect(screen.getByRole('button', { name: 'Share or save' })).toBeDisabled();
+  expect(getButton('Share or save')).toBeDisabled();
   expect(screen.getByText(/No idea is selected yet/)).toBeOnTheScreen();
 });
 
 test('without "Show scores" the PDF has no stars', async () => {
   const app = await renderPreview();
-  await toggleOption('Show scores');
+  await toggleCheckbox('Show scores');
 
   const { content } = await sharePdf(app);
 
@@ -69,7 +75,7 @@ test('without "Show scores" the PDF has no stars', async () => {
 
 test('the PDF follows the sort of the editor', async () => {
   const app = await renderEditor(createBrainstorm(IDEAS));
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Score' }));
+  await pressRadio('Score');
   await chooseFromFileMenu('Export PDF');
 
   const { content } = await sharePdf(app);
@@ -100,7 +106,7 @@ test.each([
     await pressButton('Share or save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Share or save' })).toBeEnabled();
+    expect(getButton('Share or save')).toBeEnabled();
   },
 );
 
@@ -119,6 +125,6 @@ test('a dismissed share sheet leaves the preview open with no error', async () =
 
   await pressButton('Share or save');
 
-  expect(screen.getByRole('button', { name: 'Share or save' })).toBeEnabled();
+  expect(getButton('Share or save')).toBeEnabled();
   expect(screen.queryByText(/couldn’t/)).toBeNull();
 });

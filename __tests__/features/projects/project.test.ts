@@ -1,8 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
-import { pressButton, submitText } from '../../support/editorSteps';
+import {
+  getButton,
+  pressButton,
+  submitText,
+  toggleCheckbox,
+} from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { toggleCheckbox } from '../combine/steps';
 
 const { brainstorm, corpse } = SAMPLE_FILES;
 
@@ -76,16 +80,13 @@ test('a new file started from a project belongs to it', async () => {
 
 test('Undo puts a removed file back in the project', async () => {
   await renderProject([/^Café names/]);
-  await fireEventAsync(
-    screen.getByRole('button', { name: /^Café names/ }),
-    'longPress',
-  );
+  await fireEventAsync(getButton(/^Café names/), 'longPress');
   await pressButton('Remove from project');
   await screen.findByText('No files yet');
 
   await pressButton('Undo');
 
-  expect(screen.getByRole('button', { name: /^Café names/ })).toBeOnTheScreen();
+  expect(getButton(/^Café names/)).toBeOnTheScreen();
 });
 
 test('the title can be edited', async () => {

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, SegmentedControl, TopBar } from '../../components/ui';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectSharedFiles } from '../../store/selectors';
-import { sizes } from '../../theme';
+import { isOwner } from '../../domain/access';
 import { useFocusedState } from '../../hooks/useFocusedState';
+import type { ScreenProps } from '../../navigation/routes';
+import { sizes } from '../../theme';
+import { selectCombinableFiles } from './combinableFiles';
 import { GroupPanel } from './GroupPanel';
 import { MergePanel } from './MergePanel';
 import { useMergeSelection } from './useMergeSelection';
@@ -20,15 +21,21 @@ export function CombineScreen({
 }: ScreenProps<'Combine'>): ReactElement {
   const state = useFocusedState();
   const initialFileIds = params?.fileIds ?? [];
-  const isFromSharedFile = selectSharedFiles(state).some(({ id }) =>
-    initialFileIds.includes(id),
+  // Fixed at mount, so that a remote edit doesn't move a row under the user's finger.
+  const [fileOrder] = useState(() =>
+    selectCombinableFiles(state, initialFileIds).map(({ id }) => id),
   );
+  const files = useMemo(
+    () => selectCombinableFiles(state, fileOrder),
+    [fileOrder, state],
+  );
+  const initialFiles = files.filter(({ id }) => initialFileIds.includes(id));
   const [mode, setMode] = useState(
-    params?.mode ?? (isFromSharedFile ? 'merge' : 'project'),
+    params?.mode ?? (initialFiles.every(isOwner) ? 'project' : 'merge'),
   );
   // Both selections live here, so that switching modes loses neither.
   const [groupedIds, toggleGroupedFiles] = useSelection(() => initialFileIds);
-  const mergeSelection = useMergeSelection(state, initialFileIds);
+  const mergeSelection = useMergeSelection(state, initialFiles);
 
   return (
     <Screen>
@@ -42,11 +49,11 @@ export function CombineScreen({
         />
       </View>
       {mode === 'merge' ? (
-        <MergePanel state={state} selection={mergeSelection} />
+        <MergePanel state={state} files={files} selection={mergeSelection} />
       ) : (
         <GroupPanel
           state={state}
-          files={mergeSelection.sources.map(({ file }) => file)}
+          files={files}
           selectedIds={groupedIds}
           toggleFiles={toggleGroupedFiles}
         />

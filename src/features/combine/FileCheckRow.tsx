@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CheckMark, IconTile, ListRow } from '../../components/ui';
 import type { IdeaFile } from '../../domain/types';
 import { getTechnique } from '../../techniques/registry';
@@ -27,8 +28,14 @@ export function FileCheckRow({
       subtitle={subtitle}
       disabled={disabled}
       leading={<IconTile icon={icon} accent={disabled ? undefined : accent} />}
-      trailing={<CheckMark shape="square" isChecked={isChecked} />}
+      trailing={
+        <View style={disabled && styles.disabled}>
+          <CheckMark shape="square" isChecked={isChecked} />
+        </View>
+      }
       onPress={onToggle}
     />
   );
 }
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.35 } });

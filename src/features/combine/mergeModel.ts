@@ -1,8 +1,6 @@
-import { canOpenFile } from '../../domain/access';
 import { LIMITS } from '../../domain/limits';
 import { truncateText } from '../../domain/text';
 import type { IdeaFile, NewEntry } from '../../domain/types';
-import { selectEntries, selectFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
 import { getTechnique } from '../../techniques/registry';
 import type { Excerpt, FileContent } from '../../techniques/types';
@@ -33,7 +31,12 @@ export type MergeItem = { key: string } & (
       selectedCount: number;
       isExpanded: boolean;
     }
-  | { type: 'candidate'; candidate: MergeCandidate; isSelected: boolean }
+  | {
+      type: 'candidate';
+      candidate: MergeCandidate;
+      isSelected: boolean;
+      isLast: boolean;
+    }
 );
 
 interface MergePrefill {
@@ -68,27 +71,12 @@ function listCandidates(content: FileContent): MergeCandidate[] {
   );
 }
 
-/** The ids of all files: `leadingIds`, then the rest in Home's order. */
-export function listFileOrder(
-  state: AppState,
-  leadingIds: readonly string[],
-): string[] {
-  return [
-    ...new Set([...leadingIds, ...selectFiles(state).map(({ id }) => id)]),
-  ];
-}
-
-/** The files that the user can read, in `fileOrder`. A file that arrived later comes last. */
 export function listMergeSources(
-  state: AppState,
-  fileOrder: readonly string[],
+  files: readonly IdeaFile[],
+  entriesByFileId: AppState['entriesByFileId'],
 ): MergeSource[] {
-  return listFileOrder(state, fileOrder).flatMap(fileId => {
-    const file = state.files[fileId];
-    if (!file || !canOpenFile(file)) {
-      return [];
-    }
-    const content = { file, entries: selectEntries(state, fileId) };
+  return files.map(file => {
+    const content = { file, entries: entriesByFileId[file.id] ?? [] };
     return {
       file,
       description: describeFile(content),
@@ -115,12 +103,15 @@ export function listMergeItems(
     ).length;
     return [
       { type: 'file', key: source.file.id, source, selectedCount, isExpanded },
-      ...(isExpanded ? source.candidates : []).map((candidate): MergeItem => ({
-        type: 'candidate',
-        key: candidate.key,
-        candidate,
-        isSelected: selectedKeys.has(candidate.key),
-      })),
+      ...(isExpanded ? source.candidates : []).map(
+        (candidate, index): MergeItem => ({
+          type: 'candidate',
+          key: candidate.key,
+          candidate,
+          isSelected: selectedKeys.has(candidate.key),
+          isLast: index === source.candidates.length - 1,
+        }),
+      ),
     ];
   });
 }

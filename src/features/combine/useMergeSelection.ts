@@ -1,43 +1,25 @@
-import { useMemo, useState } from 'react';
+import type { IdeaFile } from '../../domain/types';
 import type { AppState } from '../../store/state';
-import {
-  listFileOrder,
-  listMergeSources,
-  listResultKeys,
-  type MergeSource,
-} from './mergeModel';
+import { listMergeSources, listResultKeys } from './mergeModel';
 import { useSelection, type ToggleKeys } from './useSelection';
 
 export interface MergeSelection {
-  sources: MergeSource[];
   selectedKeys: ReadonlySet<string>;
   expandedFileIds: ReadonlySet<string>;
   toggleSelection: ToggleKeys;
   toggleExpansion: ToggleKeys;
 }
 
-/** Starts with the files of `initialFileIds` first and expanded, and their results selected. */
+/** Starts with `initialFiles` expanded, and their results selected. */
 export function useMergeSelection(
   state: AppState,
-  initialFileIds: readonly string[],
+  initialFiles: readonly IdeaFile[],
 ): MergeSelection {
-  // Fixed at mount, so that a remote edit doesn't move a row under the user's finger.
-  const [fileOrder] = useState(() => listFileOrder(state, initialFileIds));
-  const sources = useMemo(
-    () => listMergeSources(state, fileOrder),
-    [fileOrder, state],
-  );
   const [selectedKeys, toggleSelection] = useSelection(() =>
-    listResultKeys(
-      sources.filter(({ file }) => initialFileIds.includes(file.id)),
-    ),
+    listResultKeys(listMergeSources(initialFiles, state.entriesByFileId)),
   );
-  const [expandedFileIds, toggleExpansion] = useSelection(() => initialFileIds);
-  return {
-    sources,
-    selectedKeys,
-    expandedFileIds,
-    toggleSelection,
-    toggleExpansion,
-  };
+  const [expandedFileIds, toggleExpansion] = useSelection(() =>
+    initialFiles.map(({ id }) => id),
+  );
+  return { selectedKeys, expandedFileIds, toggleSelection, toggleExpansion };
 }

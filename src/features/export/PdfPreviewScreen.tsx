@@ -1,66 +1,36 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
-  AppText,
   Button,
   ButtonRow,
   Chip,
-  ChipGroup,
   Screen,
   ScreenFooter,
   TopBar,
 } from '../../components/ui';
 import { ExportIcon } from '../../components/ui/icons';
-import { canOpenFile } from '../../domain/access';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppState } from '../../store/hooks';
-import {
-  selectEntries,
-  selectEntrySort,
-  selectFile,
-} from '../../store/selectors';
+import { sizes } from '../../theme';
 import {
   buildPdfDocument,
   type PdfOptions,
   type PdfSource,
 } from './pdfDocument';
 import { PdfPage } from './PdfPage';
+import { usePdfSource } from './usePdfSource';
 import { useSharePdf } from './useSharePdf';
 
 export function PdfPreviewScreen({
   route,
   navigation,
 }: ScreenProps<'PdfPreview'>): ReactElement {
-  const { fileId } = route.params;
-  const { clock } = useServices();
-  const {
-    file,
-    voteResults = [],
-    ...content
-  } = useAppState(state => ({
-    file: selectFile(state, fileId),
-    entries: selectEntries(state, fileId),
-    sort: selectEntrySort(state, fileId),
-    voteResults: state.roundsByFileId[fileId]?.results,
-  }));
-  const isAvailable = file !== undefined && canOpenFile(file);
-  useCloseWhen(!isAvailable);
+  const source = usePdfSource(route.params.fileId);
+  useCloseWhen(source === undefined);
   return (
     <Screen background="editorBackground">
       <TopBar title="PDF Preview" dismissal="close" />
-      {isAvailable && (
-        <PdfPreview
-          source={{
-            ...content,
-            file,
-            voteResults,
-            exportedAt: clock.getTime(),
-          }}
-          onCancel={navigation.goBack}
-        />
-      )}
+      {source && <PdfPreview source={source} onCancel={navigation.goBack} />}
     </Screen>
   );
 }
@@ -81,12 +51,16 @@ function PdfPreview({ source, onCancel }: PdfPreviewProps): ReactElement {
     () => buildPdfDocument(source, options),
     [source, options],
   );
-  const isEmpty = pdf.rows.length === 0;
 
-  function renderOption(name: keyof PdfOptions, label: string): ReactElement {
+  function renderOption(
+    name: keyof PdfOptions,
+    label: string,
+    accessibleName = label,
+  ): ReactElement {
     return (
       <Chip
         label={label}
+        aria-label={accessibleName}
         isChecked={options[name]}
         onPress={() => setOptions({ ...options, [name]: !options[name] })}
       />
@@ -95,29 +69,37 @@ function PdfPreview({ source, onCancel }: PdfPreviewProps): ReactElement {
 
   return (
     <>
-      <PdfPage pdf={pdf} />
-      <ScreenFooter>
-        <ChipGroup>
-          {renderOption('isSelectedOnly', 'Selected only')}
-          {renderOption('showsScores', 'Show scores')}
-          {source.voteResults.length > 0 &&
-            renderOption('showsVotes', 'Show votes')}
-        </ChipGroup>
-        {isEmpty && (
-          <AppText variant="caption" tone="textTertiary">
-            {source.entries.length === 0
-              ? 'Add an idea first.'
-              : 'No idea is selected yet. Turn off “Selected only” to share them all.'}
-          </AppText>
-        )}
-      </ScreenFooter>
+      <PdfPage
+        pdf={pdf}
+        emptyMessage={
+          source.entries.length === 0
+            ? 'Add an idea first.'
+            : 'No idea is selected yet. Turn off “Selected only” to share them all.'
+        }
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.options}
+        contentContainerStyle={styles.optionRow}
+      >
+        {renderOption('isSelectedOnly', 'Selected only')}
+        {renderOption('showsScores', 'Scores', 'Show scores')}
+        {source.voteResults.length > 0 &&
+          renderOption('showsVotes', 'Votes', 'Show votes')}
+      </ScrollView>
       <ScreenFooter>
         <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+          <Button
+            label="Cancel"
+            variant="secondary"
+            fillsRow
+            onPress={onCancel}
+          />
           <Button
             label="Share or save"
             icon={ExportIcon}
-            disabled={isEmpty}
+            disabled={pdf.rows.length === 0}
             isBusy={isSharing}
             style={styles.shareButton}
             onPress={() => sharePdf(pdf)}
@@ -128,5 +110,13 @@ function PdfPreview({ source, onCancel }: PdfPreviewProps): ReactElement {
   );
 }
 
-// A zero basis keeps both buttons on one line with large text.
-const styles = StyleSheet.create({ shareButton: { flex: 1 } });
+const styles = StyleSheet.create({
+  options: { flexGrow: 0 },
+  optionRow: {
+    gap: 8,
+    paddingVertical: 8,
+    paddingHorizontal: sizes.pageMargin,
+  },
+  // Takes the free width beside Cancel. With large text, each button fills its own line.
+  shareButton: { flexGrow: 1_000 },
+});

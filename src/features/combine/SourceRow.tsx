@@ -1,18 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  AppText,
   CheckMark,
   Glyph,
   IconTile,
   ListRow,
-  Separator,
   Touchable,
 } from '../../components/ui';
 import { CaretDownIcon, CaretUpIcon } from '../../components/ui/icons';
 import { getTechnique } from '../../techniques/registry';
 import { radii, sizes } from '../../theme';
-import type { MergeCandidate, MergeSource } from './mergeModel';
+import type { MergeSource } from './mergeModel';
 import type { ToggleKeys } from './useSelection';
 
 interface SourceRowProps {
@@ -89,45 +87,6 @@ export const SourceRow = memo(function SourceRowView({
   );
 });
 
-interface CandidateRowProps {
-  candidate: MergeCandidate;
-  isSelected: boolean;
-  toggleSelection: ToggleKeys;
-}
-
-export const CandidateRow = memo(function CandidateRowView({
-  candidate: { key, text, context },
-  isSelected,
-  toggleSelection,
-}: CandidateRowProps): ReactElement {
-  return (
-    <>
-      <Separator />
-      <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
-        onPress={() => toggleSelection([key])}
-        style={styles.candidate}
-      >
-        <View style={styles.text}>
-          {context ? (
-            <AppText variant="caption" tone="textTertiary" numberOfLines={1}>
-              {context}
-            </AppText>
-          ) : null}
-          <AppText
-            tone={isSelected ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={4}
-          >
-            {text}
-          </AppText>
-        </View>
-        <CheckMark shape="square" isChecked={isSelected} />
-      </Touchable>
-    </>
-  );
-});
-
 const styles = StyleSheet.create({
   fileCheckbox: {
     width: sizes.touchTarget,
@@ -138,14 +97,4 @@ const styles = StyleSheet.create({
     marginEnd: -2,
     borderRadius: radii.control,
   },
-  candidate: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 48,
-    paddingVertical: 9,
-    paddingStart: sizes.pageMargin + sizes.tile + 12,
-    paddingEnd: sizes.pageMargin,
-  },
-  text: { flex: 1 },
 });
