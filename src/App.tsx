@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayProvider } from './components/overlay';
-import { RoundEndAlert } from './features/rounds/RoundEndAlert';
 import { ErrorBoundary } from './features/startup/ErrorBoundary';
 import { StoreLoader } from './features/startup/StoreLoader';
 import { ServicesContext, useServices } from './hooks/useServices';
@@ -41,7 +40,6 @@ function LoadedApp(): ReactElement {
       <ErrorBoundary>
         <AppNavigationContainer>
           <OverlayProvider>
-            <RoundEndAlert />
             <RootNavigator />
           </OverlayProvider>
         </AppNavigationContainer>

@@ -14,6 +14,7 @@ import { HelpTopicScreen } from '../features/help/HelpTopicScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { TechniquePickerScreen } from '../features/picker/TechniquePickerScreen';
 import { ProjectScreen } from '../features/projects/ProjectScreen';
+import { useRoundEndAlert } from '../features/rounds/useRoundEndAlert';
 import { JoinScreen } from '../features/sharing/JoinScreen';
 import { ShareScreen } from '../features/sharing/ShareScreen';
 import { useJoinLinks } from '../features/sharing/useJoinLinks';
@@ -27,6 +28,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator(): ReactElement {
   useNoticeToasts();
   useJoinLinks();
+  useRoundEndAlert();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Stack.Screen name="Home" component={HomeScreen} />

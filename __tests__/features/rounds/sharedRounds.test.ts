@@ -1,12 +1,14 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { DeviceState } from '../../../dev/standIns/deviceState';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import type { RoundKind } from '../../../src/domain/types';
 import {
   chooseFromFileMenu,
+  getButton,
   openFile,
   pressButton,
   submitText,
+  typeText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { renderGuestEditor } from '../../support/sharedEditor';
@@ -81,7 +83,7 @@ test('offline, Start is disabled in a collaborative file, with the reason', asyn
 
   await chooseFromFileMenu('Start a round');
 
-  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  expect(getButton('Start')).toBeDisabled();
   expect(screen.getByText(/need a connection/)).toBeOnTheScreen();
 });
 
@@ -136,10 +138,7 @@ describe('a silent round', () => {
 
   test('keeps a guest’s draft when it ends', async () => {
     const app = await renderRound('silent');
-    await fireEventAsync.changeText(
-      screen.getByLabelText('Add an idea'),
-      'Half a thou',
-    );
+    await typeText('Add an idea', 'Half a thou');
 
     await app.endRound();
 
@@ -174,6 +173,22 @@ describe('a vote', () => {
     await pressButton('Take back a vote for A');
 
     expect(await screen.findByText('1 vote left')).toBeOnTheScreen();
+  });
+
+  test('counts the people who have voted', async () => {
+    await renderRound('vote');
+
+    await castVotes(['A', 'B']);
+
+    expect(await screen.findByText('1 of 2 voted')).toBeOnTheScreen();
+  });
+
+  test('disables its buttons offline', async () => {
+    const app = await renderRound('vote');
+
+    await app.setDeviceState({ isConnected: false });
+
+    expect(getButton('Vote for A')).toBeDisabled();
   });
 
   test('says that voting needs a connection', async () => {

@@ -1,11 +1,13 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as controls from '../../../src/components/ui/Touchable';
 import {
   chooseFromFileMenu,
   openFile,
   pressButton,
+  pressRadio,
   renderEditor,
   submitText,
+  typeText,
 } from '../../support/editorSteps';
 import { createBrainstorm } from '../../techniques/brainstorm/ideaQueries';
 
@@ -15,7 +17,7 @@ async function renderRunningTimer(goalLabel = 'No goal') {
   const app = await renderEditor(createBrainstorm(['Earlier idea']));
   await app.setDeviceState({ isConnected: false });
   await chooseFromFileMenu('Start a round');
-  await fireEventAsync.press(screen.getByRole('radio', { name: goalLabel }));
+  await pressRadio(goalLabel);
   await pressButton('Start');
   await screen.findByRole('timer');
 
@@ -89,10 +91,7 @@ test('the end of the time plays a haptic', async () => {
 
 test('the end of the time keeps the draft', async () => {
   const app = await renderRunningTimer();
-  await fireEventAsync.changeText(
-    screen.getByLabelText('Add an idea'),
-    'Half a thou',
-  );
+  await typeText('Add an idea', 'Half a thou');
 
   await app.suspendFor(6 * MINUTE_MS);
 

@@ -35,7 +35,7 @@ export function NextTechniques(): ReactElement {
   if (!isFileOwner) {
     return (
       <AppText variant="caption" tone="textTertiary" style={styles.hint}>
-        If the owner carries on in a new file with you, you’ll find it on Home.
+        If the owner takes these further with you, you’ll get a message here.
       </AppText>
     );
   }
@@ -49,7 +49,7 @@ export function NextTechniques(): ReactElement {
   return (
     <>
       <SectionHeader title={describeContinuation(entryIds.length)} isFlush />
-      <Card>
+      <Card style={styles.card}>
         {SUGGESTIONS.map(({ techniqueId, title }) => {
           const { icon, accent, summary } = getTechnique(techniqueId);
           return (
@@ -78,4 +78,7 @@ export function NextTechniques(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ hint: { padding: 8, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 4 },
+  hint: { padding: 8, textAlign: 'center' },
+});

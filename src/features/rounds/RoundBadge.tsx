@@ -5,13 +5,13 @@ import type { Round } from '../../domain/types';
 import { useEditor } from '../../techniques/common/editorContext';
 import { sizes, useAccent } from '../../theme';
 import { Countdown } from './Countdown';
-import { useIdeaCountText } from './useRound';
+import { useProgressText } from './useRound';
 
 /** Keeps a round in the top bar while its card is off screen. A tap scrolls to the card. */
 export function RoundBadge({ round }: { round: Round }): ReactElement {
   const { technique, viewStore } = useEditor();
   const { color } = useAccent(technique.accent);
-  const ideaCountText = useIdeaCountText(round);
+  const progressText = useProgressText(round);
   return (
     <Touchable
       accessibilityHint="Shows the round"
@@ -28,13 +28,13 @@ export function RoundBadge({ round }: { round: Round }): ReactElement {
       ) : (
         <Countdown variant="bar" />
       )}
-      {ideaCountText && (
+      {progressText && (
         <AppText
           variant="caption"
           tone="textTertiary"
           maxFontSizeMultiplier={1.2}
         >
-          {ideaCountText}
+          {progressText}
         </AppText>
       )}
     </Touchable>

@@ -5,6 +5,7 @@ import { Avatar, Chip, ChipGroup } from '../../components/ui';
 import type { Round } from '../../domain/types';
 import { useAppState } from '../../store/hooks';
 import { selectMembers, selectUserId } from '../../store/selectors';
+import { listWriters } from './roundModel';
 
 function describeProgress(round: Round, userId: string): string {
   if (round.kind === 'vote') {
@@ -21,8 +22,8 @@ export function RoundParticipants({
 }): ReactElement | null {
   const members = useAppState(state => selectMembers(state, round.fileId));
   const ownUserId = useAppState(selectUserId);
-  const writers = members.filter(
-    member => member.userId !== ownUserId && member.role !== 'viewer',
+  const writers = listWriters(members).filter(
+    ({ userId }) => userId !== ownUserId,
   );
   if (writers.length === 0) {
     return null;

@@ -13,7 +13,7 @@ import type { Round } from '../../domain/types';
 import { useActions } from '../../store/hooks';
 import { useEditor, useEntries } from '../../techniques/common/editorContext';
 import { canCountIdeas, MIN_VOTE_IDEA_COUNT } from './roundModel';
-import { useIsFileOwner, useIdeaCountText } from './useRound';
+import { useIsFileOwner, useProgressText } from './useRound';
 import { useStartRound } from './useStartRound';
 
 const EXTRA_ROUND_SECONDS = 5 * 60;
@@ -34,7 +34,7 @@ export function RoundSummary({ round }: { round: Round }): ReactElement {
   const { fileId, technique } = useEditor();
   const actions = useActions();
   const isFileOwner = useIsFileOwner();
-  const ideaCountText = useIdeaCountText(round);
+  const progressText = useProgressText(round);
   const entryCount = useEntries(entries => entries.length);
   const [startExtraRound, isStartingExtraRound] = useStartRound(fileId);
   const [startVote, isStartingVote] = useStartRound(fileId);
@@ -47,7 +47,7 @@ export function RoundSummary({ round }: { round: Round }): ReactElement {
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText role="heading" weight="semibold">
-            {ideaCountText ? `Time’s up · ${ideaCountText}` : 'Time’s up'}
+            {progressText ? `Time’s up · ${progressText}` : 'Time’s up'}
           </AppText>
           <AppText variant="caption" tone="textSecondary">
             {describeOutcome(round, isFileOwner)}

@@ -9,7 +9,7 @@ import { useEditor } from '../../techniques/common/editorContext';
 import { Countdown, CountdownBar } from './Countdown';
 import { ROUND_NAMES } from './roundModel';
 import { RoundParticipants } from './RoundParticipants';
-import { useIsFileOwner, useIdeaCountText } from './useRound';
+import { useIsFileOwner, useProgressText } from './useRound';
 
 const INSTRUCTIONS: Record<RoundKind, string> = {
   timer: 'Keep writing until time is up',
@@ -26,7 +26,7 @@ const EXTENSION_SECONDS = 60;
 export function RunningRoundCard({ round }: { round: Round }): ReactElement {
   const { technique, canEdit } = useEditor();
   const isFileOwner = useIsFileOwner();
-  const ideaCountText = useIdeaCountText(round);
+  const progressText = useProgressText(round);
   const isOffline = useAppState(state => round.isShared && !state.isConnected);
   const instructions = canEdit ? INSTRUCTIONS : VIEWER_INSTRUCTIONS;
   return (
@@ -46,10 +46,10 @@ export function RunningRoundCard({ round }: { round: Round }): ReactElement {
           <Countdown variant="title" />
         </View>
         <CountdownBar round={round} />
-        {(isFileOwner || ideaCountText) && (
+        {(isFileOwner || progressText) && (
           <View style={[styles.row, styles.controls]}>
-            <AppText variant="caption" weight="medium" style={styles.count}>
-              {ideaCountText}
+            <AppText variant="caption" weight="medium" style={styles.progress}>
+              {progressText}
             </AppText>
             {isFileOwner && <RoundControls fileId={round.fileId} />}
           </View>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   controls: { flexWrap: 'wrap' },
   text: { flex: 1 },
-  count: { flexGrow: 1 },
+  progress: { flexGrow: 1 },
 });

@@ -141,7 +141,7 @@ export function StartRoundSheet({
           <Banner
             severity="warning"
             icon={CloudSlashIcon}
-            message="You’re offline. Everyone in this file shares its rounds, so they need a connection."
+            message="Group rounds need a connection."
           />
         )}
         <Button

@@ -57,12 +57,14 @@ export function VoteResults({ round }: { round: Round }): ReactElement {
         rowKeys={rowKeys}
         renderRow={renderRow}
         toolbar={
-          <SectionHeader
-            title="Vote results"
-            detail={`${formatCount(round.voterIds.length, 'person', 'people')} · ${formatCount(totalVoteCount, 'vote')}`}
-            isFlush
-            isFirst
-          />
+          results.length > 0 && (
+            <SectionHeader
+              title="Vote results"
+              detail={`${formatCount(round.voterIds.length, 'person', 'people')} · ${formatCount(totalVoteCount, 'vote')}`}
+              isFlush
+              isFirst
+            />
+          )
         }
         emptyState={
           <EmptyState

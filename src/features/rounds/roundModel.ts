@@ -2,11 +2,14 @@ import { formatCount } from '../../components/formatting';
 import { TECHNIQUE_RULES } from '../../domain/techniqueRules';
 import type {
   Entry,
+  Member,
   Round,
   RoundKind,
   TechniqueId,
   VoteResult,
 } from '../../domain/types';
+import { selectRound } from '../../store/selectors';
+import type { AppState } from '../../store/state';
 
 export const ROUND_NAMES: Record<RoundKind, string> = {
   timer: 'Timer',
@@ -52,6 +55,11 @@ export function describeIdeaCount(
     : `${ideaCount} of ${ideaGoal} ideas`;
 }
 
+/** The members who can write and vote. */
+export function listWriters(members: readonly Member[]): Member[] {
+  return members.filter(member => member.role !== 'viewer');
+}
+
 /** The ideas that got votes and still exist: most votes first, ties in list order. */
 export function listVotedIdeas(
   results: readonly VoteResult[],
@@ -64,6 +72,13 @@ export function listVotedIdeas(
       ),
     )
     .sort((first, second) => first.rank - second.rank);
+}
+
+export function selectBallot(
+  state: AppState,
+  fileId: string,
+): readonly string[] {
+  return selectRound(state, fileId)?.ballot ?? [];
 }
 
 /** Takes back one of the votes for `entryId`. */

@@ -19,7 +19,7 @@ function isEditorShowing(
 }
 
 /** Signals the end of a round on any screen, without interrupting typing. */
-export function RoundEndAlert(): null {
+export function useRoundEndAlert(): void {
   const { store, subscribeToNotices } = useAppStore();
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -42,5 +42,4 @@ export function RoundEndAlert(): null {
       }),
     [haptics, navigation, showToast, store, subscribeToNotices],
   );
-  return null;
 }
