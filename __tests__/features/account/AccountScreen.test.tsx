@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
+import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { openFile, pressButton, submitText } from '../../support/editorSteps';
+import {
+  openFile,
+  pressButton,
+  submitText,
+  typeText,
+} from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, findButton } from '../signIn/steps';
+import { findButton } from '../signIn/steps';
 
 const { title } = SAMPLE_FILES.brainstorm;
 
@@ -81,12 +86,21 @@ test('the appearance survives a restart', async () => {
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
+test('at the file limit, Account leads to Make room', async () => {
+  await renderApp({ files: TEN_SAMPLE_FILES });
+  await pressButton('Account');
+
+  await pressButton(/^Make room/);
+
+  expect(screen.getByText('Oldest first')).toBeOnTheScreen();
+});
+
 test('a new name shows in the profile', async () => {
   await renderSignedIn();
   await pressButton('Account');
   await pressButton('Change your name');
 
-  await enterText('Your name', '  Host ');
+  await typeText('Your name', '  Host ');
   await pressButton('Save');
 
   expect(await screen.findByText('Host')).toBeOnTheScreen();
@@ -98,7 +112,7 @@ test('a name that could not be saved stays in its field', async () => {
   await pressButton('Account');
   await pressButton('Change your name');
 
-  await enterText('Your name', 'Host');
+  await typeText('Your name', 'Host');
   await pressButton('Save');
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();

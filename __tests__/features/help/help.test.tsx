@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import type { SeedFile } from '../../../dev/seeds/seedTypes';
 import { TECHNIQUES } from '../../../src/techniques/registry';
-import { pressButton } from '../../support/editorSteps';
+import { pressButton, typeText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 
 async function renderHelpTopic(name: string, files: SeedFile[] = []) {
@@ -30,7 +30,7 @@ test('starts a file whose Back leads to Home', async () => {
   await renderHelpTopic('Brainstorming');
 
   await pressButton('Start with this technique');
-  await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Café names');
+  await typeText('Title', 'Café names');
   await pressButton('Create file');
   await pressButton('Back');
 

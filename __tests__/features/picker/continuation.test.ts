@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import type { TechniqueId } from '../../../src/domain/types';
+import { validateFileSource } from '../../../src/domain/validation';
 import { findContinuationSource } from '../../../src/features/picker/continuationSource';
 import { buildContinuationPrefill } from '../../../src/features/picker/filePrefill';
-import { validateFileSource } from '../../../src/store/actions/files';
 import { selectEntries } from '../../../src/store/selectors';
 import { getTechnique, TECHNIQUES } from '../../../src/techniques/registry';
 import { buildState, type FileFixture } from '../home/buildState';

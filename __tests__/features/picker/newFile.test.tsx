@@ -1,12 +1,12 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TECHNIQUES } from '../../../src/techniques/registry';
-import { chooseFromEntryMenu, pressButton } from '../../support/editorSteps';
+import {
+  chooseFromEntryMenu,
+  getButton,
+  pressButton,
+  typeText,
+} from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 
 async function renderNewFileSheet() {
@@ -37,20 +37,17 @@ describe('the picker', () => {
 describe('the new-file sheet', () => {
   test('opens an editor whose Back leads to Home', async () => {
     await renderNewFileSheet();
-    await fireEventAsync.changeText(
-      screen.getByLabelText('Title'),
-      '  Café names ',
-    );
+    await typeText('Title', '  Café names ');
 
     await pressButton('Create file');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: 'Café names' })).toBeVisible();
+    expect(getButton('Café names')).toBeVisible();
   });
 
   test('refuses a blank title', async () => {
     await renderNewFileSheet();
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), '   ');
+    await typeText('Title', '   ');
 
     await pressButton('Create file');
 
@@ -63,10 +60,7 @@ describe('the new-file sheet', () => {
   ])('keeps and reports a %s of %i characters', async (label, length) => {
     await renderNewFileSheet();
 
-    await fireEventAsync.changeText(
-      screen.getByLabelText(label),
-      'a'.repeat(length),
-    );
+    await typeText(label, 'a'.repeat(length));
 
     expect(screen.getByText(/This has 1 too many/)).toBeVisible();
     expect(screen.getByLabelText(label)).toHaveDisplayValue('a'.repeat(length));
@@ -74,11 +68,8 @@ describe('the new-file sheet', () => {
 
   test('creates one file on a double tap', async () => {
     await renderNewFileSheet();
-    await fireEventAsync.changeText(
-      screen.getByLabelText('Title'),
-      'Café names',
-    );
-    const button = screen.getByRole('button', { name: 'Create file' });
+    await typeText('Title', 'Café names');
+    const button = getButton('Create file');
 
     await act(async () => {
       fireEvent.press(button);

@@ -4,9 +4,9 @@ import { SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import type { SeedUser } from '../../../dev/seeds/seedTypes';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createRemotePhone } from '../../support/createRemotePhone';
-import { pressButton } from '../../support/editorSteps';
+import { pressButton, typeText } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, findButton, signIn, submitName } from '../signIn/steps';
+import { findButton, signIn, submitName } from '../signIn/steps';
 
 const { owner, editor } = TEST_LOGINS;
 
@@ -61,7 +61,7 @@ test('pressing Join while the code is being sent makes no second request', async
   await pressButton('Join');
   const releaseResponses = app.network.holdResponses();
 
-  await enterText('Join code', joinCode);
+  await typeText('Join code', joinCode);
   await pressButton('Join');
   releaseResponses();
 

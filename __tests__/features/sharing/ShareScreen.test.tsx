@@ -9,9 +9,10 @@ import {
   chooseFromFileMenu,
   openFile,
   pressButton,
+  typeText,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { enterText, findButton, signIn, submitName } from '../signIn/steps';
+import { findButton, signIn, submitName } from '../signIn/steps';
 
 jest.mock('uqr', () => ({ encode: jest.fn(jest.requireActual('uqr').encode) }));
 
@@ -26,7 +27,7 @@ async function renderShareScreen(file: SeedFile) {
 }
 
 async function inviteGuest(email: string) {
-  await enterText('Guest’s e-mail address', email);
+  await typeText('Guest’s e-mail address', email);
   await pressButton('Invite');
 }
 

@@ -3,10 +3,14 @@ import { createMemoryServer } from '../../../dev/memoryServer';
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../../dev/seeds/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createRemotePhone } from '../../support/createRemotePhone';
-import { openFile, pressButton, submitText } from '../../support/editorSteps';
+import {
+  openFile,
+  pressButton,
+  submitText,
+  typeText,
+} from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import {
-  enterText,
   findButton,
   openSignIn,
   requestCode,
@@ -23,7 +27,7 @@ describe('signing in', () => {
     await requestCode(' Owner@Example.com ');
     const code = app.server.getSignInCode(owner.email);
 
-    await enterText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+    await typeText('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
 
     expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
   });

@@ -9,41 +9,49 @@ import {
   ScrollBody,
   Separator,
   TopBar,
+  useScrollEdgeProps,
 } from '../../components/ui';
 import { sizes } from '../../theme';
 
 type LicenseNotice = (typeof licenses.notices)[number];
 
 export function LicensesScreen(): ReactElement {
-  const { openSheet } = useOverlay();
   return (
     <Screen>
       <TopBar title="Licences" />
-      <FlatList
-        data={licenses.notices}
-        keyExtractor={notice => notice.name}
-        initialNumToRender={15}
-        ItemSeparatorComponent={Separator}
-        ListHeaderComponent={
-          <AppText tone="textSecondary" style={styles.introduction}>
-            Sparkfold is built on these works, with thanks to their makers.
-          </AppText>
-        }
-        renderItem={({ item: notice }) => (
-          <ListRow
-            title={notice.name}
-            subtitle={notice.license}
-            hasChevron
-            onPress={() =>
-              openSheet({
-                label: notice.name,
-                content: <LicenseSheet notice={notice} />,
-              })
-            }
-          />
-        )}
-      />
+      <LicenseList />
     </Screen>
+  );
+}
+
+function LicenseList(): ReactElement {
+  const { openSheet } = useOverlay();
+  return (
+    <FlatList
+      {...useScrollEdgeProps()}
+      data={licenses.notices}
+      keyExtractor={notice => notice.name}
+      initialNumToRender={15}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        <AppText tone="textSecondary" style={styles.introduction}>
+          With thanks to the makers of these works.
+        </AppText>
+      }
+      renderItem={({ item: notice }) => (
+        <ListRow
+          title={notice.name}
+          subtitle={notice.license}
+          hasChevron
+          onPress={() =>
+            openSheet({
+              label: notice.name,
+              content: <LicenseSheet notice={notice} />,
+            })
+          }
+        />
+      )}
+    />
   );
 }
 

@@ -39,7 +39,7 @@ export function PrivacyScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: 28, paddingTop: 8, paddingBottom: 24 },
+  page: { gap: 28, paddingTop: 8 },
   section: { gap: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },

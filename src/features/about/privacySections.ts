@@ -37,7 +37,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
     icon: UsersIcon,
     paragraphs: [
       'Everyone in a shared file sees your name, what you write there, and whether you have it open. They see that you voted, but never what for.',
-      'A file’s owner also sees its guests’ e-mail addresses. An invitation shows your name and address, and the file’s title.',
+      'A file’s owner also sees its guests’ e-mail addresses. An invitation shows your name and address, and the file’s title. If you’re invited, your name stays hidden until you open the file.',
     ],
   },
   {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
   ListRow,
   Screen,
   ScrollBody,
@@ -17,13 +16,11 @@ import {
   SignOutIcon,
   TrashIcon,
 } from '../../components/ui/icons';
-import { LIMITS } from '../../domain/limits';
 import type { Appearance } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/hooks';
-import { selectOwnFileCount } from '../../store/selectors';
 import { sizes } from '../../theme';
-import { FileCounter } from '../home/FileCounter';
+import { EditionSection } from './EditionSection';
 import { ProfileRow } from './ProfileRow';
 import { SignInCard } from './SignInCard';
 import { SyncSection } from './SyncSection';
@@ -40,7 +37,6 @@ export function AccountScreen({
 }: ScreenProps<'Account'>): ReactElement {
   const actions = useActions();
   const user = useAppState(state => state.session?.user);
-  const fileCount = useAppState(selectOwnFileCount);
   const appearance = useAppState(state => state.preferences.appearance);
   return (
     <Screen>
@@ -48,16 +44,7 @@ export function AccountScreen({
       <ScrollBody>
         {user ? <ProfileRow user={user} /> : <SignInCard />}
         <SyncSection />
-
-        <SectionHeader
-          title="Basic edition"
-          trailing={<FileCounter fileCount={fileCount} />}
-        />
-        <AppText tone="textSecondary" style={styles.inset}>
-          {`Up to ${LIMITS.fileCount} files of your own, each with ${LIMITS.entryCount} entries and ${LIMITS.guestCount} guests. Files shared with you don’t count.`}
-          {fileCount > LIMITS.fileCount &&
-            ' You keep every file you have, but need to make room before adding one.'}
-        </AppText>
+        <EditionSection />
 
         <SectionHeader title="Appearance" />
         <View style={styles.inset}>

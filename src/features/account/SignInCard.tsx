@@ -13,8 +13,7 @@ export function SignInCard(): ReactElement {
           Your ideas on every phone
         </AppText>
         <AppText tone="textSecondary">
-          Sign in to save files to the cloud and write with other people. Until
-          then, they stay on this phone.
+          Sign in to keep your files in the cloud and write with other people.
         </AppText>
       </View>
       <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />

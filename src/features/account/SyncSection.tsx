@@ -38,7 +38,7 @@ export function SyncSection(): ReactElement {
       <SectionHeader title="Sync" />
       <ListRow
         title={label}
-        subtitle={describeStatus(status)}
+        subtitle={status.cause === null ? describeStatus(status) : undefined}
         leading={<Glyph icon={icon} size={22} tone={iconTone} />}
       />
       {status.cause === null ? (

@@ -22,7 +22,7 @@ function describeCapacity(capacity: number, fileCount: number): string {
   }
   return capacity < fileCount
     ? `Your account has room for ${formatCount(capacity, 'more file')}. Choose which to upload. The rest stay on this phone.`
-    : 'Files in your account are on all your devices, and can be shared. Anything you leave out stays on this phone.';
+    : 'Files in your account are on all your phones, and can be shared. Anything you leave out stays on this phone.';
 }
 
 export function UploadFilesScreen({

@@ -64,6 +64,7 @@ export function NewFileSheet({
         <ListRow
           leading={<IconTile icon={technique.icon} accent={technique.accent} />}
           title={`New ${technique.name} file`}
+          titleLineCount={4}
           subtitle={technique.summary}
         />
         <View style={styles.fields}>

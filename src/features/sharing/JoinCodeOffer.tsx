@@ -28,8 +28,8 @@ export function JoinCodeOffer({
       <View style={styles.body}>
         <AppText tone="textSecondary">
           {file.canCollaborate
-            ? 'A short code, link and QR code that bring people into this file.'
-            : 'A short code, link and QR code that let people read this file. In this technique, only you write.'}
+            ? 'People type it, tap its link or scan it to join.'
+            : 'Anyone with the code can read this file. In this technique, only you write.'}
         </AppText>
         {offersCollaboration && (
           <Button

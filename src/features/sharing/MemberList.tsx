@@ -105,7 +105,7 @@ export function MemberList({
       )}
       {file.isOwn && file.isFull && (
         <AppText variant="caption" tone="textTertiary" style={styles.note}>
-          {`${createRefusal('guestLimit').message}. Remove a guest to make room.`}
+          {`${createRefusal('guestLimit').message}. Remove a guest first.`}
         </AppText>
       )}
     </View>

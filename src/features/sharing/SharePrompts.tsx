@@ -34,7 +34,7 @@ export function SignInPrompt(): ReactElement {
   const isExpired = useAppState(state => state.session?.isExpired);
   return (
     <Prompt
-      title={isExpired ? 'You’ve been signed out' : 'Sharing needs an account'}
+      title={isExpired ? 'You were signed out' : 'Sharing needs an account'}
       message={
         isExpired
           ? 'Your work is safe on this phone. Sign in again to see who is in this file.'

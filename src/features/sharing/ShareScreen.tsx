@@ -51,7 +51,7 @@ function ShareBody({ file, startsAtGuests }: ShareBodyProps): ReactElement {
           <Banner
             severity="warning"
             icon={CloudSlashIcon}
-            message="You’re offline. Changes to sharing need a connection."
+            message="You’re offline. Reconnect to make changes."
           />
         </View>
       )}

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FormPage } from '../../components/forms/FormPage';
 import { Button } from '../../components/ui';
 import type { User } from '../../domain/types';
@@ -44,16 +45,20 @@ export function AccountSwitchStep({
       title="Switch accounts?"
       message={`This phone has ${describeUnsyncedWork(unsynced)} from ${previousEmail}. To sync that work, go back and sign in with that address.`}
     >
-      <Button
-        label="Keep on this phone and switch"
-        onPress={() => switchAccount(true)}
-      />
-      <Button
-        label="Discard and switch"
-        variant="danger"
-        onPress={() => switchAccount(false)}
-      />
-      <Button label="Go back" variant="secondary" onPress={onCancel} />
+      <View style={styles.buttons}>
+        <Button
+          label="Keep on this phone and switch"
+          onPress={() => switchAccount(true)}
+        />
+        <Button
+          label="Discard and switch"
+          variant="danger"
+          onPress={() => switchAccount(false)}
+        />
+        <Button label="Go back" variant="secondary" onPress={onCancel} />
+      </View>
     </FormPage>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: 8 } });

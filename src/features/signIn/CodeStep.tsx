@@ -29,11 +29,11 @@ export function CodeStep({ email, onVerified }: CodeStepProps): ReactElement {
   });
   return (
     <FormPage
-      title="Check your e-mail"
+      title="Check your inbox"
       message={
         <>
           We sent a 6-digit code to <AppText weight="medium">{email}</AppText>.
-          It works for 10 minutes.
+          It works for 10&nbsp;minutes.
         </>
       }
     >

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { FormPage } from '../../components/forms/FormPage';
+import { useFormField } from '../../components/forms/useFormField';
 import { AppText, Button } from '../../components/ui';
 import { validateEmail } from '../../domain/validation';
 import type { SignInPurpose } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/hooks';
 import { EmailField } from './EmailField';
-import { FormPage } from '../../components/forms/FormPage';
-import { useFormField } from '../../components/forms/useFormField';
 
 const TITLES: Record<SignInPurpose, string> = {
   sync: 'Sign in',
@@ -75,7 +75,7 @@ export function EmailStep({
       )}
       {(reason === 'offline' || reason === 'serverUnavailable') && (
         <AppText variant="caption" tone="textTertiary">
-          You can carry on without signing in. Your files stay on this phone.
+          You can keep working, and sign in later.
         </AppText>
       )}
     </FormPage>

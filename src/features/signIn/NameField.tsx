@@ -4,7 +4,7 @@ import { TextField } from '../../components/ui';
 import { LIMITS } from '../../domain/limits';
 
 export const NAME_EXPLANATION =
-  'Your name appears beside what you write in shared files.';
+  'It appears beside what you write in shared files.';
 
 export function NameField({ field }: { field: FormField }): ReactElement {
   return (

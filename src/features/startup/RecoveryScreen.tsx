@@ -12,7 +12,7 @@ const EXPLANATIONS = {
   databaseUnavailable: {
     title: 'Your files didn’t open',
     message:
-      'Nothing has been changed or deleted. Check that your phone has some free space, then try again.',
+      'Nothing has been deleted. Check that your phone has free space, then try again.',
   },
   databaseNewer: {
     title: 'Update Sparkfold',

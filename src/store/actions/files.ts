@@ -23,8 +23,6 @@ import { findOwnFile, findReadableFile } from './lookups';
 
 const COPY_SUFFIX = ' (copy)';
 
-export { validateFileSource };
-
 function insertOwnFile(
   context: ActionContext,
   source: FileSource,
