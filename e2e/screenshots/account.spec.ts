@@ -8,7 +8,7 @@ import {
 } from '../accountSteps';
 import { addIdeas, openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { expect, LARGE_TEXT, rejectToken, test } from './sceneFixtures';
 
 test('Account while signed out, Privacy and Licences', async ({
   phone,
@@ -24,6 +24,8 @@ test('Account while signed out, Privacy and Licences', async ({
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Licences').click();
+  await captureScreen(phone, 'account-licences');
+
   await page.getByRole('button', { name: 'Pretendard' }).click();
   await expect(page.getByRole('dialog')).toContainText('Kil Hyung-jin');
   await captureScreen(phone, 'account-licence');
@@ -53,6 +55,24 @@ test('the steps of sign-in', async ({ phone, page, users }) => {
   await captureScreen(phone, 'sign-in-name');
 });
 
+test('sign-in on a small phone with large text', async ({
+  phone,
+  page,
+  users,
+}) => {
+  await phone.enableKeyboard();
+  await phone.setScreenSize(LARGE_TEXT.size);
+  await phone.setTextScale(LARGE_TEXT.textScale);
+  await openSignIn(page);
+  await captureScreen(phone, 'sign-in-large-text');
+
+  await requestCode(page, users.owner.email);
+  await expect(
+    page.getByRole('textbox', { name: '6-digit code' }),
+  ).toBeInViewport();
+  await captureScreen(phone, 'sign-in-code-large-text');
+});
+
 test('the upload prompt, then Account while signed in', async ({
   phone,
   page,
@@ -70,10 +90,11 @@ test('the upload prompt, then Account while signed in', async ({
   await getButton(page, 'Not now').click();
   await expect(getButton(page, 'Sign out')).toBeVisible();
   await captureScreen(phone, 'account-signed-in');
-  await captureScreen(phone, 'account-large-text', {
-    size: 'small',
-    textScale: 2,
-  });
+  await captureScreen(phone, 'account-large-text', LARGE_TEXT);
+
+  await getButton(page, 'Delete my account and data').click();
+  await expect(getButton(page, 'Delete everything')).toBeVisible();
+  await captureScreen(phone, 'account-deletion');
 });
 
 test('signing out with unsynced work, then Recovered text', async ({
@@ -99,4 +120,42 @@ test('signing out with unsynced work, then Recovered text', async ({
   await expect(getButton(page, 'Add back')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await captureScreen(phone, 'account-recovered-text');
+});
+
+test('the upload prompt for a full account', async ({
+  phone,
+  page,
+  openPhone,
+  users,
+}) => {
+  const other = await openPhone();
+  await other.seed({ user: users.owner, files: TEN_SAMPLE_FILES });
+  await phone.seed({
+    files: [{ technique: 'brainstorm', title: 'Gifts for Dad' }],
+  });
+  await openSignIn(page);
+  await signIn(phone, users.owner.email);
+  await expect(page.getByText('Your account is full')).toBeVisible();
+  await captureScreen(phone, 'account-upload-full');
+});
+
+test('an expired session, then another user’s sign-in', async ({
+  phone,
+  page,
+  users,
+}) => {
+  await phone.seed({ user: users.owner, files: [SAMPLE_FILES.brainstorm] });
+  await openFile(page, SHARED_TITLE);
+  await rejectToken(page);
+  await addIdeas(page, ['The Waiting Room']);
+  await getButton(page, 'Back').click();
+  await page.getByRole('button', { name: /^Account/ }).click();
+  await expect(getButton(page, 'Sign in again')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await captureScreen(phone, 'account-sync-error');
+
+  await getButton(page, 'Sign in again').click();
+  await signIn(phone, users.outsider.email);
+  await expect(page.getByText('Switch accounts?')).toBeVisible();
+  await captureScreen(phone, 'sign-in-account-switch');
 });

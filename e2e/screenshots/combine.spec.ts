@@ -1,8 +1,12 @@
 import { FIXTURE_TEXT } from '../../__tests__/features/backup/fixtureText';
-import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
+import {
+  createNumberedBrainstorm,
+  SAMPLE_FILES,
+  TEN_SAMPLE_FILES,
+} from '../../dev/seeds/sampleFiles';
 import { createProject, openBackupScreen } from '../combineSteps';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { expect, LARGE_TEXT, test } from './sceneFixtures';
 
 const { brainstorm, sixHats, scamper, randomWords } = SAMPLE_FILES;
 
@@ -20,16 +24,14 @@ test('Combine and a project', async ({ phone, page }) => {
     'How might we become the street’s living room by spring?',
   );
   await captureScreen(phone, 'project');
+  await captureScreen(phone, 'project-large-text', LARGE_TEXT);
 
   await page.getByRole('button', { name: 'Merge results' }).click();
   await expect(
     page.getByRole('button', { name: 'Merge 10 entries' }),
   ).toBeVisible();
   await captureScreen(phone, 'combine-merge');
-  await captureScreen(phone, 'combine-merge-large-text', {
-    size: 'small',
-    textScale: 2,
-  });
+  await captureScreen(phone, 'combine-merge-large-text', LARGE_TEXT);
 });
 
 test('an empty project and its file chooser', async ({ phone, page }) => {
@@ -42,6 +44,32 @@ test('an empty project and its file chooser', async ({ phone, page }) => {
   await page.getByRole('button', { name: 'Existing file' }).click();
   await page.getByRole('checkbox', { name: brainstorm.title }).click();
   await captureScreen(phone, 'project-files');
+});
+
+test('the new-project sheet', async ({ phone, page }) => {
+  await phone.seed({ files: [brainstorm, sixHats] });
+  await phone.enableKeyboard();
+  await page.getByRole('button', { name: 'Combine files' }).click();
+  await page.getByRole('button', { name: 'Start an empty project' }).click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+  await captureScreen(phone, 'project-new');
+});
+
+test('a merge at both limits, with an empty file', async ({ phone, page }) => {
+  await phone.seed({
+    files: [
+      createNumberedBrainstorm(100),
+      { technique: 'qa', title: 'Questions for the landlord' },
+      ...TEN_SAMPLE_FILES.slice(0, 8),
+    ],
+  });
+  await page.getByRole('button', { name: 'Combine files' }).click();
+  await page.getByRole('radio', { name: 'Merge entries' }).click();
+  for (const title of ['Numbered ideas', brainstorm.title]) {
+    await page.getByRole('checkbox', { name: `All of ${title}` }).click();
+  }
+  await captureScreen(phone, 'combine-limit');
+  await captureScreen(phone, 'combine-limit-large-text', LARGE_TEXT);
 });
 
 test('Make room', async ({ phone, page }) => {

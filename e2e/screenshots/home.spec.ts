@@ -1,8 +1,8 @@
 import { SAMPLE_FILES, TEN_SAMPLE_FILES } from '../../dev/seeds/sampleFiles';
 import { getIdea, openFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
 import { longPress } from '../support/gestures';
+import { expect, LARGE_TEXT, rejectToken, test } from './sceneFixtures';
 
 const { brainstorm, sixHats, scamper, corpse, qa } = SAMPLE_FILES;
 
@@ -16,10 +16,12 @@ test('first launch, the picker and the new-file sheet', async ({
   await page.getByRole('button', { name: 'New file' }).click();
   await expect(page.getByText('Come up with ideas')).toBeVisible();
   await captureScreen(phone, 'picker');
+  await captureScreen(phone, 'picker-large-text', LARGE_TEXT);
 
   await page.getByRole('button', { name: /^Brainstorming/ }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Café names');
   await captureScreen(phone, 'picker-new-file');
+  await captureScreen(phone, 'picker-new-file-large-text', LARGE_TEXT);
 });
 
 test('Help', async ({ phone, page }) => {
@@ -27,9 +29,18 @@ test('Help', async ({ phone, page }) => {
   await expect(page.getByText('Come up with ideas')).toBeVisible();
   await captureScreen(phone, 'help-index');
 
+  await captureScreen(phone, 'help-tips', {
+    scrollTarget: page.getByText('Good to know'),
+  });
+
   await page.getByRole('button', { name: /^Forced relationship/ }).click();
   await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
   await captureScreen(phone, 'help-topic');
+  await captureScreen(phone, 'help-topic-large-text', LARGE_TEXT);
+
+  await captureScreen(phone, 'help-example', {
+    scrollTarget: page.getByRole('heading', { name: 'Example' }),
+  });
 });
 
 test('Home with a project and shared files', async ({
@@ -60,10 +71,7 @@ test('Home with a project and shared files', async ({
 
   await expect(page.getByText('Collaboration is off')).toBeVisible();
   await captureScreen(phone, 'home-files');
-  await captureScreen(phone, 'home-files-large-text', {
-    size: 'small',
-    textScale: 2,
-  });
+  await captureScreen(phone, 'home-files-large-text', LARGE_TEXT);
 });
 
 test('Home offline, and after a sync error', async ({ phone, page, users }) => {
@@ -76,13 +84,7 @@ test('Home offline, and after a sync error', async ({ phone, page, users }) => {
   await expect(page.getByRole('img', { name: 'Offline' })).toBeVisible();
   await captureScreen(phone, 'home-offline');
 
-  await page.route('**/api/**', route =>
-    route.fulfill({
-      status: 401,
-      headers: { 'Server-Time': new Date().toISOString() },
-      json: { code: 'not_authenticated', message: 'The token is invalid.' },
-    }),
-  );
+  await rejectToken(page);
   await phone.setOffline(false);
   await expect(
     page.getByRole('button', { name: 'Sign in again' }),
@@ -157,11 +159,17 @@ test('Home at the limit, its menu and search', async ({ phone, page }) => {
   await captureScreen(phone, 'home-limit');
 });
 
-test('continuing with another technique', async ({ phone, page }) => {
-  await phone.seed({ files: [brainstorm] });
+test('continuing with another technique', async ({ phone, page, users }) => {
+  const [file] = await phone.seed({
+    user: users.owner,
+    files: [{ ...brainstorm, guestRole: 'editor' }],
+  });
+  await phone.runAction('inviteGuest', file!.id, users.editor.email, 'editor');
   await openFile(page, 'Café names');
   await longPress(getIdea(page, 'Signal Box').getByText('Signal Box'));
   await page.getByRole('button', { name: 'Continue with another' }).click();
+  await expect(page.getByText('From Café names')).toBeVisible();
+  await captureScreen(phone, 'picker-source');
 
   await page.getByRole('button', { name: /^Forced relationship/ }).click();
 

@@ -4,17 +4,56 @@ import {
   openAsGuest,
   seedSharedFile,
   SHARED_TITLE,
+  signIn,
+  submitName,
 } from '../accountSteps';
-import { chooseFromFileMenu, openFile } from '../editorSteps';
+import { chooseFromFileMenu, openFile, seedAndOpenFile } from '../editorSteps';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { expect, LARGE_TEXT, rejectToken, test } from './sceneFixtures';
 
 test('Share while signed out', async ({ phone, page }) => {
-  await phone.seed({ files: [SAMPLE_FILES.brainstorm] });
-  await openFile(page, SHARED_TITLE);
+  await seedAndOpenFile(phone, SAMPLE_FILES.brainstorm);
   await chooseFromFileMenu(page, 'Share');
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await captureScreen(phone, 'share-signed-out');
+});
+
+test('Share for a file that is only on this phone', async ({
+  phone,
+  page,
+  users,
+}) => {
+  await seedAndOpenFile(phone, SAMPLE_FILES.brainstorm);
+  await chooseFromFileMenu(page, 'Share');
+  await getButton(page, 'Sign in').click();
+  await signIn(phone, users.owner.email);
+  await submitName(page, 'Mara');
+  await getButton(page, 'Not now').click();
+  await expect(getButton(page, 'Upload and share')).toBeVisible();
+  await captureScreen(phone, 'share-local-file');
+});
+
+test('Share with an incomplete address, then an expired session', async ({
+  phone,
+  page,
+  users,
+}) => {
+  await seedSharedFile(phone, users.owner);
+  await openFile(page, SHARED_TITLE);
+  await chooseFromFileMenu(page, 'Share');
+  await phone.enableKeyboard();
+  await page
+    .getByRole('textbox', { name: 'Guest’s e-mail address' })
+    .fill('jo@example');
+  await getButton(page, 'Invite').click();
+  await expect(page.getByRole('alert')).toContainText('complete e-mail');
+  await captureScreen(phone, 'share-invite-error');
+
+  await rejectToken(page);
+  await getButton(page, 'New code').click();
+  await expect(getButton(page, 'Sign in again')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await captureScreen(phone, 'share-session-expired');
 });
 
 test('Share before there is a code, and the enlarged QR code', async ({
@@ -48,6 +87,11 @@ test('Share with guests, for the owner and for a guest', async ({
   await chooseFromFileMenu(page, 'Share');
   await expect(page.getByText('Here now')).toBeVisible();
   await captureScreen(phone, 'share-guests');
+
+  await page.getByRole('button', { name: 'Role of Jo' }).click();
+  await expect(page.getByText('Can only read')).toBeVisible();
+  await captureScreen(phone, 'share-role-menu');
+  await getButton(page, 'Dismiss').click();
 
   await chooseFromFileMenu(guest.page, 'Guests');
   await expect(getButton(guest.page, 'Leave this file')).toBeVisible();
@@ -91,6 +135,7 @@ test('Join File with an unknown code', async ({ phone, page, users }) => {
   await page.getByRole('textbox', { name: 'Join code' }).fill('K7MQ4X');
   await expect(page.getByRole('alert')).toHaveText('Code not found');
   await captureScreen(phone, 'join-not-found');
+  await captureScreen(phone, 'join-large-text', LARGE_TEXT);
 });
 
 test('Join File while the server is slow', async ({ phone, page, users }) => {
