@@ -128,7 +128,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   input: {
     minHeight: 44,
-    maxHeight: 92,
+    maxHeight: 84,
     paddingHorizontal: 12,
   },
   frameFooter: {

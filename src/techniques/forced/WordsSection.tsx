@@ -139,7 +139,7 @@ function WordSources({
         onPress={onTypeWord}
       />
       <Chip
-        label="Pick one"
+        label="Pick"
         aria-label="Pick one at random"
         icon={ShuffleIcon}
         disabled={isFull}
