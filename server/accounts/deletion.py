@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from django.db import transaction
 
 from accounts.models import SignInCode, User
-from accounts.users import lock_user
+from accounts.users import get_user, lock_user
 from core.timestamps import get_current_time
 from files.access import lock_files
 from files.selectors import filter_member_files
@@ -16,8 +16,8 @@ from live.events import close_sockets, record_change
 from sharing.services import delete_guest
 
 
-def delete_account(*, user: User) -> None:
-    finish_deletion(request_deletion(user))
+def delete_account(*, user_id: UUID) -> None:
+    finish_deletion(request_deletion(get_user(user_id)))
 
 
 def request_deletion(user: User) -> User:
@@ -25,7 +25,7 @@ def request_deletion(user: User) -> User:
     with transaction.atomic():
         # Codes are locked before the user, in the same order as a concurrent sign-in.
         SignInCode.objects.filter(email=user.email).delete()
-        user = lock_user(user)
+        user = lock_user(user.id)
         for session_key in user.sessions.values_list("key", flat=True):
             close_sockets(session_key)
         user.sessions.update(user=None)
@@ -39,7 +39,7 @@ def request_deletion(user: User) -> User:
 
 def finish_deletion(user: User) -> None:
     file_ids = {
-        *filter_member_files(user).values_list("id", flat=True),
+        *filter_member_files(user.id).values_list("id", flat=True),
         *user.entries.values_list("file_id", flat=True),
         *user.votes.values_list("round__file_id", flat=True),
     }

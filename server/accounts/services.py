@@ -1,5 +1,6 @@
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F
@@ -95,14 +96,14 @@ def sign_out(*, session_key: str) -> None:
     close_sockets(session_key)
 
 
-def set_display_name(*, user: User, display_name: str) -> User:
+def set_display_name(*, user_id: UUID, display_name: str) -> User:
     with transaction.atomic():
-        user = lock_user(user)
+        user = lock_user(user_id)
         if user.display_name != display_name:
             user.display_name = display_name
             user.save(update_fields=["display_name"])
             # The name is part of each snapshot that lists the user, except as a pending guest.
-            for access in lock_files(id__in=filter_member_files(user).values("id")):
-                if user.id not in access.pending_user_ids:
+            for access in lock_files(id__in=filter_member_files(user_id).values("id")):
+                if user_id not in access.pending_user_ids:
                     record_change(access, keeps_updated_at=True)
     return user

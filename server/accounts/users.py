@@ -2,6 +2,7 @@ from collections.abc import Callable
 from uuid import UUID, uuid4
 
 from django.contrib.auth.hashers import make_password
+from django.db.models import QuerySet
 from django.utils.crypto import salted_hmac
 
 from accounts.models import User
@@ -28,10 +29,18 @@ def derive_invitee_id(email: str) -> UUID:
     return uuid4() if User.objects.filter(id=user_id).exists() else user_id
 
 
-def lock_user(user: User) -> User:
-    """Lock and reload the user's row. Take this lock before any file's lock."""
-    users = User.objects.select_for_update(no_key=True)
-    locked_user = users.filter(id=user.id, deletion_requested_at=None).first()
-    if locked_user is None:
+def get_user(user_id: UUID) -> User:
+    return get_active_user(User.objects.all(), user_id)
+
+
+def lock_user(user_id: UUID) -> User:
+    """Lock the user's row. Take this lock before any file's lock."""
+    return get_active_user(User.objects.select_for_update(no_key=True), user_id)
+
+
+def get_active_user(users: QuerySet[User], user_id: UUID) -> User:
+    """The account may have been deleted since the request's session was checked."""
+    user = users.filter(id=user_id, deletion_requested_at=None).first()
+    if user is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    return locked_user
+    return user

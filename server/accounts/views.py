@@ -2,7 +2,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts import deletion, services
-from accounts.authentication import get_user
+from accounts.authentication import get_user_id
 from accounts.serializers import (
     AccountRequestSerializer,
     SessionSerializer,
@@ -10,6 +10,7 @@ from accounts.serializers import (
     SignInRequestSerializer,
     UserSerializer,
 )
+from accounts.users import get_user
 from core.errors import ErrorCode
 from core.rate_limits import get_client_ip
 from core.schema import describe_operation
@@ -54,15 +55,15 @@ class SignOutView(ApiView):
 class AccountView(ApiView):
     @describe_operation("getAccount", response=UserSerializer)
     def get(self, request: Request) -> Response:
-        return Response(serialize(UserSerializer, request.user))
+        return Response(serialize(UserSerializer, get_user(get_user_id(request))))
 
     @describe_operation("updateAccount", request=AccountRequestSerializer, response=UserSerializer)
     def patch(self, request: Request) -> Response:
         values = deserialize(AccountRequestSerializer, request.data)
-        user = services.set_display_name(user=get_user(request), **values)
+        user = services.set_display_name(user_id=get_user_id(request), **values)
         return Response(serialize(UserSerializer, user))
 
     @describe_operation("deleteAccount")
     def delete(self, request: Request) -> Response:
-        deletion.delete_account(user=get_user(request))
+        deletion.delete_account(user_id=get_user_id(request))
         return Response(status=204)

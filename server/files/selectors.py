@@ -9,7 +9,7 @@ from accounts.models import User
 from core.serializers import JsonObject
 from core.timestamps import get_current_time
 from files.access import Permission, lock_file
-from files.models import File, Guest, Role
+from files.models import File, Guest, Project, Role
 from rounds.selectors import get_round_state, get_running_round, is_entry_visible
 
 
@@ -66,17 +66,17 @@ def build_guest_member(guest: Guest, caller_role: str) -> JsonObject:
     return {**member, "invited_at": guest.added_at} if guest.is_invited else member
 
 
-def filter_member_files(user: User) -> QuerySet[File]:
+def filter_member_files(user_id: UUID) -> QuerySet[File]:
     # A UNION uses both indexes; an OR across the two tables scans every file.
-    own_ids = File.objects.filter(owner=user, is_deleted=False).values("id")
-    shared_ids = Guest.objects.filter(user=user).values("file_id")
+    own_ids = File.objects.filter(owner_id=user_id, is_deleted=False).values("id")
+    shared_ids = Guest.objects.filter(user_id=user_id).values("file_id")
     return File.objects.filter(id__in=own_ids.union(shared_ids))
 
 
-def list_files(*, user: User) -> list[MemberFile]:
-    guest_role = Guest.objects.filter(file=OuterRef("id"), user=user).values("role")
+def list_files(*, user_id: UUID) -> list[MemberFile]:
+    guest_role = Guest.objects.filter(file=OuterRef("id"), user_id=user_id).values("role")
     files = (
-        filter_member_files(user)
+        filter_member_files(user_id)
         .select_related("owner")
         .annotate(guest_role=Subquery(guest_role))
         .order_by("-updated_at", "id")
@@ -84,21 +84,21 @@ def list_files(*, user: User) -> list[MemberFile]:
     return [MemberFile(file, file.guest_role or Role.OWNER, file.owner) for file in files]
 
 
-def get_snapshot(*, user: User, file_id: UUID) -> JsonObject:
+def get_snapshot(*, user_id: UUID, file_id: UUID) -> JsonObject:
     # Holding the lock makes the reads consistent, and keeps a vote that is in flight at `ends_at`
     # from changing results that were already reported as final.
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.READ)
+        access = lock_file(file_id, user_id, Permission.READ)
         file = access.file
         now = get_current_time()
-        owner = user if file.owner_id == user.id else file.owner
+        owner = file.owner
         guests = list(file.guests.select_related("user").order_by("added_at", "id"))
         entries = list(file.entries.order_by("order", "uuid"))
-        round_state = file.latest_round and get_round_state(file.latest_round, user.id, now)
+        round_state = file.latest_round and get_round_state(file.latest_round, user_id, now)
 
-    role = access.roles[user.id]
+    role = access.roles[user_id]
     running_round = get_running_round(file, now)
-    entries = [entry for entry in entries if is_entry_visible(entry, user.id, running_round)]
+    entries = [entry for entry in entries if is_entry_visible(entry, user_id, running_round)]
     return {
         "file": MemberFile(file, role, owner),
         "entries": [entry for entry in entries if not entry.is_deleted],
@@ -111,8 +111,8 @@ def get_snapshot(*, user: User, file_id: UUID) -> JsonObject:
     }
 
 
-def list_projects(*, user: User) -> JsonObject:
-    projects = list(user.projects.order_by("created_at", "id"))
+def list_projects(*, user_id: UUID) -> JsonObject:
+    projects = list(Project.objects.filter(owner_id=user_id).order_by("created_at", "id"))
     return {
         "projects": [project for project in projects if not project.is_deleted],
         "deleted_project_ids": sorted(project.id for project in projects if project.is_deleted),

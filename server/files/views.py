@@ -3,7 +3,7 @@ from uuid import UUID
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.authentication import get_user
+from accounts.authentication import get_user_id
 from core.errors import ApiError, ErrorCode
 from core.schema import describe_operation
 from core.serializers import JsonObject, deserialize, serialize
@@ -16,14 +16,14 @@ from files.services import entries, entry_deletion, files, projects
 class FileListView(ApiView):
     @describe_operation("listFiles", response=serializers.FileListSerializer)
     def get(self, request: Request) -> Response:
-        member_files = selectors.list_files(user=get_user(request))
+        member_files = selectors.list_files(user_id=get_user_id(request))
         return Response(serialize(serializers.FileListSerializer, {"files": member_files}))
 
 
 class FileView(ApiView):
     @describe_operation("getSnapshot", response=serializers.SnapshotSerializer, errors=READ_ERRORS)
     def get(self, request: Request, file_id: UUID) -> Response:
-        snapshot = selectors.get_snapshot(user=get_user(request), file_id=file_id)
+        snapshot = selectors.get_snapshot(user_id=get_user_id(request), file_id=file_id)
         return Response(serialize(serializers.SnapshotSerializer, snapshot))
 
     @describe_operation(
@@ -33,14 +33,13 @@ class FileView(ApiView):
         errors=[*OWNER_ERRORS, ErrorCode.FILE_LIMIT, ErrorCode.FILE_CONFLICT],
     )
     def put(self, request: Request, file_id: UUID) -> Response:
-        user = get_user(request)
         values = deserialize(serializers.FileRequestSerializer, request.data)
-        file = files.upsert_file(user=user, file_id=file_id, values=values)
-        return Response(serialize(serializers.FileSerializer, selectors.build_own_file(file, user)))
+        file = files.upsert_file(user_id=get_user_id(request), file_id=file_id, values=values)
+        return Response(serialize(serializers.FileSerializer, file))
 
     @describe_operation("deleteFile", errors=[ErrorCode.NOT_OWNER, ErrorCode.NO_ACCESS])
     def delete(self, request: Request, file_id: UUID) -> Response:
-        files.delete_file(user=get_user(request), file_id=file_id)
+        files.delete_file(user_id=get_user_id(request), file_id=file_id)
         return Response(status=204)
 
 
@@ -59,7 +58,9 @@ class EntryView(ApiView):
     def put(self, request: Request, file_id: UUID, entry_id: UUID) -> Response:
         values = deserialize(serializers.EntryRequestSerializer, request.data)
         revision, [result] = entries.upsert_entries(
-            user=get_user(request), file_id=file_id, writes=[entries.EntryWrite(entry_id, values)]
+            user_id=get_user_id(request),
+            file_id=file_id,
+            writes=[entries.EntryWrite(entry_id, values)],
         )
         if isinstance(result, ApiError):
             raise result
@@ -67,7 +68,9 @@ class EntryView(ApiView):
 
     @describe_operation("deleteEntry", errors=[*WRITE_ERRORS, ErrorCode.NOT_OWNER])
     def delete(self, request: Request, file_id: UUID, entry_id: UUID) -> Response:
-        entry_deletion.delete_entry(user=get_user(request), file_id=file_id, entry_id=entry_id)
+        entry_deletion.delete_entry(
+            user_id=get_user_id(request), file_id=file_id, entry_id=entry_id
+        )
         return Response(status=204)
 
 
@@ -81,7 +84,9 @@ class EntryBatchView(ApiView):
     def post(self, request: Request, file_id: UUID) -> Response:
         items = deserialize(serializers.EntryBatchRequestSerializer, request.data)["entries"]
         revision, results = entries.upsert_entries(
-            user=get_user(request), file_id=file_id, writes=[parse_write(item) for item in items]
+            user_id=get_user_id(request),
+            file_id=file_id,
+            writes=[parse_write(item) for item in items],
         )
         item_results = [
             {"id": item["id"], "error": result.build_body()}
@@ -102,7 +107,7 @@ def parse_write(item: JsonObject) -> entries.EntryWrite | ApiError:
 class ProjectListView(ApiView):
     @describe_operation("listProjects", response=serializers.ProjectListSerializer)
     def get(self, request: Request) -> Response:
-        project_list = selectors.list_projects(user=get_user(request))
+        project_list = selectors.list_projects(user_id=get_user_id(request))
         return Response(serialize(serializers.ProjectListSerializer, project_list))
 
 
@@ -121,11 +126,11 @@ class ProjectView(ApiView):
     def put(self, request: Request, project_id: UUID) -> Response:
         values = deserialize(serializers.ProjectRequestSerializer, request.data)
         project = projects.upsert_project(
-            user=get_user(request), project_id=project_id, values=values
+            user_id=get_user_id(request), project_id=project_id, values=values
         )
         return Response(serialize(serializers.ProjectSerializer, project))
 
     @describe_operation("deleteProject", errors=[ErrorCode.NO_ACCESS])
     def delete(self, request: Request, project_id: UUID) -> Response:
-        projects.delete_project(user=get_user(request), project_id=project_id)
+        projects.delete_project(user_id=get_user_id(request), project_id=project_id)
         return Response(status=204)

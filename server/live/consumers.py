@@ -12,7 +12,7 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import InterfaceError, OperationalError, transaction
 from redis import RedisError
 
-from accounts.authentication import get_session_user, hash_token
+from accounts.authentication import get_session_user_id, hash_token
 from core.database_epoch import get_database_epoch
 from core.errors import ApiError
 from core.serializers import JsonObject
@@ -44,14 +44,14 @@ class Authorization(NamedTuple):
 
 
 def authorize_socket(session_key: str, file_id: UUID) -> Authorization:
-    user = get_session_user(session_key)
-    access = get_readable_file(file_id, user.id)
-    if user.id in access.pending_user_ids:
+    user_id = get_session_user_id(session_key)
+    access = get_readable_file(file_id, user_id)
+    if user_id in access.pending_user_ids:
         with transaction.atomic():
-            access = lock_file(file_id, user.id, Permission.READ)
-            accept_invitation(access, user.id)
+            access = lock_file(file_id, user_id, Permission.READ)
+            accept_invitation(access, user_id)
     reader_ids = [str(reader_id) for reader_id in access.list_reader_ids()]
-    return Authorization(user.id, access.file.revision, reader_ids, get_database_epoch())
+    return Authorization(user_id, access.file.revision, reader_ids, get_database_epoch())
 
 
 def is_ping(text: str | None) -> bool:

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.db import transaction
 
-from accounts.models import User
 from core.errors import ApiError, ErrorCode, InvalidFieldsError
 from core.serializers import JsonObject, serialize
 from core.timestamps import get_current_time
@@ -17,7 +16,7 @@ from rounds.serializers import RoundSerializer
 
 def upsert_round(
     *,
-    user: User,
+    user_id: UUID,
     file_id: UUID,
     round_id: UUID,
     kind: str,
@@ -26,7 +25,7 @@ def upsert_round(
 ) -> JsonObject:
     """Start a round, or extend the running one if `duration_seconds` is longer."""
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.OWNER)
+        access = lock_file(file_id, user_id, Permission.OWNER)
         now = get_current_time()
         round_ = get_running_round(access.file, now)
         if round_ is None:
@@ -38,7 +37,7 @@ def upsert_round(
             round_.ends_at = round_.started_at + timedelta(seconds=duration_seconds)
             round_.save(update_fields=["duration_seconds", "ends_at"])
             record_change(access)
-        return get_round_state(round_, user.id, now)
+        return get_round_state(round_, user_id, now)
 
 
 def start_round(
@@ -72,15 +71,15 @@ def start_round(
     return round_
 
 
-def end_round(*, user: User, file_id: UUID, round_id: UUID) -> JsonObject:
+def end_round(*, user_id: UUID, file_id: UUID, round_id: UUID) -> JsonObject:
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.OWNER)
+        access = lock_file(file_id, user_id, Permission.OWNER)
         round_ = get_round(access.file, round_id)
         now = get_current_time()
         if round_.is_running(now):
             stop_round(round_, now)
             record_change(access)
-        return get_round_state(round_, user.id, now)
+        return get_round_state(round_, user_id, now)
 
 
 def stop_round(round_: Round, now: datetime) -> None:
@@ -91,10 +90,10 @@ def stop_round(round_: Round, now: datetime) -> None:
 
 
 def replace_ballot(
-    *, user: User, file_id: UUID, round_id: UUID, entry_ids: list[UUID]
+    *, user_id: UUID, file_id: UUID, round_id: UUID, entry_ids: list[UUID]
 ) -> JsonObject:
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.WRITE)
+        access = lock_file(file_id, user_id, Permission.WRITE)
         round_ = get_round(access.file, round_id)
         now = get_current_time()
         if round_.kind != RoundKind.VOTE or not round_.is_running(now):
@@ -105,17 +104,17 @@ def replace_ballot(
             raise InvalidFieldsError({"entryIds": ["Each id must refer to an entry of this file."]})
         # An entry can be deleted while a ballot that names it is in flight.
         ballot = [entry_id for entry_id in entry_ids if not entries[entry_id].is_deleted]
-        state = get_round_state(round_, user.id, now)
+        state = get_round_state(round_, user_id, now)
         if ballot == state["ballot"]:
             return state
 
-        round_.votes.filter(voter=user).delete()
+        round_.votes.filter(voter_id=user_id).delete()
         Vote.objects.bulk_create(
-            Vote(round=round_, voter=user, entry=entries[entry_id], index=index)
+            Vote(round=round_, voter_id=user_id, entry=entries[entry_id], index=index)
             for index, entry_id in enumerate(ballot)
         )
-        state = get_round_state(round_, user.id, now)
-        publish_ballot_change(access, user.id, state)
+        state = get_round_state(round_, user_id, now)
+        publish_ballot_change(access, user_id, state)
         return state
 
 

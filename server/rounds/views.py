@@ -3,7 +3,7 @@ from uuid import UUID
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.authentication import get_user
+from accounts.authentication import get_user_id
 from core.errors import ErrorCode
 from core.schema import describe_operation
 from core.serializers import deserialize, serialize
@@ -23,7 +23,7 @@ class RoundView(ApiView):
     def put(self, request: Request, file_id: UUID, round_id: UUID) -> Response:
         values = deserialize(RoundRequestSerializer, request.data)
         state = services.upsert_round(
-            user=get_user(request), file_id=file_id, round_id=round_id, **values
+            user_id=get_user_id(request), file_id=file_id, round_id=round_id, **values
         )
         return Response(serialize(RoundSerializer, state))
 
@@ -31,7 +31,7 @@ class RoundView(ApiView):
 class RoundEndView(ApiView):
     @describe_operation("endRound", response=RoundSerializer, errors=OWNER_ERRORS)
     def post(self, request: Request, file_id: UUID, round_id: UUID) -> Response:
-        state = services.end_round(user=get_user(request), file_id=file_id, round_id=round_id)
+        state = services.end_round(user_id=get_user_id(request), file_id=file_id, round_id=round_id)
         return Response(serialize(RoundSerializer, state))
 
 
@@ -45,6 +45,6 @@ class BallotView(ApiView):
     def put(self, request: Request, file_id: UUID, round_id: UUID) -> Response:
         values = deserialize(BallotRequestSerializer, request.data)
         state = services.replace_ballot(
-            user=get_user(request), file_id=file_id, round_id=round_id, **values
+            user_id=get_user_id(request), file_id=file_id, round_id=round_id, **values
         )
         return Response(serialize(RoundSerializer, state))

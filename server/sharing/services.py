@@ -20,12 +20,12 @@ from sharing.invitations import accept_invitation
 from sharing.join_codes import assign_join_code, replace_existing_join_code
 
 
-def invite_guest(*, user: User, file_id: UUID, email: str, role: str) -> JsonObject:
+def invite_guest(*, user_id: UUID, file_id: UUID, email: str, role: str) -> JsonObject:
     """Add a guest and mail the invitation. For an existing guest, only set the role."""
     with transaction.atomic():
         invitee = get_or_create_invitee(email)
-        access = lock_file(file_id, user.id, Permission.OWNER)
-        if invitee == user:
+        access = lock_file(file_id, user_id, Permission.OWNER)
+        if invitee.id == user_id:
             raise InvalidFieldsError({"email": ["Must differ from the owner's address."]})
         guest = access.file.guests.select_related("user").filter(user=invitee).first()
         if guest is not None:
@@ -33,9 +33,10 @@ def invite_guest(*, user: User, file_id: UUID, email: str, role: str) -> JsonObj
         validate_role(access.file, role)
         guest = add_guest(access, invitee, role, is_invited=True)
         announce_invitation(guest)
+        owner = access.file.owner
         # Counted last, so that a refused invitation costs no quota. Exceeding it rolls back.
-        consume_quota(invitations_per_user=user.id)
-    send_invitation(user, guest, access.file)
+        consume_quota(invitations_per_user=user_id)
+    send_invitation(owner, guest, access.file)
     return build_guest_member(guest, Role.OWNER)
 
 
@@ -64,56 +65,56 @@ def send_invitation(owner: User, guest: Guest, file: File) -> None:
     )
 
 
-def set_guest_role(*, user: User, file_id: UUID, guest_user_id: UUID, role: str) -> JsonObject:
+def set_guest_role(*, user_id: UUID, file_id: UUID, guest_user_id: UUID, role: str) -> JsonObject:
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.OWNER)
+        access = lock_file(file_id, user_id, Permission.OWNER)
         guest = access.file.guests.select_related("user").filter(user_id=guest_user_id).first()
         if guest is None:
             raise ApiError(ErrorCode.NOT_FOUND)
         return change_role(access, guest, role)
 
 
-def remove_guest(*, user: User, file_id: UUID, guest_user_id: UUID) -> None:
-    is_leaving = guest_user_id == user.id
+def remove_guest(*, user_id: UUID, file_id: UUID, guest_user_id: UUID) -> None:
+    is_leaving = guest_user_id == user_id
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.MEMBER if is_leaving else Permission.OWNER)
+        access = lock_file(file_id, user_id, Permission.MEMBER if is_leaving else Permission.OWNER)
         if guest_user_id == access.file.owner_id:
             raise InvalidFieldsError({"userId": ["Must be a guest's id, not the owner's."]})
         if guest_user_id in access.roles:
             delete_guest(access, guest_user_id, replaces_join_code=not is_leaving)
 
 
-def create_join_code(*, user: User, file_id: UUID) -> str:
+def create_join_code(*, user_id: UUID, file_id: UUID) -> str:
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.OWNER)
+        access = lock_file(file_id, user_id, Permission.OWNER)
         join_code = assign_join_code(access.file)
         record_change(access)
     return join_code
 
 
-def delete_join_code(*, user: User, file_id: UUID) -> None:
+def delete_join_code(*, user_id: UUID, file_id: UUID) -> None:
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.OWNER)
+        access = lock_file(file_id, user_id, Permission.OWNER)
         if access.file.join_code is not None:
             access.file.join_code = None
             record_change(access, changed_fields=["join_code"])
 
 
-def join_file(*, user: User, code: str, client_ip: str) -> MemberFile:
+def join_file(*, user_id: UUID, code: str, client_ip: str) -> MemberFile:
     with transaction.atomic():
-        lock_user(user)
-        with limit_failures(wrong_join_codes_per_ip=client_ip, wrong_join_codes_per_user=user.id):
+        user = lock_user(user_id)
+        with limit_failures(wrong_join_codes_per_ip=client_ip, wrong_join_codes_per_user=user_id):
             matches = lock_files(join_code=code)
             if not matches:
                 raise ApiError(ErrorCode.CODE_NOT_FOUND)
         [access] = matches
         file = access.file
-        if user.id in access.roles:
-            accept_invitation(access, user.id)
+        if user_id in access.roles:
+            accept_invitation(access, user_id)
         else:
             role = Role.EDITOR if file.collaborative else Role.VIEWER
             add_guest(access, user, role, is_invited=False)
-        return MemberFile(file, access.roles[user.id], file.owner)
+        return MemberFile(file, access.roles[user_id], file.owner)
 
 
 def add_guest(access: FileAccess, user: User, role: str, *, is_invited: bool) -> Guest:

@@ -3,7 +3,7 @@ from uuid import UUID
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.authentication import get_user
+from accounts.authentication import get_user_id
 from core.errors import ErrorCode
 from core.rate_limits import get_client_ip
 from core.schema import describe_operation
@@ -23,7 +23,7 @@ class GuestListView(ApiView):
     )
     def post(self, request: Request, file_id: UUID) -> Response:
         values = deserialize(serializers.InvitationRequestSerializer, request.data)
-        member = services.invite_guest(user=get_user(request), file_id=file_id, **values)
+        member = services.invite_guest(user_id=get_user_id(request), file_id=file_id, **values)
         return Response(serialize(MemberSerializer, member))
 
 
@@ -37,13 +37,13 @@ class GuestView(ApiView):
     def patch(self, request: Request, file_id: UUID, user_id: UUID) -> Response:
         values = deserialize(serializers.GuestRoleRequestSerializer, request.data)
         member = services.set_guest_role(
-            user=get_user(request), file_id=file_id, guest_user_id=user_id, **values
+            user_id=get_user_id(request), file_id=file_id, guest_user_id=user_id, **values
         )
         return Response(serialize(MemberSerializer, member))
 
     @describe_operation("removeGuest", errors=OWNER_ERRORS)
     def delete(self, request: Request, file_id: UUID, user_id: UUID) -> Response:
-        services.remove_guest(user=get_user(request), file_id=file_id, guest_user_id=user_id)
+        services.remove_guest(user_id=get_user_id(request), file_id=file_id, guest_user_id=user_id)
         return Response(status=204)
 
 
@@ -52,12 +52,12 @@ class JoinCodeView(ApiView):
         "createJoinCode", response=serializers.JoinCodeSerializer, errors=OWNER_ERRORS
     )
     def post(self, request: Request, file_id: UUID) -> Response:
-        join_code = services.create_join_code(user=get_user(request), file_id=file_id)
+        join_code = services.create_join_code(user_id=get_user_id(request), file_id=file_id)
         return Response({"joinCode": join_code})
 
     @describe_operation("deleteJoinCode", errors=OWNER_ERRORS)
     def delete(self, request: Request, file_id: UUID) -> Response:
-        services.delete_join_code(user=get_user(request), file_id=file_id)
+        services.delete_join_code(user_id=get_user_id(request), file_id=file_id)
         return Response(status=204)
 
 
@@ -71,6 +71,6 @@ class JoinView(ApiView):
     def post(self, request: Request) -> Response:
         values = deserialize(serializers.JoinRequestSerializer, request.data)
         file = services.join_file(
-            user=get_user(request), client_ip=get_client_ip(request), **values
+            user_id=get_user_id(request), client_ip=get_client_ip(request), **values
         )
         return Response(serialize(FileSerializer, file))

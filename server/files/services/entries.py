@@ -6,7 +6,6 @@ from uuid import UUID
 
 from django.db import transaction
 
-from accounts.models import User
 from core.errors import ApiError, ErrorCode, InvalidFieldsError, require_fields
 from core.querysets import filter_queryset
 from core.serializers import JsonObject, serialize
@@ -32,7 +31,7 @@ class EntryWrite(NamedTuple):
 
 
 def upsert_entries(
-    *, user: User, file_id: UUID, writes: Sequence[EntryWrite | ApiError]
+    *, user_id: UUID, file_id: UUID, writes: Sequence[EntryWrite | ApiError]
 ) -> tuple[int, list[JsonObject | ApiError]]:
     """Apply `writes` in order, and return the revision and one result for each.
 
@@ -40,12 +39,12 @@ def upsert_entries(
     is already an error, from validation, is returned as it is.
     """
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.WRITE)
-        batch = EntryBatch(access.file, user.id)
+        access = lock_file(file_id, user_id, Permission.WRITE)
+        batch = EntryBatch(access.file, user_id)
         batch.load([write for write in writes if isinstance(write, EntryWrite)])
         results = [batch.apply(item) if isinstance(item, EntryWrite) else item for item in writes]
         if batch.changes:
-            accept_invitation(access, user.id)
+            accept_invitation(access, user_id)
             batch.save()
             changes = list(batch.changes.values())
             record_entry_change(access, "entry.upsert", changes, batch.running_round)

@@ -3,7 +3,6 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import F, Q
 
-from accounts.models import User
 from core.errors import ApiError, ErrorCode
 from core.timestamps import MILLISECOND, get_current_time
 from files.access import Permission, lock_file
@@ -17,18 +16,18 @@ from rounds.selectors import get_running_round, is_entry_visible
 ERASED_CONTENT = {"text": "", "source_file_title": None}
 
 
-def delete_entry(*, user: User, file_id: UUID, entry_id: UUID) -> None:
+def delete_entry(*, user_id: UUID, file_id: UUID, entry_id: UUID) -> None:
     """Delete an entry with its children and link notes, which have no children themselves."""
     with transaction.atomic():
-        access = lock_file(file_id, user.id, Permission.WRITE)
+        access = lock_file(file_id, user_id, Permission.WRITE)
         file = access.file
         running_round = get_running_round(file, get_current_time())
         is_affected = Q(uuid=entry_id) | Q(parent_uuid=entry_id) | Q(related_uuid=entry_id)
         entries = list(file.entries.filter(is_affected, is_deleted=False).order_by("id"))
         target = next((entry for entry in entries if entry.uuid == entry_id), None)
-        if target is None or not is_entry_visible(target, user.id, running_round):
+        if target is None or not is_entry_visible(target, user_id, running_round):
             return
-        if user.id not in (file.owner_id, target.author_id):
+        if user_id not in (file.owner_id, target.author_id):
             raise ApiError(ErrorCode.NOT_OWNER)
 
         vote_count = mark_entries_deleted(entries)

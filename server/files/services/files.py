@@ -11,6 +11,7 @@ from core.timestamps import clamp_to_present, get_current_time
 from files.access import FileAccess, Permission, lock_file, lock_files
 from files.limits import MAX_FILES_PER_OWNER
 from files.models import File
+from files.selectors import MemberFile, build_own_file
 from files.techniques import TECHNIQUES
 from live.events import record_change
 from rounds.selectors import get_running_round
@@ -21,17 +22,17 @@ CONTENT_FIELDS = {"title", "problem", "body"}
 MUTABLE_FIELDS = {*CONTENT_FIELDS, "collaborative", "project_id"}
 
 
-def upsert_file(*, user: User, file_id: UUID, values: dict[str, Any]) -> File:
+def upsert_file(*, user_id: UUID, file_id: UUID, values: dict[str, Any]) -> MemberFile:
     with transaction.atomic():
         # This lock serializes the owner's file creations and project deletions.
-        lock_user(user)
+        user = lock_user(user_id)
         if values.get("project_id") is not None:
             projects = user.projects.filter(id=values["project_id"], is_deleted=False)
             values = {**values, "project_id": projects.values_list("id", flat=True).first()}
         for access in lock_files(id=file_id):
-            access.require_permission(user.id, Permission.OWNER)
-            return update_file(access, values)
-        return create_file(user, file_id, values)
+            access.require_permission(user_id, Permission.OWNER)
+            return build_own_file(update_file(access, values), user)
+        return build_own_file(create_file(user, file_id, values), user)
 
 
 def create_file(owner: User, file_id: UUID, values: dict[str, Any]) -> File:
@@ -100,10 +101,10 @@ def validate_collaborative(technique: str, values: dict[str, Any]) -> None:
         raise InvalidFieldsError({"collaborative": [f"Must be false for technique {technique}."]})
 
 
-def delete_file(*, user: User, file_id: UUID) -> None:
+def delete_file(*, user_id: UUID, file_id: UUID) -> None:
     try:
         with transaction.atomic():
-            erase_file(lock_file(file_id, user.id, Permission.OWNER))
+            erase_file(lock_file(file_id, user_id, Permission.OWNER))
     except ApiError as error:
         if error.code not in (ErrorCode.NOT_FOUND, ErrorCode.FILE_DELETED):
             raise

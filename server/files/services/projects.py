@@ -13,10 +13,10 @@ from files.models import Project
 from live.events import record_change
 
 
-def upsert_project(*, user: User, project_id: UUID, values: dict[str, Any]) -> Project:
+def upsert_project(*, user_id: UUID, project_id: UUID, values: dict[str, Any]) -> Project:
     with transaction.atomic():
-        lock_user(user)
-        project = find_own_project(user, project_id)
+        user = lock_user(user_id)
+        project = find_own_project(user_id, project_id)
         if project is None:
             return create_project(user, project_id, values)
         if project.is_deleted:
@@ -49,10 +49,10 @@ def create_project(owner: User, project_id: UUID, values: dict[str, Any]) -> Pro
     return project
 
 
-def delete_project(*, user: User, project_id: UUID) -> None:
+def delete_project(*, user_id: UUID, project_id: UUID) -> None:
     with transaction.atomic():
-        lock_user(user)
-        project = find_own_project(user, project_id)
+        lock_user(user_id)
+        project = find_own_project(user_id, project_id)
         if project is None:
             return
         project.is_deleted = True
@@ -63,8 +63,8 @@ def delete_project(*, user: User, project_id: UUID) -> None:
             record_change(access, changed_fields=["project"])
 
 
-def find_own_project(user: User, project_id: UUID) -> Project | None:
+def find_own_project(user_id: UUID, project_id: UUID) -> Project | None:
     project = Project.objects.filter(id=project_id).first()
-    if project is not None and project.owner_id != user.id:
+    if project is not None and project.owner_id != user_id:
         raise ApiError(ErrorCode.NO_ACCESS)
     return project
