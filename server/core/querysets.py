@@ -5,7 +5,7 @@ from django.db.models import QuerySet
 
 QuerySetT = TypeVar("QuerySetT", bound=QuerySet[Any, Any])
 
-# A session takes one item and a file takes up to five, of about 2 KB each.
+# A session takes one item and a file takes four, of about 5 KB each.
 MAX_CACHED_FILTER_COUNT = 2048
 
 

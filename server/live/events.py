@@ -58,17 +58,27 @@ def record_change(
     filter_queryset(FILES, id=file.id).update(**values)
 
     reader_ids = access.list_reader_ids()
-    recipient_ids_by_text: dict[str, list[str]] = {}
-    for user_id in {*reader_ids, *former_reader_ids}:
-        text = encode_event({**build_event(user_id), "revision": file.revision})
-        recipient_ids_by_text.setdefault(text, []).append(str(user_id))
+    event_by_user_id = {
+        str(user_id): {**build_event(user_id), "revision": file.revision}
+        for user_id in {*reader_ids, *former_reader_ids}
+    }
     message = {
         "type": "forward.change",
         "revision": file.revision,
         "reader_ids": [str(user_id) for user_id in reader_ids],
-        "deliveries": list(recipient_ids_by_text.items()),
+        "deliveries": build_deliveries(event_by_user_id),
     }
     publish_on_commit(get_file_group(file.id), message)
+
+
+def build_deliveries(event_by_user_id: dict[str, JsonObject]) -> list[tuple[str, list[str]]]:
+    """Encode each distinct event once, and pair it with its recipients' ids."""
+    events = list(event_by_user_id.values())
+    return [
+        (encode_event(event), [id_ for id_, other in event_by_user_id.items() if other == event])
+        for index, event in enumerate(events)
+        if event not in events[:index]
+    ]
 
 
 def notify_member(file_id: UUID, user_id: UUID, event: JsonObject) -> None:
