@@ -52,6 +52,14 @@ test('Brainstorming while typing', async ({ phone, page }) => {
   await captureScreen(phone, 'brainstorm-typing');
 });
 
+test('Brainstorming while typing in a long list', async ({ phone, page }) => {
+  await phone.enableKeyboard();
+  await seedAndOpenFile(phone, createNumberedBrainstorm(60));
+  await addIdeas(page, ['The Long Table']);
+  await expect(getIdea(page, 'The Long Table')).toBeInViewport();
+  await captureScreen(phone, 'brainstorm-typing-long-list');
+});
+
 test('Brainstorming at the entry limit', async ({ phone, page }) => {
   await seedAndOpenFile(phone, createNumberedBrainstorm(100));
   await page.getByRole('textbox', { name: 'Add an idea' }).fill('One more');

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 import { Glyph } from './Glyph';
@@ -16,7 +16,11 @@ export interface RowReordering {
 /** Null outside a RowList, and while the list can't be reordered. */
 export const RowReorderingContext = createContext<RowReordering | null>(null);
 
-export function DragHandle({ label }: { label: string }): ReactElement | null {
+export const DragHandle = memo(function DragHandleView({
+  label,
+}: {
+  label: string;
+}): ReactElement | null {
   const reordering = useContext(RowReorderingContext);
   if (!reordering) {
     return null;
@@ -42,7 +46,7 @@ export function DragHandle({ label }: { label: string }): ReactElement | null {
       <Glyph icon={DotsSixVerticalIcon} weight="bold" tone="textTertiary" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   handle: {

@@ -81,6 +81,8 @@ export function RowList({
   const [keysDuringDrag, setKeysDuringDrag] = useState<typeof rowKeys | null>(
     null,
   );
+  // A list reaches a row that it has never measured only by mounting every row before it.
+  const [isSeekingFarRow, setIsSeekingFarRow] = useState(false);
   const displayedKeys = keysDuringDrag ?? rowKeys;
   const items = useRowItems(displayedKeys);
 
@@ -90,7 +92,10 @@ export function RowList({
 
   const scrollToRow = useScrollToRow({
     findMountedRow: rowKey => rowViews.get(rowKey),
-    scrollIntoView: container.scrollIntoView,
+    scrollIntoView: (view, alignment) => {
+      setIsSeekingFarRow(false);
+      container.scrollIntoView(view, alignment);
+    },
     scrollTowardsRow: rowKey => {
       const index = displayedKeys.indexOf(rowKey);
       if (index >= 0) {
@@ -137,6 +142,14 @@ export function RowList({
     onScrollOffsetChange?.(offset);
   }
 
+  function seekUnmeasuredRow(request: {
+    index: number;
+    highestMeasuredFrameIndex: number;
+  }): void {
+    setIsSeekingFarRow(request.index > request.highestMeasuredFrameIndex + 1);
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
   const listProps = {
     ref: listRef,
     data: items,
@@ -146,13 +159,12 @@ export function RowList({
     ListFooterComponent: footer,
     ListEmptyComponent: emptyState,
     initialNumToRender: initialRowCount,
-    maxToRenderPerBatch: 4,
+    maxToRenderPerBatch: isSeekingFarRow ? 24 : 4,
     updateCellsBatchingPeriod: FRAME_DURATION_MS,
     windowSize: 5,
     strictMode: true,
     keyboardShouldPersistTaps: 'handled' as const,
-    onScrollToIndexFailed: () =>
-      listRef.current?.scrollToEnd({ animated: false }),
+    onScrollToIndexFailed: seekUnmeasuredRow,
     style: [styles.fill, edgeProps.style],
     contentContainerStyle: [styles.content, edgeProps.contentContainerStyle],
   };

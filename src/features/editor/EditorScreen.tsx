@@ -1,4 +1,10 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Screen } from '../../components/ui';
 import { canOpenFile } from '../../domain/access';
 import type { TechniqueId } from '../../domain/types';
@@ -51,16 +57,10 @@ function OpenEditor({
   techniqueId,
   initialEntryId,
 }: OpenEditorProps): ReactElement {
-  const actions = useActions();
   const { softKeyboard } = useServices();
   const canEdit = useAppState(state => selectCanEditEntries(state, fileId));
   const [viewStore] = useState(() => createEditorViewStore(initialEntryId));
   const technique = getTechnique(techniqueId);
-
-  useEffect(() => {
-    actions.setPreferences({ lastOpenedFileId: fileId });
-    return actions.watchFile(fileId);
-  }, [actions, fileId]);
 
   useEffect(
     () =>
@@ -93,6 +93,23 @@ function OpenEditor({
     <EditorContext value={editor}>
       <EditorTopBar />
       <EditorBody />
+      <FileWatcher fileId={fileId} />
     </EditorContext>
   );
+}
+
+/** A component of its own, so that its deferred render doesn't include the editor. */
+function FileWatcher({ fileId }: { fileId: string }): null {
+  const actions = useActions();
+  // Opening a socket waits until the editor has been painted.
+  const isPainted = useDeferredValue(true, false);
+  useEffect(() => {
+    if (!isPainted) {
+      return undefined;
+    }
+    actions.setPreferences({ lastOpenedFileId: fileId });
+    return actions.watchFile(fileId);
+  }, [actions, fileId, isPainted]);
+
+  return null;
 }

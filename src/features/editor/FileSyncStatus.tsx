@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { SyncStatus } from '../../domain/syncStatus';
 import { useAppState } from '../../store/hooks';
 import { selectFileSyncStatus } from '../../store/selectors';
@@ -13,10 +13,12 @@ function useFileSyncStatus(): SyncStatus {
   return useAppState(state => selectFileSyncStatus(state, fileId));
 }
 
+const MemoizedLabel = memo(SyncStatusLabel);
+
 export function FileSyncLabel(): ReactElement {
   // Deferred, so that the frame which shows an edit doesn't lay out the top bar too.
   const state = useDeferredValue(useFileSyncStatus().state);
-  return <SyncStatusLabel state={state} />;
+  return <MemoizedLabel state={state} />;
 }
 
 export function FileSyncBanner(): ReactElement {

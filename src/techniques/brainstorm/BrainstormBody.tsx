@@ -26,14 +26,18 @@ import {
   selectIsSilentRoundRunning,
 } from '../common/silentRound';
 import { useEntryActions } from '../common/useEntryActions';
+import { EarlierIdeasRow } from './EarlierIdeasRow';
 import { IdeaRow } from './IdeaRow';
 import { describeContinuation, useSelectedIds } from './selection';
+import { useEarlierIdeas } from './useEarlierIdeas';
 import { useHeldOrder } from './useHeldOrder';
 
 const SORT_OPTIONS = [
   { value: 'order', label: 'Order' },
   { value: 'score', label: 'Score' },
 ] as const;
+
+const EARLIER_IDEAS_KEY = 'earlierIdeas';
 
 function listIds(ideas: readonly Entry[]): string[] {
   return ideas.map(idea => idea.id);
@@ -64,18 +68,33 @@ export function BrainstormBody(): ReactElement {
   });
   const { displayedIds, holdOrder, releaseOrder } = useHeldOrder(sortedIds);
 
+  const { hiddenCount, showAll } = useEarlierIdeas(
+    displayedIds.length,
+    isComposing,
+  );
+  const rowKeys =
+    hiddenCount > 0
+      ? [EARLIER_IDEAS_KEY, ...displayedIds.slice(hiddenCount)]
+      : displayedIds;
+
   const isCompact = isComposing || isWritingPrivately;
   const renderRow = useCallback(
-    (entryId: string, index: number, isLast: boolean) => (
-      <IdeaRow
-        entryId={entryId}
-        compactIndex={isCompact ? index : undefined}
-        isLast={isCompact && isLast}
-        isPrivate={isWritingPrivately}
-        onInteraction={holdOrder}
-      />
-    ),
-    [holdOrder, isCompact, isWritingPrivately],
+    (rowKey: string, rowIndex: number, isLast: boolean) => {
+      if (rowKey === EARLIER_IDEAS_KEY) {
+        return <EarlierIdeasRow hiddenCount={hiddenCount} onPress={showAll} />;
+      }
+      const ideaIndex = hiddenCount > 0 ? hiddenCount + rowIndex - 1 : rowIndex;
+      return (
+        <IdeaRow
+          entryId={rowKey}
+          compactIndex={isCompact ? ideaIndex : undefined}
+          isLast={isCompact && isLast}
+          isPrivate={isWritingPrivately}
+          onInteraction={holdOrder}
+        />
+      );
+    },
+    [hiddenCount, holdOrder, isCompact, isWritingPrivately, showAll],
   );
   const moveIdea = useCallback(
     (entryId: string, toIndex: number) => {
@@ -93,10 +112,13 @@ export function BrainstormBody(): ReactElement {
   return (
     <>
       <EditorList
-        rowKeys={displayedIds}
+        rowKeys={rowKeys}
         renderRow={renderRow}
+        initialRowCount={5}
         onMove={moveIdea}
-        isOrderLocked={sort === 'score' || isWritingPrivately}
+        isOrderLocked={
+          sort === 'score' || isWritingPrivately || hiddenCount > 0
+        }
         toolbar={
           sortedIds.length > 0 &&
           (isWritingPrivately ? (

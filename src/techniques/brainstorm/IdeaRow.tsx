@@ -73,16 +73,11 @@ export const IdeaRow = memo(function IdeaRowView({
             )}
           </View>
         ) : (
-          <Touchable
-            role="checkbox"
-            aria-label={`Select ${idea.text}`}
-            aria-checked={idea.selected}
-            disabled={!canEdit}
-            onPress={() => updateEntry(entryId, { selected: !idea.selected })}
-            style={styles.leading}
-          >
-            <CheckMark isChecked={idea.selected} />
-          </Touchable>
+          <SelectionCheckbox
+            entryId={entryId}
+            text={idea.text}
+            isSelected={idea.selected}
+          />
         )}
         <EntryText
           entry={idea}
@@ -105,6 +100,33 @@ export const IdeaRow = memo(function IdeaRowView({
         </View>
       )}
     </Card>
+  );
+});
+
+interface SelectionCheckboxProps {
+  entryId: string;
+  text: string;
+  isSelected: boolean;
+}
+
+const SelectionCheckbox = memo(function SelectionCheckboxView({
+  entryId,
+  text,
+  isSelected,
+}: SelectionCheckboxProps): ReactElement {
+  const { canEdit } = useEditor();
+  const { updateEntry } = useEntryActions();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Select ${text}`}
+      aria-checked={isSelected}
+      disabled={!canEdit}
+      onPress={() => updateEntry(entryId, { selected: !isSelected })}
+      style={styles.leading}
+    >
+      <CheckMark isChecked={isSelected} />
+    </Touchable>
   );
 });
 
