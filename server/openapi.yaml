@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Sparkfold API
-  version: 1.0.0
+  version: 1.1.0
   description: docs/api.md states the rules that this schema cannot express.
 paths:
   /account:

@@ -140,7 +140,7 @@ REST_FRAMEWORK = {
 SPECTACULAR_SETTINGS = {
     "TITLE": "Sparkfold API",
     "DESCRIPTION": "docs/api.md states the rules that this schema cannot express.",
-    "VERSION": "1.0.0",
+    "VERSION": "1.1.0",
     "CAMELIZE_NAMES": True,
     "PATH_CONVERTER_OVERRIDES": {"id": {"type": "string", "format": "uuid"}},
     "COMPONENT_SPLIT_PATCH": False,
