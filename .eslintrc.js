@@ -93,6 +93,13 @@ module.exports = {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },
   rules: {
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+      },
+    ],
     'max-lines': ['error', 300],
     'no-control-regex': 'error',
     'no-void': ['error', { allowAsStatement: true }],

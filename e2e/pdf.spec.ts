@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 import type { SeedFile } from '../dev/seeds/seedTypes';
 import { chooseFromFileMenu, seedAndOpenFile } from './editorSteps';
 import { expect, test } from './support/fixtures';

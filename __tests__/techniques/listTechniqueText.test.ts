@@ -1,7 +1,7 @@
 import { attributes } from '../../src/techniques/attributes';
+import { formatDocument } from '../../src/techniques/common/markdown';
 import { qa } from '../../src/techniques/qa';
 import { scamper } from '../../src/techniques/scamper';
-import { formatDocument } from '../../src/techniques/common/markdown';
 import { sixHats } from '../../src/techniques/sixHats';
 import { transformation } from '../../src/techniques/transformation';
 import type { FileContent, Technique } from '../../src/techniques/types';

@@ -1,12 +1,12 @@
 import { useState, type ComponentProps } from 'react';
-import { getFieldError } from '../fieldError';
-import { useOverlay } from '../overlay';
-import type { TextField } from '../ui';
 import { LIMITS } from '../../domain/limits';
 import type { Result } from '../../domain/result';
 import { validateProblem, validateTitle } from '../../domain/validation';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useSingleSuccess } from '../../hooks/useSingleSuccess';
+import { getFieldError } from '../fieldError';
+import { useOverlay } from '../overlay';
+import type { TextField } from '../ui';
 
 type TextFieldProps = ComponentProps<typeof TextField>;
 

@@ -17,12 +17,12 @@ import { sheetSpring } from '../../animations/motion';
 import { sizes } from '../../theme';
 import { RowCell } from './RowCell';
 import { useScrollEdgeProps } from './screenSurface';
+import { useRowItems, type RowItem } from './useRowItems';
 import {
   ScrollContainerContext,
   useScrollIntoView,
   type ScrollAlignment,
 } from './useScrollIntoView';
-import { useRowItems, type RowItem } from './useRowItems';
 import { useScrollToRow } from './useScrollToRow';
 
 export interface RowListHandle {

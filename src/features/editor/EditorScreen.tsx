@@ -8,17 +8,17 @@ import {
 import { Screen } from '../../components/ui';
 import { canOpenFile } from '../../domain/access';
 import type { TechniqueId } from '../../domain/types';
+import { useCloseWhen } from '../../hooks/useCloseWhen';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/hooks';
 import { selectCanEditEntries, selectFile } from '../../store/selectors';
-import { getTechnique } from '../../techniques/registry';
 import {
   createEditorViewStore,
   EditorContext,
   type Editor,
 } from '../../techniques/common/editorContext';
-import { useCloseWhen } from '../../hooks/useCloseWhen';
+import { getTechnique } from '../../techniques/registry';
 import { EditorBody } from './EditorBody';
 import { EditorHeader } from './EditorHeader';
 import { EditorTopBar } from './EditorTopBar';

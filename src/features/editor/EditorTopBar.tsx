@@ -21,10 +21,10 @@ import {
   useEditorView,
   useIsComposing,
 } from '../../techniques/common/editorContext';
-import { EntryLimitCount } from './EntryLimitCount';
 import { createStyleHook, sizes } from '../../theme';
 import { RoundBadge } from '../rounds/RoundBadge';
 import { useRound } from '../rounds/useRound';
+import { EntryLimitCount } from './EntryLimitCount';
 import { FileSyncLabel } from './FileSyncStatus';
 import { useEditorMenu } from './useEditorMenu';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useTitleForm } from '../../components/forms/useTitleForm';
 import { TextField } from '../../components/ui';
 import type { IdeaFile } from '../../domain/types';
 import { useActions } from '../../store/hooks';
-import { FormSheet } from '../../components/forms/FormSheet';
-import { useTitleForm } from '../../components/forms/useTitleForm';
 
 export function RenameSheet({ file }: { file: IdeaFile }): ReactElement {
   const actions = useActions();

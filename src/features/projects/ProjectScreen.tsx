@@ -17,10 +17,10 @@ import {
 import { DotsThreeIcon, PlusIcon, StackIcon } from '../../components/ui/icons';
 import type { Project } from '../../domain/types';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
+import { useFocusedState } from '../../hooks/useFocusedState';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectEntries, selectProjectFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
-import { useFocusedState } from '../../hooks/useFocusedState';
 import { ProjectFileCard } from './ProjectFileCard';
 import { summarizeResults } from './projectModel';
 import { useProjectActions } from './useProjectActions';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useTitleForm } from '../../components/forms/useTitleForm';
 import { TextField } from '../../components/ui';
 import type { Result } from '../../domain/result';
 import type { ProjectFields } from '../../domain/types';
-import { FormSheet } from '../../components/forms/FormSheet';
-import { useTitleForm } from '../../components/forms/useTitleForm';
 
 interface ProjectSheetProps {
   heading: string;

@@ -1,5 +1,5 @@
-import { foldText } from '../../domain/foldText';
 import { canOpenFile } from '../../domain/access';
+import { foldText } from '../../domain/foldText';
 import type { Entry, IdeaFile } from '../../domain/types';
 import { selectEntries, selectFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';

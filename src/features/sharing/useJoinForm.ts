@@ -1,15 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
+import {
+  useFormField,
+  type FormField,
+} from '../../components/forms/useFormField';
 import { createRefusal, SUCCESS, type Result } from '../../domain/result';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { CODE_LENGTH } from '../signIn/codeInput';
 import { selectActiveUser } from '../signIn/session';
-import {
-  useFormField,
-  type FormField,
-} from '../../components/forms/useFormField';
 
 /**
  * A submitted code is stored as `pendingJoinCode`, so that it survives sign-in

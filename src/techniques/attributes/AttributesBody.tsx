@@ -1,12 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 import { EmptyState, NumberBadge } from '../../components/ui';
-import { usePromptCard } from '../prompts/usePromptCard';
 import { ComposerHeader } from '../common/ComposerHeader';
-import { useComposerTarget } from '../common/useComposerTarget';
 import { useEditor, useEntries } from '../common/editorContext';
 import { EditorList } from '../common/EditorList';
 import { EntryComposer } from '../common/EntryComposer';
+import { useComposerTarget } from '../common/useComposerTarget';
 import { useEntryActions } from '../common/useEntryActions';
+import { usePromptCard } from '../prompts/usePromptCard';
 import { PartCard } from './PartCard';
 import { getImprovementDraftKey, listParts } from './parts';
 

@@ -5,9 +5,9 @@ import { ArrowUpRightIcon } from '../../components/ui/icons';
 import { useAccent } from '../../theme';
 import { AddEntryButton } from '../common/AddEntryButton';
 import { CaptionedEntry } from '../common/CaptionedEntry';
+import { useEditor, useEntries, useEntry } from '../common/editorContext';
 import { filterByParent } from '../common/entryQueries';
 import { NumberedEntry, SYMBOL_COLUMN_WIDTH } from '../common/NumberedEntry';
-import { useEditor, useEntries, useEntry } from '../common/editorContext';
 import { getImprovementDraftKey } from './parts';
 
 interface PartCardProps {

@@ -16,7 +16,6 @@ import {
   selectEntrySort,
   selectMembers,
 } from '../../store/selectors';
-import { usePromptCard } from '../prompts/usePromptCard';
 import { useEditor, useEntries, useIsComposing } from '../common/editorContext';
 import { EditorList } from '../common/EditorList';
 import { EntryComposer } from '../common/EntryComposer';
@@ -26,6 +25,7 @@ import {
   selectIsSilentRoundRunning,
 } from '../common/silentRound';
 import { useEntryActions } from '../common/useEntryActions';
+import { usePromptCard } from '../prompts/usePromptCard';
 import { EarlierIdeasRow } from './EarlierIdeasRow';
 import { IdeaRow } from './IdeaRow';
 import { describeContinuation, useSelectedIds } from './selection';

@@ -1,6 +1,6 @@
 import type { Entry } from '../../domain/types';
-import { createExcerpts } from './excerpts';
 import type { Excerpt } from '../types';
+import { createExcerpts } from './excerpts';
 
 export function filterBySection(
   entries: readonly Entry[],

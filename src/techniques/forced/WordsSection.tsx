@@ -7,6 +7,8 @@ import type { Entry } from '../../domain/types';
 import { useAppStore } from '../../store/hooks';
 import { selectEntries, selectFiles } from '../../store/selectors';
 import type { AppState } from '../../store/state';
+import { useEditor, useEntries } from '../common/editorContext';
+import { filterBySection } from '../common/entryQueries';
 import { drawWords } from '../randomWords/generation';
 import { WordChips } from '../randomWords/WordChips';
 import {
@@ -14,8 +16,6 @@ import {
   type WordGroup,
 } from '../randomWords/WordChoiceSheet';
 import { filterNewWords } from '../randomWords/wordEntries';
-import { useEditor, useEntries } from '../common/editorContext';
-import { filterBySection } from '../common/entryQueries';
 import { MAX_WORD_COUNT, WORD_LIMIT_MESSAGE } from './forcedModel';
 import { useAddWords } from './useAddWords';
 

@@ -1,7 +1,7 @@
 import { getLinkedIds } from '../../domain/entries';
 import type { Entry, NewEntry } from '../../domain/types';
-import { describeDuplicateWord, findWord } from '../randomWords/wordEntries';
 import { filterBySection } from '../common/entryQueries';
+import { describeDuplicateWord, findWord } from '../randomWords/wordEntries';
 
 export const MIN_WORD_COUNT = 2;
 export const MAX_WORD_COUNT = 6;

@@ -1,12 +1,12 @@
 import { formatCount } from '../../components/formatting';
 import { IntersectIcon } from '../../components/ui/icons';
 import type { Entry } from '../../domain/types';
-import { filterNewWords } from '../randomWords/wordEntries';
+import { filterBySection } from '../common/entryQueries';
 import { createExcerpts } from '../common/excerpts';
 import { formatEntryText, formatHeading, formatList } from '../common/markdown';
+import { filterNewWords } from '../randomWords/wordEntries';
 import type { Excerpt, FileContent, Technique } from '../types';
 import { ForcedBody } from './ForcedBody';
-import { filterBySection } from '../common/entryQueries';
 import { createWordEntry, listPairs, MAX_WORD_COUNT } from './forcedModel';
 import { help } from './help';
 

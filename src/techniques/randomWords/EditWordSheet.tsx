@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { useFormField } from '../../components/forms/useFormField';
 import { useOverlay } from '../../components/overlay';
 import { TextField } from '../../components/ui';
 import { createRefusal } from '../../domain/result';
 import type { Entry } from '../../domain/types';
-import { FormSheet } from '../../components/forms/FormSheet';
-import { useFormField } from '../../components/forms/useFormField';
 import { useActions } from '../../store/hooks';
 import { describeDuplicateWord, findWord } from './wordEntries';
 

@@ -4,8 +4,8 @@ import type { Entry } from '../../domain/types';
 import { useFileSlotCheck } from '../../hooks/useFileSlotCheck';
 import { useAppStore } from '../../store/hooks';
 import { selectEntries } from '../../store/selectors';
-import { MAX_WORD_COUNT, MIN_WORD_COUNT } from '../forced/forcedModel';
 import { useEditor } from '../common/editorContext';
+import { MAX_WORD_COUNT, MIN_WORD_COUNT } from '../forced/forcedModel';
 import { WordChoiceSheet } from './WordChoiceSheet';
 
 /** Returns a function that continues the kept words in a new Forced relationship file. */

@@ -5,8 +5,8 @@ import { Card, Separator } from '../../components/ui';
 import { ArrowRightIcon } from '../../components/ui/icons';
 import { useRefusalToast } from '../../hooks/useRefusalToast';
 import { useActions } from '../../store/hooks';
-import { useEditor, useEntries, useEntry } from '../common/editorContext';
 import { CaptionedEntry } from '../common/CaptionedEntry';
+import { useEditor, useEntries, useEntry } from '../common/editorContext';
 import { filterBySection } from '../common/entryQueries';
 import type { Section } from './types';
 

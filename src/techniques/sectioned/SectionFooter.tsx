@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../components/ui';
-import { useEditor, useEntries } from '../common/editorContext';
 import { AddEntryButton } from '../common/AddEntryButton';
+import { useEditor, useEntries } from '../common/editorContext';
 import { getDraftKey } from './rowKeys';
 import type { Section } from './types';
 

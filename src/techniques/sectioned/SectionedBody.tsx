@@ -1,11 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 import { Button } from '../../components/ui';
 import { ArrowDownIcon } from '../../components/ui/icons';
-import { usePromptCard } from '../prompts/usePromptCard';
+import { ComposerHeader } from '../common/ComposerHeader';
 import { useEntries } from '../common/editorContext';
 import { EditorList } from '../common/EditorList';
 import { EntryComposer } from '../common/EntryComposer';
-import { ComposerHeader } from '../common/ComposerHeader';
+import { useComposerTarget } from '../common/useComposerTarget';
+import { usePromptCard } from '../prompts/usePromptCard';
 import { NoteRow } from './NoteRow';
 import {
   getDraftKey,
@@ -17,7 +18,6 @@ import { SectionFooter } from './SectionFooter';
 import { SectionHeading } from './SectionHeading';
 import { SectionStrip } from './SectionStrip';
 import type { Section } from './types';
-import { useComposerTarget } from '../common/useComposerTarget';
 
 interface SectionedBodyProps {
   sections: readonly Section[];

@@ -1,8 +1,8 @@
 import type { Entry } from '../../domain/types';
+import { filterBySection } from '../common/entryQueries';
 import { createExcerpts } from '../common/excerpts';
 import { formatEntryText, formatHeading, formatList } from '../common/markdown';
 import type { Excerpt } from '../types';
-import { filterBySection } from '../common/entryQueries';
 import type { Section } from './types';
 
 export function listNoteExcerpts(

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccent } from '../../theme';
-import { SYMBOL_COLUMN_WIDTH } from '../common/NumberedEntry';
 import { useEditor } from '../common/editorContext';
+import { SYMBOL_COLUMN_WIDTH } from '../common/NumberedEntry';
 
 /** The line from one card's symbol down to the next card's. */
 export function Connector(): ReactElement {

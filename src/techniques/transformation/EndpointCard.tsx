@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Glyph } from '../../components/ui';
 import { FlagIcon, MapPinIcon } from '../../components/ui/icons';
 import { radii, useAccent } from '../../theme';
-import { SYMBOL_COLUMN_WIDTH } from '../common/NumberedEntry';
 import { useEditor } from '../common/editorContext';
 import { EntrySlot } from '../common/EntrySlot';
+import { SYMBOL_COLUMN_WIDTH } from '../common/NumberedEntry';
 
 const ENDPOINTS = {
   start: {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Card } from '../../components/ui';
-import { NumberedEntry } from '../common/NumberedEntry';
 import { useEntry } from '../common/editorContext';
+import { NumberedEntry } from '../common/NumberedEntry';
 import { Connector } from './Connector';
 
 interface StageRowProps {
