@@ -61,18 +61,20 @@ function createFile(actions: Actions, file: SeedFile): string {
   const idsByText = new Map<string | undefined, string>();
 
   function addEntries(siblings: SeedEntry[], parentId?: string): void {
-    for (const entry of siblings) {
+    const siblingIds = siblings.map(entry => {
       const relatedId = idsByText.get(entry.relatedText);
       const result = actions.addEntry(fileId, {
         ...entry,
         parentId,
         relatedId,
       });
-      idsByText.set(entry.text, getValue(result));
-    }
-    for (const { text, children = [] } of siblings) {
-      addEntries(children, idsByText.get(text));
-    }
+      const entryId = getValue(result);
+      idsByText.set(entry.text, entryId);
+      return entryId;
+    });
+    siblings.forEach(({ children = [] }, index) =>
+      addEntries(children, siblingIds[index]),
+    );
   }
 
   addEntries(
