@@ -135,7 +135,18 @@ test('Join File with an unknown code', async ({ phone, page, users }) => {
   await page.getByRole('textbox', { name: 'Join code' }).fill('K7MQ4X');
   await expect(page.getByRole('alert')).toHaveText('Code not found');
   await captureScreen(phone, 'join-not-found');
-  await captureScreen(phone, 'join-large-text', LARGE_TEXT);
+});
+
+test('Join File with large text', async ({ phone, page, users }) => {
+  await phone.seed({ user: users.editor });
+  await phone.enableKeyboard();
+  await phone.setScreenSize(LARGE_TEXT.size);
+  await phone.setTextScale(LARGE_TEXT.textScale);
+  await getButton(page, 'Join').click();
+  await expect(page.getByRole('textbox', { name: 'Join code' })).toBeInViewport(
+    { ratio: 1 },
+  );
+  await captureScreen(phone, 'join-large-text');
 });
 
 test('Join File while the server is slow', async ({ phone, page, users }) => {

@@ -43,7 +43,7 @@ export function SyncStatusLabel({ state }: SyncStatusLabelProps): ReactElement {
         variant="caption"
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
         style={styles.label}
       >
         {label}

@@ -7,7 +7,7 @@ export const help: HelpTopic = {
   participants: 'On your own',
   steps: [
     'Write down the problem, so that your links have somewhere to land.',
-    'Add two to six words. Type them, draw them, or take them from a Random words file.',
+    'Add two to six words. Type them, pick them at random, or take them from a Random words file.',
     'For each pair, note what they share or what they could make together.',
     'Read your links with the problem in mind.',
     'Turn the most promising one into a solution.',

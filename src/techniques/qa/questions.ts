@@ -6,10 +6,10 @@ export const QUESTION_DRAFT_KEY = 'question';
 export const STARTERS = [
   'Why',
   'Who',
-  'How',
   'When',
-  'What if',
   'Where',
+  'What if',
+  'How',
   'What',
 ] as const;
 
